@@ -1,0 +1,11 @@
+import type {Point} from '../geometry/point.worklet';
+import type {LineStyle} from '../path/types';
+
+export interface Sample extends Point {
+  timeMs: number;
+}
+
+/** The samples from one touch-down to the next lift. */
+export interface Stroke extends LineStyle {
+  points: Sample[];
+}

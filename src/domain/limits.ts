@@ -1,0 +1,11 @@
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTES_LENGTH = 500;
+export const MAX_STEP_TEXT_LENGTH = 300;
+export const MAX_MARKERS_PER_STEP = 20;
+export const MAX_POINTS_PER_PATH = 500;
+
+/** Keeps the steps record of one test under Android's 2 MB value limit. */
+export const MAX_STEPS_PER_TEST = 120;
+
+/** Keeps the drawing record of one test under Android's 2 MB value limit. */
+export const MAX_SAMPLES_PER_DRAWING = 40000;
