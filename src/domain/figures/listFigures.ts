@@ -1,0 +1,102 @@
+import {
+  ARENA_LAYOUTS,
+  CENTER_LINE_X,
+  getMarker,
+  type ArenaLayout,
+  type ArenaSize,
+} from '../arena/arenaLayout';
+import {getDistance, type Point} from '../geometry/point.worklet';
+import {buildFigure} from './buildFigure';
+import {getDistanceToTrack, isOnTrack} from './track';
+import {
+  CIRCLE_DIAMETERS_M,
+  CIRCLE_SIDES,
+  DEVIATION_DEPTHS_M,
+  SERPENTINE_LOOP_COUNTS,
+  TURN_DIRECTIONS,
+  type Figure,
+} from './types';
+
+/** Allows for floating-point error where a figure touches the boundary. */
+const BOUNDARY_TOLERANCE_M = 0.001;
+
+function listCircles(marker: Point, layout: ArenaLayout): Figure[] {
+  return TURN_DIRECTIONS.flatMap(direction =>
+    CIRCLE_DIAMETERS_M.flatMap(diameterM => {
+      const circle = {kind: 'circle', direction, diameterM} as const;
+      return isOnTrack(marker, layout)
+        ? [circle]
+        : CIRCLE_SIDES.map(side => ({...circle, side}));
+    }),
+  );
+}
+
+/** A half circle joins two markers of one row, or two markers of the centre line. */
+function listHalfCircles(start: Point, end: Point): Figure[] {
+  const diameterM = getDistance(start, end);
+  const isAligned =
+    start.y === end.y || (start.x === CENTER_LINE_X && end.x === CENTER_LINE_X);
+  return isAligned && CIRCLE_DIAMETERS_M.includes(diameterM)
+    ? TURN_DIRECTIONS.map(direction => ({
+        kind: 'halfCircle',
+        direction,
+        diameterM,
+      }))
+    : [];
+}
+
+/** A serpentine runs the whole length of the arena. */
+function listSerpentines(
+  start: Point,
+  end: Point,
+  layout: ArenaLayout,
+): Figure[] {
+  if (Math.abs(end.y - start.y) !== layout.lengthM) {
+    return [];
+  }
+  return TURN_DIRECTIONS.flatMap(direction =>
+    SERPENTINE_LOOP_COUNTS.map((loopCount): Figure => ({
+      kind: 'serpentine',
+      direction,
+      loopCount,
+    })),
+  );
+}
+
+/** A deviation joins two markers of one long side, and is at most half as deep as it is long. */
+function listDeviations(start: Point, end: Point): Figure[] {
+  if (start.x !== end.x || start.x === CENTER_LINE_X) {
+    return [];
+  }
+  const maxDepthM = getDistance(start, end) / 2;
+  return DEVIATION_DEPTHS_M.filter(depthM => depthM <= maxDepthM).map(
+    depthM => ({kind: 'deviation', depthM}),
+  );
+}
+
+function listVariants(markers: Point[], layout: ArenaLayout): Figure[] {
+  const [start, end] = markers;
+  switch (markers.length) {
+    case 1:
+      return listCircles(start, layout);
+    case 2:
+      return [
+        ...listHalfCircles(start, end),
+        ...listSerpentines(start, end, layout),
+        ...listDeviations(start, end),
+      ];
+    default:
+      return [];
+  }
+}
+
+/** Returns every circle, half circle, serpentine and deviation at `markers` that fits the arena. */
+export function listFigures(markers: string[], arenaSize: ArenaSize): Figure[] {
+  const layout = ARENA_LAYOUTS[arenaSize];
+  const positions = markers.map(letter => getMarker(letter, layout));
+  return listVariants(positions, layout).filter(figure =>
+    buildFigure(positions, layout, figure).every(
+      point => getDistanceToTrack(point, layout) > -BOUNDARY_TOLERANCE_M,
+    ),
+  );
+}

@@ -1,0 +1,96 @@
+import {
+  getDistance,
+  getHeading,
+  getTurnAngle,
+  movePoint,
+  type Point,
+} from './point.worklet';
+
+const CORNER_RADIUS_M = 6;
+const CORNER_SEGMENT_COUNT = 8;
+
+/** The epsilon keeps a turn of exactly 45° unrounded despite floating-point error. */
+const MIN_ROUNDED_ANGLE = Math.PI / 4 + 1e-9;
+
+/** A turn over 150° is a reversal: its arc would stay far from the vertex. */
+const MAX_ROUNDED_ANGLE = (Math.PI * 5) / 6;
+
+interface Arc {
+  start: Point;
+  /** The direction of travel at `start`. */
+  heading: number;
+  radiusM: number;
+  /** Radians; a right turn is positive. */
+  turnAngle: number;
+}
+
+/** Returns `segmentCount` + 1 points along `arc`, including both ends. */
+export function buildArc(
+  {start, heading, radiusM, turnAngle}: Arc,
+  segmentCount: number,
+): Point[] {
+  const centerHeading = heading + (Math.sign(turnAngle) * Math.PI) / 2;
+  const center = movePoint(start, centerHeading, radiusM);
+  return Array.from({length: segmentCount + 1}, (_, index) =>
+    movePoint(
+      center,
+      centerHeading + (turnAngle * index) / segmentCount,
+      -radiusM,
+    ),
+  );
+}
+
+/** Returns the change of heading at `vertex`, in [-π, π]. A right turn is positive. */
+export function getVertexAngle(
+  previous: Point,
+  vertex: Point,
+  next: Point,
+): number {
+  return getTurnAngle(getHeading(previous, vertex), getHeading(vertex, next));
+}
+
+/** Returns the turn angle at `vertices[index]`, or 0 when that vertex is not rounded. */
+function getRoundedAngle(vertices: Point[], index: number): number {
+  if (index === 0 || index === vertices.length - 1) {
+    return 0;
+  }
+  const angle = getVertexAngle(
+    vertices[index - 1],
+    vertices[index],
+    vertices[index + 1],
+  );
+  const magnitude = Math.abs(angle);
+  return magnitude > MIN_ROUNDED_ANGLE && magnitude < MAX_ROUNDED_ANGLE
+    ? angle
+    : 0;
+}
+
+/**
+ * Replaces each turn over 45° with an arc of 6 m radius, or less where a leg is too short.
+ * Consecutive `vertices` are distinct.
+ */
+export function roundCorners(vertices: Point[]): Point[] {
+  const angles = vertices.map((_, index) => getRoundedAngle(vertices, index));
+  const tangentLengthsM = angles.map(
+    angle => CORNER_RADIUS_M * Math.tan(Math.abs(angle) / 2),
+  );
+  return vertices.flatMap((vertex, index) => {
+    if (angles[index] === 0) {
+      return [vertex];
+    }
+    const legScales = [index - 1, index + 1].map(
+      otherIndex =>
+        getDistance(vertex, vertices[otherIndex]) /
+        (tangentLengthsM[index] + tangentLengthsM[otherIndex]),
+    );
+    const scale = Math.min(1, ...legScales);
+    const heading = getHeading(vertices[index - 1], vertex);
+    const arc = {
+      start: movePoint(vertex, heading, -tangentLengthsM[index] * scale),
+      heading,
+      radiusM: CORNER_RADIUS_M * scale,
+      turnAngle: angles[index],
+    };
+    return buildArc(arc, CORNER_SEGMENT_COUNT);
+  });
+}
