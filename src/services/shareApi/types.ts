@@ -1,4 +1,5 @@
 import type {ArenaSize} from '../../domain/arena/arenaLayout';
+import type {ClientErrorKind} from '../../domain/sharing/protocol';
 import type {Snapshot} from '../../domain/snapshot/snapshotSchema';
 
 export interface Session {
@@ -7,25 +8,26 @@ export interface Session {
   email: string;
 }
 
-interface ShareDetails {
+export interface Share {
   name: string;
-  arenaSize: ArenaSize;
+  /** A newer `schemaVersion` can have a size that is not an `ArenaSize`. */
+  arenaSize: string;
   stepCount: number;
-}
-
-export interface Share extends ShareDetails {
   schemaVersion: number;
   /** Not validated: check `schemaVersion`, then parse with `snapshotSchema`. */
   snapshot: unknown;
 }
 
 /** One of the signed-in account's live shares. */
-export interface ShareSummary extends ShareDetails {
+export interface ShareSummary {
   code: string;
   /** `test.id` of the published snapshot. */
   testId: string;
   /** `test.updatedAt` of the published snapshot, unchanged. */
   testUpdatedAt: string;
+  name: string;
+  arenaSize: ArenaSize;
+  stepCount: number;
   createdAt: string;
 }
 
@@ -43,25 +45,8 @@ export interface ShareApi {
   revokeShare(token: string, code: string): Promise<void>;
 }
 
-export type ShareApiErrorKind =
-  /** A timeout, no connection, a 5xx or a reply that is not from the backend. */
-  | 'offline'
-  /** 400: the email, sign-in code or snapshot is malformed. */
-  | 'invalid'
-  /** 401: the token or the sign-in code is wrong or has expired. */
-  | 'unauthorized'
-  /** 403: the share belongs to another account. */
-  | 'forbidden'
-  /** 404: the share code is unknown or revoked. */
-  | 'notFound'
-  /** 409: every generated share code collided. */
-  | 'conflict'
-  /** 413: the request body exceeds 2 MB. */
-  | 'tooLarge'
-  /** 422: the account has `MAX_LIVE_SHARES` live shares. */
-  | 'shareLimitReached'
-  /** 429 */
-  | 'rateLimited';
+/** `offline` is a timeout, no connection, a 5xx or a response that is not from the backend. */
+export type ShareApiErrorKind = ClientErrorKind | 'offline';
 
 export class ShareApiError extends Error {
   readonly kind: ShareApiErrorKind;
