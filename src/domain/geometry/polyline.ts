@@ -4,7 +4,8 @@ import {
   interpolatePoint,
   type Point,
 } from './point.worklet';
-import {getPointAtDistance} from './polyline.worklet';
+import {findIntervalIndex, getPointAtDistance} from './polyline.worklet';
+import {removeRepeatedPoints} from './removeRepeatedPoints';
 
 /** A chord of this length is longer than finger jitter and shorter than a turn. */
 const END_HEADING_CHORD_M = 2;
@@ -24,29 +25,26 @@ export function getPolylineLength(points: Point[]): number {
   return getCumulativeDistances(points)[points.length - 1] ?? 0;
 }
 
-/** Returns the part of `points` from `fromM` to `toM`, with interpolated ends. */
+/**
+ * Returns the part of `points` from `fromM` to `toM`, with interpolated ends. A caller that takes
+ * many slices passes `cumulativeDistancesM`, so that they are computed once.
+ */
 export function slicePolyline(
   points: Point[],
   fromM: number,
   toM: number,
+  cumulativeDistancesM: number[] = getCumulativeDistances(points),
 ): Point[] {
   if (points.length === 0) {
     return [];
   }
-  const distancesM = getCumulativeDistances(points);
-  const startM = Math.max(fromM, 0);
-  const endM = Math.min(toM, distancesM[points.length - 1]);
-  const start = getPointAtDistance(points, distancesM, startM);
-  if (endM <= startM) {
-    return [start];
-  }
-  return [
-    start,
-    ...points.filter(
-      (_, index) => distancesM[index] > startM && distancesM[index] < endM,
-    ),
-    getPointAtDistance(points, distancesM, endM),
-  ];
+  const startIndex = findIntervalIndex(cumulativeDistancesM, fromM);
+  const endIndex = findIntervalIndex(cumulativeDistancesM, toM);
+  return removeRepeatedPoints([
+    getPointAtDistance(points, cumulativeDistancesM, fromM),
+    ...points.slice(startIndex + 1, endIndex + 1),
+    getPointAtDistance(points, cumulativeDistancesM, toM),
+  ]);
 }
 
 /**

@@ -1,0 +1,68 @@
+import type {ArenaLayout} from '../arena/arenaLayout';
+import {getDistance, type Point} from '../geometry/point.worklet';
+import {
+  dividePolyline,
+  getCumulativeDistances,
+  slicePolyline,
+} from '../geometry/polyline';
+import {findCheapestChain} from './findCheapestChain';
+import type {StepLabel} from './templates';
+
+/** Movement below this distance is the jitter of a resting finger, which would add false length. */
+const JITTER_DISTANCE_M = 0.6;
+
+const SAMPLE_SPACING_M = 1;
+
+/** Bounds the time for a scribble. A whole test in one stroke has about 1,500 samples. */
+const MAX_SEGMENT_COUNT = 20000;
+
+interface RecognizedStep extends StepLabel {
+  points: Point[];
+}
+
+/** Keeps both ends, so that consecutive steps meet. */
+function removeJitter(points: Point[]): Point[] {
+  const end = points[points.length - 1];
+  const keptPoints = [points[0]];
+  for (const point of points) {
+    if (
+      getDistance(keptPoints[keptPoints.length - 1], point) >= JITTER_DISTANCE_M
+    ) {
+      keptPoints.push(point);
+    }
+  }
+  if (keptPoints.length > 1) {
+    // The last kept point is within the jitter distance of `end`, which replaces it.
+    keptPoints.pop();
+  }
+  return [...keptPoints, end];
+}
+
+/** Splits the non-empty `points`, drawn without a pause, at corners and changes of figure. */
+export function recognizeSteps(
+  points: Point[],
+  layout: ArenaLayout,
+): RecognizedStep[] {
+  const path = removeJitter(points);
+  const distancesM = getCumulativeDistances(path);
+  const lengthM = distancesM[path.length - 1];
+  const segmentCount = Math.min(
+    Math.floor(lengthM / SAMPLE_SPACING_M) + 1,
+    MAX_SEGMENT_COUNT,
+  );
+  const spacingM = lengthM / segmentCount;
+  const line = {samples: dividePolyline(path, segmentCount), spacingM};
+  return findCheapestChain(line, layout).map(({start, end, label}) => ({
+    // Labels are copied because their templates are cached.
+    markers: [
+      ...(label?.markers ?? new Set([start.marker.letter, end.marker.letter])),
+    ],
+    ...(label?.figure && {figure: {...label.figure}}),
+    points: slicePolyline(
+      path,
+      start.index * spacingM,
+      end.index * spacingM,
+      distancesM,
+    ),
+  }));
+}
