@@ -1,0 +1,83 @@
+import {Router} from 'express';
+import type {Pool} from 'pg';
+import {z} from 'zod';
+
+import {parseEmail} from '../../../src/domain/sharing/email';
+import {
+  parseSignInCode,
+  SIGN_IN_CODE_LENGTH,
+} from '../../../src/domain/sharing/signInCode';
+import {ClientError} from '../http/errors';
+import {getClientAddress, parseBody, readJsonBody} from '../http/request';
+import {deleteAccount} from './deleteAccount';
+import type {Mailer} from './mailer';
+import {requireSession} from './requireSession';
+import {createSession, deleteSession} from './sessions';
+import {
+  generateSignInCode,
+  redeemSignInCode,
+  storeSignInCode,
+} from './signInCodes';
+import {SignInLimit} from './SignInLimit';
+
+const requestBodySchema = z.object({
+  email: z
+    .string()
+    .transform(parseEmail)
+    .pipe(z.string('expected an email address')),
+});
+
+const verifyBodySchema = requestBodySchema.extend({
+  code: z
+    .string()
+    .transform(parseSignInCode)
+    .pipe(z.string(`expected ${SIGN_IN_CODE_LENGTH} digits`)),
+});
+
+export function createAuthRouter(pool: Pool, mailer: Mailer): Router {
+  const router = Router();
+  const requestLimit = new SignInLimit(pool, 'request');
+  const verifyLimit = new SignInLimit(pool, 'verify');
+
+  router.post('/auth/request', readJsonBody, async (request, response) => {
+    const {email} = parseBody(request, requestBodySchema);
+    const scope = {email, clientAddress: getClientAddress(request)};
+    await requestLimit.consumeQuota(scope);
+    const code = generateSignInCode();
+    // Sending first keeps the previous code valid when a resend fails.
+    await mailer.sendSignInCode(email, code);
+    await storeSignInCode(pool, scope, code);
+    response.status(204).end();
+  });
+
+  router.post('/auth/verify', readJsonBody, async (request, response) => {
+    const {email, code} = parseBody(request, verifyBodySchema);
+    const scope = {email, clientAddress: getClientAddress(request)};
+    await verifyLimit.consumeQuota(scope);
+    if (!(await redeemSignInCode(pool, scope, code))) {
+      throw new ClientError('unauthorized', 'code is wrong or expired');
+    }
+    const {token, accountId} = await createSession(pool, email);
+    response.json({token, userId: accountId, email});
+  });
+
+  router.post(
+    '/auth/sign-out',
+    requireSession(pool),
+    async (_request, response) => {
+      await deleteSession(pool, response.locals.session.token);
+      response.status(204).end();
+    },
+  );
+
+  router.delete(
+    '/account',
+    requireSession(pool),
+    async (_request, response) => {
+      await deleteAccount(pool, response.locals.session.accountId);
+      response.status(204).end();
+    },
+  );
+
+  return router;
+}

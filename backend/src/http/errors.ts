@@ -1,0 +1,57 @@
+import type {ErrorRequestHandler} from 'express';
+
+import {
+  CLIENT_ERROR_STATUSES,
+  MAX_REQUEST_BODY_BYTES,
+  type ClientErrorKind,
+} from '../../../src/domain/sharing/protocol';
+
+/** An error that is sent as a 4xx response. */
+export class ClientError extends Error {
+  constructor(
+    readonly kind: ClientErrorKind,
+    message: string,
+    readonly headers: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+}
+
+/** Express and its body parser report a malformed request as an error with a 4xx `status`. */
+function convertExpressError({
+  status = 500,
+}: {
+  status?: number;
+}): ClientError | undefined {
+  if (status === CLIENT_ERROR_STATUSES.tooLarge) {
+    return new ClientError(
+      'tooLarge',
+      `body exceeds ${MAX_REQUEST_BODY_BYTES} bytes`,
+    );
+  }
+  return status < 500
+    ? new ClientError('invalid', 'URL or JSON body is malformed')
+    : undefined;
+}
+
+export const sendErrorResponse: ErrorRequestHandler = (
+  error,
+  _request,
+  response,
+  _next,
+) => {
+  const clientError =
+    error instanceof ClientError ? error : convertExpressError(error);
+  if (clientError) {
+    response
+      .status(CLIENT_ERROR_STATUSES[clientError.kind])
+      .set(clientError.headers)
+      .json({error: clientError.kind, message: clientError.message});
+    return;
+  }
+  // pino-http adds `response.err` to the request's log entry.
+  response.err = error;
+  response
+    .status(500)
+    .json({error: 'internal', message: 'internal server error'});
+};

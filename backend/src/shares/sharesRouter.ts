@@ -1,0 +1,78 @@
+import {Router, type Request, type Response} from 'express';
+import type {Pool} from 'pg';
+
+import {parseShareCode} from '../../../src/domain/sharing/shareCode';
+import {snapshotSchema} from '../../../src/domain/snapshot/snapshotSchema';
+import {requireSession} from '../auth/requireSession';
+import {ClientError} from '../http/errors';
+import {getClientAddress, parseBody, readJsonBody} from '../http/request';
+import {EnumerationLimit, type Requester} from './EnumerationLimit';
+import {publishShare} from './publishShare';
+import {
+  findShareJson,
+  isShareLive,
+  listLiveShares,
+  revokeShare,
+} from './shareQueries';
+
+function getRequester(request: Request, response: Response): Requester {
+  return {
+    accountId: response.locals.session.accountId,
+    clientAddress: getClientAddress(request),
+  };
+}
+
+function throwNotFound(): never {
+  throw new ClientError('notFound', 'share code is unknown or revoked');
+}
+
+export function createSharesRouter(pool: Pool): Router {
+  const router = Router();
+  const authenticate = requireSession(pool);
+  const enumerationLimit = new EnumerationLimit(pool);
+
+  router.post(
+    '/shares',
+    authenticate,
+    readJsonBody,
+    async (request, response) => {
+      const snapshot = parseBody(request, snapshotSchema);
+      const {accountId} = response.locals.session;
+      const code = await publishShare(pool, accountId, snapshot);
+      response.status(201).json({code});
+    },
+  );
+
+  router.get('/shares', authenticate, async (_request, response) => {
+    const {accountId} = response.locals.session;
+    response.json(await listLiveShares(pool, accountId));
+  });
+
+  router.get('/shares/:code', authenticate, async (request, response) => {
+    const requester = getRequester(request, response);
+    const shareJson = await enumerationLimit.runAttempt(requester, async () => {
+      const code = parseShareCode(request.params.code) ?? throwNotFound();
+      return (await findShareJson(pool, code)) ?? throwNotFound();
+    });
+    // Concurrent guesses all pass the first check before any of them is counted.
+    await enumerationLimit.checkQuota(requester);
+    response.type('json').send(shareJson);
+  });
+
+  router.delete('/shares/:code', authenticate, async (request, response) => {
+    const requester = getRequester(request, response);
+    await enumerationLimit.runAttempt(requester, async () => {
+      const code = parseShareCode(request.params.code) ?? throwNotFound();
+      if (await revokeShare(pool, requester.accountId, code)) {
+        return;
+      }
+      if (await isShareLive(pool, code)) {
+        throw new ClientError('forbidden', 'share belongs to another account');
+      }
+      throwNotFound();
+    });
+    response.status(204).end();
+  });
+
+  return router;
+}
