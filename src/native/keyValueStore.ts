@@ -1,0 +1,33 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+
+import type {KeyValueStore} from 'services/types';
+
+// SceneDelegate.swift uses the same name to include the database in iOS backups.
+const DATABASE_NAME = 'wheeltrack';
+// AsyncStorage binds one SQL variable per key, and SQLite allows 999 before Android 12.
+const MAX_KEYS_PER_QUERY = 999;
+
+const storage = createAsyncStorage(DATABASE_NAME);
+
+export const keyValueStore: KeyValueStore = {
+  getAllKeys() {
+    return storage.getAllKeys();
+  },
+
+  async getMany(keys) {
+    const valuesByKey: Record<string, string | null> = {};
+    for (let index = 0; index < keys.length; index += MAX_KEYS_PER_QUERY) {
+      const batchKeys = keys.slice(index, index + MAX_KEYS_PER_QUERY);
+      Object.assign(valuesByKey, await storage.getMany(batchKeys));
+    }
+    return valuesByKey;
+  },
+
+  setMany(entries) {
+    return storage.setMany(entries);
+  },
+
+  removeMany(keys) {
+    return storage.removeMany(keys);
+  },
+};
