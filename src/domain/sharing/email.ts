@@ -1,13 +1,15 @@
-import {z} from 'zod';
-
 import {normalizeTypedText} from './typedInput';
 
 /** The longest address that SMTP carries (RFC 5321). */
 const MAX_EMAIL_LENGTH = 254;
 
-const emailSchema = z.string().max(MAX_EMAIL_LENGTH).pipe(z.email());
+/** Unlike `z.email()`, accepts `&` and `=` in the local part, and a Punycode top-level domain. */
+const EMAIL_PATTERN =
+  /^[\w&'+=-]+(\.[\w&'+=-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
 
 /** Returns the trimmed, lower-case address, or undefined if `text` is not an email address. */
 export function parseEmail(text: string): string | undefined {
-  return emailSchema.safeParse(normalizeTypedText(text).toLowerCase()).data;
+  const email = normalizeTypedText(text).toLowerCase();
+  const isValid = email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email);
+  return isValid ? email : undefined;
 }

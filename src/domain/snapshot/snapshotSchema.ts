@@ -3,10 +3,12 @@ import {z} from 'zod';
 import {
   ARENA_LAYOUTS,
   ARENA_SIZES,
+  getMarker,
   hasMarker,
   type ArenaLayout,
 } from '../arena/arenaLayout';
 import {GAITS} from '../dressageTest/types';
+import {buildFigure} from '../figures/buildFigure';
 import {
   CIRCLE_DIAMETERS_M,
   CIRCLE_SIDES,
@@ -15,7 +17,7 @@ import {
   TURN_DIRECTIONS,
   type Figure,
 } from '../figures/types';
-import type {Point} from '../geometry/point.worklet';
+import {roundPoint, type Point} from '../geometry/point.worklet';
 import {
   MAX_MARKERS_PER_STEP,
   MAX_NAME_LENGTH,
@@ -152,6 +154,18 @@ function isInsideArena({x, y}: Point, layout: ArenaLayout): boolean {
   return x >= 0 && x <= layout.widthM && y >= 0 && y <= layout.lengthM;
 }
 
+/** Rounding removes the floating-point error where a figure touches the boundary. */
+function isFigureInsideArena(
+  figure: Figure,
+  markers: string[],
+  layout: ArenaLayout,
+): boolean {
+  const positions = markers.map(letter => getMarker(letter, layout));
+  return buildFigure(positions, layout, figure).every(point =>
+    isInsideArena(roundPoint(point), layout),
+  );
+}
+
 /** Returns a description of the first rule between fields that the snapshot violates. */
 function findInconsistency({test, steps, paths}: Snapshot): string | undefined {
   if (!hasUniqueIds(steps)) {
@@ -161,7 +175,7 @@ function findInconsistency({test, steps, paths}: Snapshot): string | undefined {
     return 'path ids are not unique';
   }
   const layout = ARENA_LAYOUTS[test.arenaSize];
-  const pathIds = new Set(paths.map(path => path.id));
+  const pathsById = new Map(paths.map(path => [path.id, path]));
   for (const [index, step] of steps.entries()) {
     if (step.order !== index + 1) {
       return `steps.${index}.order is ${step.order}, expected ${index + 1}`;
@@ -169,11 +183,15 @@ function findInconsistency({test, steps, paths}: Snapshot): string | undefined {
     if (step.testId !== test.id) {
       return `steps.${index}.testId differs from test.id`;
     }
-    if (step.pathId !== undefined && !pathIds.has(step.pathId)) {
+    if (step.pathId !== undefined && !pathsById.has(step.pathId)) {
       return `steps.${index}.pathId matches no path`;
     }
     if (!step.markers.every(letter => hasMarker(letter, layout))) {
       return `steps.${index}.markers has a letter that is not in the ${layout.size} arena`;
+    }
+    const figure = step.pathId && pathsById.get(step.pathId)?.figure;
+    if (figure && !isFigureInsideArena(figure, step.markers, layout)) {
+      return `the ${figure.kind} at steps.${index}.markers leaves the ${layout.size} arena`;
     }
   }
   for (const [index, path] of paths.entries()) {
@@ -192,4 +210,6 @@ export const snapshotSchema = snapshotShapeSchema.superRefine(
       context.addIssue(inconsistency);
     }
   },
+  // By default zod also refines after a failed length check, such as empty markers.
+  {when: ({issues}) => issues.length === 0},
 );
