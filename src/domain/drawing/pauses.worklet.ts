@@ -7,7 +7,7 @@ export const PAUSE_DURATION_MS = 350;
 const PAUSE_RADIUS_M = 0.9;
 
 /** A pause ends this far from where it was detected, so that a drifting finger pauses once. */
-const RESUME_DISTANCE_M = 2;
+export const RESUME_DISTANCE_M = 2;
 
 /** Returns whether the finger stayed near `samples[lastIndex]` for the pause duration up to `nowMs`. */
 function isPausedAtIndex(
@@ -36,13 +36,18 @@ export function isPausedAt(samples: Sample[], nowMs: number): boolean {
   return isPausedAtIndex(samples, samples.length - 1, nowMs);
 }
 
-/**
- * Returns, for each pause inside a stroke, the index of the latest sample when `isPausedAt` became
- * true. Rests at the start and the end of the stroke are excluded.
- */
-export function findPauseIndices(samples: Sample[]): number[] {
+function hasResumed(restSample: Sample, sample: Sample): boolean {
   'worklet';
-  const pauseIndices: number[] = [];
+  return getDistance(restSample, sample) > RESUME_DISTANCE_M;
+}
+
+/**
+ * Returns, for each rest after the start of a stroke, the index of the latest sample when
+ * `isPausedAt` became true. Appending to `samples` never changes an index already returned.
+ */
+export function findRestIndices(samples: Sample[]): number[] {
+  'worklet';
+  const restIndices: number[] = [];
   let restIndex: number | undefined = 0;
   for (let index = 1; index < samples.length; index++) {
     if (
@@ -50,16 +55,25 @@ export function findPauseIndices(samples: Sample[]): number[] {
       isPausedAtIndex(samples, index - 1, samples[index].timeMs)
     ) {
       restIndex = index - 1;
+      restIndices.push(restIndex);
     }
     if (
       restIndex !== undefined &&
-      getDistance(samples[restIndex], samples[index]) > RESUME_DISTANCE_M
+      hasResumed(samples[restIndex], samples[index])
     ) {
-      if (restIndex > 0) {
-        pauseIndices.push(restIndex);
-      }
       restIndex = undefined;
     }
   }
-  return pauseIndices;
+  return restIndices;
+}
+
+/** Returns the indices of the rests inside a stroke, without those at its start and its end. */
+export function findPauseIndices(samples: Sample[]): number[] {
+  'worklet';
+  const restIndices = findRestIndices(samples);
+  const lastRestIndex = restIndices[restIndices.length - 1] ?? 0;
+  const endsAtRest = !samples
+    .slice(lastRestIndex)
+    .some(sample => hasResumed(samples[lastRestIndex], sample));
+  return endsAtRest ? restIndices.slice(0, -1) : restIndices;
 }

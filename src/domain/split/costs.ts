@@ -1,6 +1,11 @@
+import type {Figure} from '../figures/types';
 import {getDistance} from '../geometry/point.worklet';
-import type {Boundary, SampledLine} from './findBoundaries';
-import {CORNER_LETTERS, type StepCategory, type Template} from './templates';
+import {compareTemplate} from './compareTemplate';
+import type {Boundary} from './findBoundaries';
+import {isCornerMarker} from './routeVariants';
+import {countSharpCorners, type SampledLine} from './sampleLine';
+import type {Template} from './templates';
+import type {StepCategory} from './types';
 
 // The unit of cost is one metre drawn with a heading error of one radian.
 
@@ -11,81 +16,88 @@ const STEP_COST = 0.8;
 const OFFSET_WEIGHT = 0.001;
 
 /** Per squared metre from a boundary to its marker; separates neighbours such as A and D. */
-const MARKER_DISTANCE_WEIGHT = 0.01;
+const MARKER_DISTANCE_WEIGHT = 0.025;
 
 /** Separates a roughly drawn figure from a line that is no figure. */
 const FREEFORM_COST_PER_M = 0.12;
 
-/** Keeps the rough end of a figure from becoming a step of its own. */
+/** Separates a short, rough figure from a short line that is no figure. */
 export const FREEFORM_STEP_COST = 1.5;
 
-/** Makes a step without a figure end at a corner. */
-const SKIPPED_CORNER_COST = 5;
-
-/** Keeps a bowed line or a smooth curve from being cut at a slight corner. */
-const WEAK_CORNER_COST = 2;
-
-/** Keeps a rough circle from being read as two half circles. */
-const HALF_CIRCLE_COST = 0.4;
+/** Keeps a smooth curve from being cut where a part of it resembles a figure. */
+const SMOOTH_FREEFORM_CUT_COST = 6;
 
 /** Keeps a bowed line from being cut where it only grazes the track or the centre line. */
-const SMOOTH_CHANGE_COST = 0.3;
+const SMOOTH_LINE_CUT_COST = 1;
 
-/** A line is not compared with a template that is longer or shorter by more than this factor. */
-const MAX_LENGTH_RATIO = 1.4;
+/** Keeps a bowed line from being cut into two lines at a slight corner. */
+const WEAK_CORNER_COST = 2;
 
-/** Allows for ends that miss their markers, which changes a short step's length the most. */
-const LENGTH_TOLERANCE_M = 6;
+/** Makes a step end at a sharp corner. */
+const SKIPPED_CORNER_COST = 3.2;
 
-/**
- * Compares `line` from `start` to `end` with `template`, at equal fractions of their lengths. The
- * change of the offset between them measures the shape, and the offset itself the position.
- */
+/** A corner within this many samples of a figure's end is the turn into or out of the figure. */
+const END_TURN_SAMPLE_COUNT = 6;
+
+/** Keeps a rounded corner or a loop of a serpentine from being read as a half circle. */
+const HALF_CIRCLE_COST = 1.2;
+
+/** Separates a circle that overshoots from a circle followed by a step to the next marker. */
+const UNCLOSED_CIRCLE_COST = 2;
+
+/** Discounts the errors of a circle, so that an oval is still one. */
+const CIRCLE_ERROR_WEIGHT = 0.6;
+
+/** Discounts the errors of a serpentine, in which one uneven loop shifts all the later ones. */
+const SERPENTINE_ERROR_WEIGHT = 0.3;
+
+function getFigureCost(
+  kind: Figure['kind'],
+  error: number,
+  cornerCost: number,
+  isClosed: boolean,
+): number {
+  switch (kind) {
+    case 'line':
+    case 'deviation':
+      return error + cornerCost;
+    case 'halfCircle':
+      return error + cornerCost + HALF_CIRCLE_COST;
+    case 'circle':
+      return (
+        error * CIRCLE_ERROR_WEIGHT +
+        cornerCost +
+        (isClosed ? 0 : UNCLOSED_CIRCLE_COST)
+      );
+    // Tight turns are part of a serpentine and of the track.
+    case 'serpentine':
+      return error * SERPENTINE_ERROR_WEIGHT;
+    case 'track':
+      return error;
+  }
+}
+
+/** Returns the cost of reading `line` from `start` to `end` as `template`, or Infinity. */
 export function getTemplateCost(
-  {samples, spacingM}: SampledLine,
+  line: SampledLine,
   start: Boundary,
   end: Boundary,
   template: Template,
 ): number {
-  const lengthM = (end.index - start.index) * spacingM;
-  if (
-    Math.max(lengthM, template.lengthM) >
-    Math.min(lengthM, template.lengthM) * MAX_LENGTH_RATIO + LENGTH_TOLERANCE_M
-  ) {
+  const errors = compareTemplate(line, start.index, end.index, template);
+  if (!errors) {
     return Infinity;
   }
-  const segmentCount = template.points.length - 1;
-  let squaredOffsetSum = 0;
-  let squaredChangeSum = 0;
-  let previousX = 0;
-  let previousY = 0;
-  // This loop dominates the running time, so it interpolates without allocating points.
-  for (let index = 0; index <= segmentCount; index++) {
-    const position =
-      start.index + ((end.index - start.index) * index) / segmentCount;
-    const before = samples[Math.floor(position)];
-    const after = samples[Math.ceil(position)];
-    const fraction = position % 1;
-    const offsetX =
-      before.x + (after.x - before.x) * fraction - template.points[index].x;
-    const offsetY =
-      before.y + (after.y - before.y) * fraction - template.points[index].y;
-    squaredOffsetSum += offsetX * offsetX + offsetY * offsetY;
-    if (index > 0) {
-      const changeX = offsetX - previousX;
-      const changeY = offsetY - previousY;
-      squaredChangeSum += changeX * changeX + changeY * changeY;
-    }
-    previousX = offsetX;
-    previousY = offsetY;
-  }
-  const shapeCost = (squaredChangeSum * segmentCount) / lengthM;
-  const positionCost =
-    (OFFSET_WEIGHT * squaredOffsetSum * lengthM) / template.points.length;
-  return (
-    shapeCost +
-    positionCost +
-    (template.figure?.kind === 'halfCircle' ? HALF_CIRCLE_COST : 0)
+  const cornerCount = countSharpCorners(
+    line,
+    start.index + END_TURN_SAMPLE_COUNT,
+    end.index - END_TURN_SAMPLE_COUNT,
+  );
+  return getFigureCost(
+    template.figure.kind,
+    errors.shapeError + OFFSET_WEIGHT * errors.positionError,
+    cornerCount * SKIPPED_CORNER_COST,
+    start.marker === end.marker,
   );
 }
 
@@ -99,35 +111,40 @@ export function getFreeformCost(
 }
 
 /** Returns the cost of continuing a step without a figure through `boundary`. */
-export function getSkipCost(boundary: Boundary): number {
-  return SKIPPED_CORNER_COST * boundary.cornerStrength;
+export function getSkipCost({corner}: Boundary): number {
+  return corner?.isSharp ? SKIPPED_CORNER_COST : 0;
+}
+
+/** Returns the surcharge for a cut at `boundary` if the line were perfectly smooth there. */
+function getSmoothCutCost(
+  {marker, corner}: Boundary,
+  before: StepCategory,
+  after: StepCategory,
+): number {
+  if (before === 'freeform' || after === 'freeform') {
+    return SMOOTH_FREEFORM_CUT_COST;
+  }
+  if ((before === 'track' || after === 'track') && isCornerMarker(marker)) {
+    return 0;
+  }
+  if (before !== after || after === 'curve') {
+    return before === 'line' || after === 'line' ? SMOOTH_LINE_CUT_COST : 0;
+  }
+  return corner ? WEAK_CORNER_COST : Infinity;
 }
 
 /** Returns the cost of a cut at `boundary`, or Infinity when no rule ends a step there. */
 export function getCutCost(
   line: SampledLine,
   boundary: Boundary,
-  categoryBefore: StepCategory,
-  categoryAfter: StepCategory,
+  before: StepCategory,
+  after: StepCategory,
 ): number {
-  const {index, marker, cornerStrength} = boundary;
-  const smoothness = 1 - cornerStrength;
-  const cost =
+  const smoothness = 1 - (boundary.corner?.strength ?? 0);
+  const distanceM = getDistance(line.samples[boundary.index], boundary.marker);
+  const distanceCost = MARKER_DISTANCE_WEIGHT * distanceM * distanceM;
+  return (
     STEP_COST +
-    smoothness *
-      MARKER_DISTANCE_WEIGHT *
-      getDistance(line.samples[index], marker) ** 2;
-  const isFigureChange =
-    categoryBefore !== categoryAfter || categoryAfter === 'curve';
-  const isArenaCorner =
-    (categoryBefore === 'track' || categoryAfter === 'track') &&
-    CORNER_LETTERS.includes(marker.letter);
-  if (isArenaCorner) {
-    return cost;
-  }
-  if (isFigureChange) {
-    const hasOpenStep = categoryBefore === 'open' || categoryAfter === 'open';
-    return hasOpenStep ? cost + smoothness * SMOOTH_CHANGE_COST : cost;
-  }
-  return cornerStrength > 0 ? cost + smoothness * WEAK_CORNER_COST : Infinity;
+    smoothness * (distanceCost + getSmoothCutCost(boundary, before, after))
+  );
 }

@@ -1,55 +1,45 @@
 import type {ArenaLayout, Marker} from '../arena/arenaLayout';
 import {findNearestMarker} from '../arena/arenaPosition.worklet';
-import type {Point} from '../geometry/point.worklet';
 import {findMarkerApproaches} from '../path/findMarkerApproaches';
-import {findCorners} from './findCorners';
+import type {Corner} from './findCorners';
+import type {SampledLine} from './sampleLine';
 
-/** Within this length of an end, a corner at that end's marker is the hook of a landing finger. */
-const MAX_HOOK_LENGTH_M = 12;
-
-/** A line drawn without a pause, resampled evenly. */
-export interface SampledLine {
-  samples: Point[];
-  spacingM: number;
-}
+/** Within this length of an end, a turn at that end's marker is the hook of a landing finger. */
+const MAX_HOOK_LENGTH_M = 7;
 
 /** A sample at which a step may start or end. */
 export interface Boundary {
   index: number;
   marker: Marker;
-  /** From 0, a smooth line, to 1, a certain corner. */
-  cornerStrength: number;
+  corner?: Corner;
 }
 
 /** Returns the two ends of a line, its corners and its closest approaches to markers, in order. */
 export function findBoundaries(
-  {samples, spacingM}: SampledLine,
+  {samples, spacingM, corners}: SampledLine,
   layout: ArenaLayout,
 ): Boundary[] {
-  const endIndex = samples.length - 1;
-  const buildBoundary = (index: number, cornerStrength: number): Boundary => ({
+  const buildBoundary = (index: number, corner?: Corner): Boundary => ({
     index,
     marker: findNearestMarker(samples[index], layout),
-    cornerStrength,
+    corner,
   });
-  const ends = [buildBoundary(0, 0), buildBoundary(endIndex, 0)];
-  const isHook = (corner: Boundary): boolean =>
-    ends.some(
-      end =>
-        end.marker === corner.marker &&
-        Math.abs(end.index - corner.index) * spacingM < MAX_HOOK_LENGTH_M,
-    );
-  const corners = findCorners(samples)
-    .map(({index, strength}) => buildBoundary(index, strength))
-    .filter(corner => !isHook(corner));
-  const approaches = findMarkerApproaches(samples, spacingM, layout)
-    .filter(({closestIndex}) => closestIndex > 0 && closestIndex < endIndex)
-    .map(({closestIndex, marker}) => ({
-      index: closestIndex,
-      marker,
-      cornerStrength: 0,
-    }));
-  return [...ends, ...corners, ...approaches].sort(
-    (first, second) => first.index - second.index,
+  const first = buildBoundary(0);
+  const last = buildBoundary(samples.length - 1);
+  const belongsToEnd = ({index, marker}: Boundary, end: Boundary): boolean =>
+    index === end.index ||
+    (marker === end.marker &&
+      Math.abs(index - end.index) * spacingM < MAX_HOOK_LENGTH_M);
+  const approaches = findMarkerApproaches(samples, spacingM, layout).map(
+    ({closestIndex, marker}) => ({index: closestIndex, marker}),
   );
+  const innerBoundaries = corners
+    .map(corner => buildBoundary(corner.index, corner))
+    .concat(approaches)
+    .filter(
+      boundary =>
+        !belongsToEnd(boundary, first) && !belongsToEnd(boundary, last),
+    )
+    .sort((left, right) => left.index - right.index);
+  return [first, ...innerBoundaries, last];
 }

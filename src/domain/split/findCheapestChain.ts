@@ -6,18 +6,12 @@ import {
   getSkipCost,
   getTemplateCost,
 } from './costs';
-import {
-  findBoundaries,
-  type Boundary,
-  type SampledLine,
-} from './findBoundaries';
-import {
-  getTemplates,
-  getUnclosedCircleTemplates,
-  type StepCategory,
-  type StepLabel,
-} from './templates';
+import {findBoundaries, type Boundary} from './findBoundaries';
+import type {SampledLine} from './sampleLine';
+import {getTemplates, getUnclosedCircleTemplates} from './templates';
+import type {StepCategory, StepLabel} from './types';
 
+/** Separates a step from the gap between two boundaries at one turn. */
 const MIN_STEP_LENGTH_M = 3;
 
 /** The longest figure is a serpentine of five loops, at 257 m. The limit keeps the search linear. */
@@ -120,12 +114,12 @@ function findFreeformChain(
 ): ChainStep {
   const start = lastNode.boundary;
   const lengthCost = getFreeformCost(line, start, end);
-  const {previous, cost} = findPredecessor(line, lastNode, 'open');
+  const {previous, cost} = findPredecessor(line, lastNode, 'freeform');
   const chains: ChainStep[] = [
     {
       start,
       end,
-      category: 'open',
+      category: 'freeform',
       cost: cost + FREEFORM_STEP_COST + lengthCost,
       previous,
     },

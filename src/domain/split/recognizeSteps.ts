@@ -1,20 +1,12 @@
 import type {ArenaLayout} from '../arena/arenaLayout';
 import {getDistance, type Point} from '../geometry/point.worklet';
-import {
-  dividePolyline,
-  getCumulativeDistances,
-  slicePolyline,
-} from '../geometry/polyline';
+import {getCumulativeDistances, slicePolyline} from '../geometry/polyline';
 import {findCheapestChain} from './findCheapestChain';
-import type {StepLabel} from './templates';
+import {sampleLine} from './sampleLine';
+import type {StepLabel} from './types';
 
 /** Movement below this distance is the jitter of a resting finger, which would add false length. */
 const JITTER_DISTANCE_M = 0.6;
-
-const SAMPLE_SPACING_M = 1;
-
-/** Bounds the time for a scribble. A whole test in one stroke has about 1,500 samples. */
-const MAX_SEGMENT_COUNT = 20000;
 
 interface RecognizedStep extends StepLabel {
   points: Point[];
@@ -45,13 +37,7 @@ export function recognizeSteps(
 ): RecognizedStep[] {
   const path = removeJitter(points);
   const distancesM = getCumulativeDistances(path);
-  const lengthM = distancesM[path.length - 1];
-  const segmentCount = Math.min(
-    Math.floor(lengthM / SAMPLE_SPACING_M) + 1,
-    MAX_SEGMENT_COUNT,
-  );
-  const spacingM = lengthM / segmentCount;
-  const line = {samples: dividePolyline(path, segmentCount), spacingM};
+  const line = sampleLine(path);
   return findCheapestChain(line, layout).map(({start, end, label}) => ({
     // Labels are copied because their templates are cached.
     markers: [
@@ -60,8 +46,8 @@ export function recognizeSteps(
     ...(label?.figure && {figure: {...label.figure}}),
     points: slicePolyline(
       path,
-      start.index * spacingM,
-      end.index * spacingM,
+      start.index * line.spacingM,
+      end.index * line.spacingM,
       distancesM,
     ),
   }));

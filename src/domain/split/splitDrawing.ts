@@ -14,12 +14,17 @@ export function splitDrawing(
   arenaSize: ArenaSize,
 ): StepProposal[] {
   const layout = ARENA_LAYOUTS[arenaSize];
-  return cutAtPauses(strokes, layout).flatMap(({points, color, dash}) =>
-    recognizeSteps(points, layout).map(step => ({
-      ...step,
-      points: simplifyPath(step.points),
-      color,
-      dash,
-    })),
+  return cutAtPauses(strokes, layout).flatMap(
+    ({points, trailingPoints, color, dash}) =>
+      recognizeSteps(points, layout).map((step, index, steps) => ({
+        ...step,
+        points: simplifyPath(
+          index === steps.length - 1
+            ? step.points.concat(trailingPoints)
+            : step.points,
+        ),
+        color,
+        dash,
+      })),
   );
 }

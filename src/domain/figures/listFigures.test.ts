@@ -1,0 +1,37 @@
+import {listFigures} from './listFigures';
+
+function listValues(letters, property) {
+  const figures = listFigures([...letters], 'large');
+  return [...new Set(figures.map(figure => figure[property]))];
+}
+
+it('offers circles of 10 to 40 m at B', () => {
+  expect(listValues('B', 'diameterM')).toEqual([10, 15, 20, 25, 30, 35, 40]);
+});
+
+it.each(['K', 'X'])(
+  'offers only the circles that fit the arena at %s',
+  letter => {
+    expect(listValues(letter, 'diameterM')).toEqual([10, 15, 20]);
+  },
+);
+
+it('offers both sides for a circle on the centre line', () => {
+  expect(listValues('X', 'side')).toEqual(['E', 'B']);
+});
+
+it('sizes a half circle by the distance between its markers', () => {
+  expect(listValues('VL', 'diameterM')).toEqual([20]);
+});
+
+it('offers serpentines of 3 to 5 loops from A to C', () => {
+  expect(listValues('AC', 'loopCount')).toEqual([3, 4, 5]);
+});
+
+it('limits the depth of a deviation to half its length', () => {
+  expect(listValues('HS', 'depthM')).toEqual([5, 10]);
+});
+
+it.each(['KM', 'AXC'])('offers nothing for %s', letters => {
+  expect(listFigures([...letters], 'large')).toEqual([]);
+});

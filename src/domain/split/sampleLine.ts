@@ -1,0 +1,54 @@
+import type {Point} from '../geometry/point.worklet';
+import {dividePolyline, getPolylineLength} from '../geometry/polyline';
+import {findCorners, type Corner} from './findCorners';
+
+const SAMPLE_SPACING_M = 1;
+
+/** Bounds the time for a scribble. A whole test in one stroke has about 1,500 samples. */
+const MAX_SEGMENT_COUNT = 20000;
+
+/** A line drawn without a pause, resampled evenly. */
+export interface SampledLine {
+  samples: Point[];
+  spacingM: number;
+  corners: Corner[];
+  /** For each sample, the number of sharp corners up to and including it. */
+  sharpCornerCounts: number[];
+}
+
+/** Resamples `points`, of which there are at least two, and finds their corners. */
+export function sampleLine(points: Point[]): SampledLine {
+  const lengthM = getPolylineLength(points);
+  const segmentCount = Math.min(
+    Math.floor(lengthM / SAMPLE_SPACING_M) + 1,
+    MAX_SEGMENT_COUNT,
+  );
+  const samples = dividePolyline(points, segmentCount);
+  const corners = findCorners(samples);
+  const sharpIndices = new Set(
+    corners.filter(corner => corner.isSharp).map(corner => corner.index),
+  );
+  const sharpCornerCounts = [0];
+  for (let index = 1; index < samples.length; index++) {
+    sharpCornerCounts.push(
+      sharpCornerCounts[index - 1] + (sharpIndices.has(index) ? 1 : 0),
+    );
+  }
+  return {
+    samples,
+    spacingM: lengthM / segmentCount,
+    corners,
+    sharpCornerCounts,
+  };
+}
+
+/** Counts the sharp corners after `fromIndex`, up to and including `toIndex`. */
+export function countSharpCorners(
+  {sharpCornerCounts}: SampledLine,
+  fromIndex: number,
+  toIndex: number,
+): number {
+  return fromIndex < toIndex
+    ? sharpCornerCounts[toIndex] - sharpCornerCounts[fromIndex]
+    : 0;
+}
