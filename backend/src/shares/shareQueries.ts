@@ -1,5 +1,6 @@
 import type {Pool, PoolClient} from 'pg';
 
+import {MAX_LIVE_SHARES} from '../../../src/domain/sharing/protocol';
 import type {Snapshot} from '../../../src/domain/snapshot/snapshotSchema';
 
 interface ShareSummaryRow {
@@ -12,25 +13,38 @@ interface ShareSummaryRow {
   createdAt: Date;
 }
 
+interface InsertResult {
+  isInserted: boolean;
+  /** The owner's live shares before the insert, or null if the account is deleted. */
+  previousShareCount: number | null;
+}
+
 const REVOKE_OWNED_SHARES_SQL = `
   UPDATE shares
   SET revoked = true, owner_id = NULL, test_snapshot = NULL, test_id = NULL,
       test_name = NULL, test_updated_at = NULL, arena_size = NULL, step_count = NULL
   WHERE owner_id = $1`;
 
-/** Returns false, and stores nothing, if `code` has been issued before. */
+/** Stores nothing if `code` has been issued before, or the owner is deleted or has `MAX_LIVE_SHARES`. */
 export async function insertShare(
-  client: PoolClient,
+  pool: Pool,
   ownerId: string,
   code: string,
   snapshot: Snapshot,
-): Promise<boolean> {
+): Promise<InsertResult> {
   const {schemaVersion, test, steps} = snapshot;
-  const {rowCount} = await client.query(
-    `INSERT INTO shares (code, owner_id, test_snapshot, test_id, test_name,
-                         test_updated_at, arena_size, step_count, schema_version)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
-     ON CONFLICT (code) DO NOTHING`,
+  const {rows} = await pool.query<InsertResult>(
+    `WITH owner AS (SELECT lock_and_count_shares($2) AS share_count),
+     inserted AS (
+       INSERT INTO shares (code, owner_id, test_snapshot, test_id, test_name,
+                           test_updated_at, arena_size, step_count, schema_version)
+       SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9 FROM owner WHERE share_count < $10
+       ON CONFLICT (code) DO NOTHING
+       RETURNING code
+     )
+     SELECT EXISTS (SELECT FROM inserted) AS "isInserted",
+            share_count AS "previousShareCount"
+     FROM owner`,
     [
       code,
       ownerId,
@@ -41,20 +55,10 @@ export async function insertShare(
       test.arenaSize,
       steps.length,
       schemaVersion,
+      MAX_LIVE_SHARES,
     ],
   );
-  return rowCount === 1;
-}
-
-export async function countLiveShares(
-  client: PoolClient,
-  ownerId: string,
-): Promise<number> {
-  const {rows} = await client.query<{count: number}>(
-    'SELECT count(*)::integer FROM shares WHERE owner_id = $1',
-    [ownerId],
-  );
-  return rows[0].count;
+  return rows[0];
 }
 
 /** Returns the response body for a live share. PostgreSQL builds it, so the snapshot is not parsed again. */

@@ -61,17 +61,18 @@ export function createSharesRouter(pool: Pool): Router {
 
   router.delete('/shares/:code', authenticate, async (request, response) => {
     const requester = getRequester(request, response);
+    const code = parseShareCode(request.params.code);
+    // An owner can always stop sharing: the limit applies to other codes only.
+    if (code && (await revokeShare(pool, requester.accountId, code))) {
+      response.status(204).end();
+      return;
+    }
     await enumerationLimit.runAttempt(requester, async () => {
-      const code = parseShareCode(request.params.code) ?? throwNotFound();
-      if (await revokeShare(pool, requester.accountId, code)) {
-        return;
-      }
-      if (await isShareLive(pool, code)) {
+      if (code && (await isShareLive(pool, code))) {
         throw new ClientError('forbidden', 'share belongs to another account');
       }
       throwNotFound();
     });
-    response.status(204).end();
   });
 
   return router;
