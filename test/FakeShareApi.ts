@@ -154,6 +154,7 @@ export class FakeShareApi implements ShareApi {
     await this.applyFailure('deleteAccount');
     const {userId, email} = this.requireSession(token);
     this.userIdsByEmail.delete(email);
+    this.remainingAttemptsByEmail.delete(email);
     this.sessions = this.sessions.filter(session => session.userId !== userId);
     this.liveShares = this.liveShares.filter(share => share.ownerId !== userId);
   }

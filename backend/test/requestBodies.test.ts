@@ -1,0 +1,123 @@
+import {buildSnapshot} from '../../test/contract/buildSnapshot';
+import {createSignedInClient, setUpBackend} from './support/suiteBackend';
+
+const INVALID_RESPONSE = {
+  status: 400,
+  type: 'application/json',
+  body: {error: 'invalid', message: expect.any(String)},
+};
+
+setUpBackend();
+
+let client;
+
+beforeAll(async () => {
+  client = await createSignedInClient();
+});
+
+describe("users' text", () => {
+  it.each([
+    'O\'Neill\'s "best" test',
+    "'); DROP TABLE shares; --",
+    '🐴 Kür 👩‍👩‍👧',
+    'Выездка 馬場馬術 ترويض',
+    '<b>Novice</b> &amp; more',
+    ' back\\slash \\u0000 $1\n',
+    'NUL \0 inside',
+    'lone high \ud83d surrogate',
+    'lone low \udc34 surrogate',
+  ])('returns %j unchanged', async text => {
+    const snapshot = buildSnapshot({
+      test: {id: text, name: text, notes: text},
+      step: {testId: text, text, notes: text},
+    });
+
+    const code = await client.publishShare(snapshot);
+
+    expect((await client.getShare(code)).body).toMatchObject({
+      name: text,
+      snapshot,
+    });
+    expect((await client.listShares()).body[0]).toMatchObject({
+      name: text,
+      testId: text,
+    });
+  });
+});
+
+describe('an invalid request', () => {
+  it.each(['', '{"test":', 'null', '[]', '{}', '{"a":"\0"}'])(
+    'gets 400 for the body %j',
+    async body => {
+      expect(await client.postShare(body)).toMatchObject(INVALID_RESPONSE);
+    },
+  );
+
+  it.each([
+    ['Content-Type', 'text/plain'],
+    ['Content-Type', 'application/json; charset=latin1'],
+    ['Content-Encoding', 'gzip'],
+  ])('gets 400 for the wrong header %s: %s', async (name, value) => {
+    const response = await client
+      .postShare(JSON.stringify(buildSnapshot()))
+      .set(name, value);
+
+    expect(response).toMatchObject(INVALID_RESPONSE);
+  });
+
+  it('gets a message that names the invalid field', async () => {
+    const {body} = await client.postShare(
+      buildSnapshot({test: {name: 'x'.repeat(81)}}),
+    );
+
+    expect(body.message).toBe('body.test.name: expected at most 80 characters');
+  });
+
+  it('gets 400 for 600,000 invalid steps', async () => {
+    const steps = Array(600000).fill({});
+
+    const response = await client.postShare({...buildSnapshot(), steps});
+
+    expect(response).toMatchObject(INVALID_RESPONSE);
+  });
+
+  it('gets 400 for a lone surrogate in the URL', async () => {
+    expect(await client.getShare('%ED%A0%80')).toMatchObject(INVALID_RESPONSE);
+  });
+
+  it('gets 404 as JSON for an unknown route', async () => {
+    expect(await client.sendRequest('get', '/accounts')).toMatchObject({
+      status: 404,
+      body: {error: 'notFound'},
+    });
+  });
+});
+
+describe('the body size limit', () => {
+  it.each(['/shares', '/auth/request', '/auth/verify'])(
+    'responds to over 2 MB at %s with 413 as JSON',
+    async path => {
+      const body = {padding: 'x'.repeat(2 * 1024 * 1024)};
+
+      expect(await client.sendRequest('post', path, body)).toMatchObject({
+        status: 413,
+        body: {error: 'tooLarge'},
+      });
+    },
+  );
+
+  it('admits a test that is at every limit', async () => {
+    const snapshot = buildSnapshot({
+      stepCount: 120,
+      test: {name: '馬'.repeat(80), notes: '馬'.repeat(500)},
+      step: {
+        text: '馬'.repeat(300),
+        notes: '馬'.repeat(500),
+        markers: Array(20).fill('X'),
+      },
+      path: {points: Array(500).fill({x: 39.99, y: 99.99})},
+    });
+
+    expect((await client.postShare(snapshot)).status).toBe(201);
+  });
+});
