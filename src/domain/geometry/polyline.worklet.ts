@@ -2,7 +2,7 @@ import {clampNumber, interpolatePoint, type Point} from './point.worklet';
 
 /** Returns the largest index whose value is at most `value`, or 0 when there is none. */
 export function findIntervalIndex(
-  sortedValues: number[],
+  sortedValues: ArrayLike<number>,
   value: number,
 ): number {
   'worklet';

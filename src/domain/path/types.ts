@@ -18,3 +18,8 @@ export interface Path {
   /** The figure that generated `points`, or that a drawn path was recognised as. */
   figure?: Figure;
 }
+
+/** Anything drawn on the arena: a step's path or a part of a stroke. */
+export interface Line extends LineStyle {
+  points: Point[];
+}

@@ -1,12 +1,10 @@
 import type {ArenaLayout} from '../arena/arenaLayout';
 import {clampToArena} from '../arena/arenaPosition.worklet';
 import {findRestIndices} from '../drawing/pauses.worklet';
+import {isTap, isWithinRadius} from '../drawing/strokes';
 import type {Stroke} from '../drawing/types';
 import {getDistance, type Point} from '../geometry/point.worklet';
 import type {LineStyle} from '../path/types';
-
-/** Separates a tap or a long press from a line. */
-const TAP_RADIUS_M = 1;
 
 /** Separates a slip of the finger from the shortest movement. */
 const SHORT_SEGMENT_RADIUS_M = 3;
@@ -19,11 +17,6 @@ interface Segment extends LineStyle {
   points: Point[];
   /** A short segment that follows. It extends the last step without affecting its recognition. */
   trailingPoints: Point[];
-}
-
-/** Measures from the first point, since the jitter of a resting finger adds length without travel. */
-function isWithinRadius({points}: Segment, radiusM: number): boolean {
-  return points.every(point => getDistance(points[0], point) < radiusM);
 }
 
 function isShort(segment: Segment): boolean {
@@ -103,6 +96,6 @@ function joinShortSegments(segments: Segment[]): Segment[] {
 export function cutAtPauses(strokes: Stroke[], layout: ArenaLayout): Segment[] {
   const segments = strokes
     .flatMap(stroke => cutStroke(stroke, layout))
-    .filter(segment => !isWithinRadius(segment, TAP_RADIUS_M));
+    .filter(segment => !isTap(segment));
   return joinShortSegments(mergeShortRuns(segments));
 }

@@ -1,0 +1,82 @@
+import {getDistance, type Point} from '../geometry/point.worklet';
+import {isPausedAt, RESUME_DISTANCE_M} from './pauses.worklet';
+import type {Sample} from './types';
+
+/** Separates movement from the sensor noise of a resting finger. */
+const MIN_SAMPLE_SPACING_M = 0.1;
+
+/** Separates the second finger of a pinch from a palm that lands during a stroke. */
+const MAX_PINCH_DELAY_MS = 250;
+
+/** The stroke under the finger. It lives on the UI thread, and these functions mutate it. */
+export interface LiveStroke {
+  touchId: number;
+  /** Also identifies the stroke. Each sample's `timeMs` is relative to it. */
+  startMs: number;
+  samples: Sample[];
+  /** How many samples the JavaScript thread has been sent. */
+  sentCount: number;
+  /** The sample at which the finger rests, until it moves on. A stroke starts at rest. */
+  restIndex: number | undefined;
+  isEnded: boolean;
+}
+
+export function startLiveStroke(
+  touchId: number,
+  point: Point,
+  nowMs: number,
+): LiveStroke {
+  'worklet';
+  return {
+    touchId,
+    startMs: nowMs,
+    samples: [{x: point.x, y: point.y, timeMs: 0}],
+    sentCount: 0,
+    restIndex: 0,
+    isEnded: false,
+  };
+}
+
+export function appendSample(
+  stroke: LiveStroke,
+  point: Point,
+  nowMs: number,
+): void {
+  'worklet';
+  const {samples, restIndex} = stroke;
+  if (getDistance(samples[samples.length - 1], point) < MIN_SAMPLE_SPACING_M) {
+    return;
+  }
+  samples.push({x: point.x, y: point.y, timeMs: nowMs - stroke.startMs});
+  if (
+    restIndex !== undefined &&
+    getDistance(samples[restIndex], point) > RESUME_DISTANCE_M
+  ) {
+    stroke.restIndex = undefined;
+  }
+}
+
+/** Returns true once for each pause. */
+export function detectPause(stroke: LiveStroke, nowMs: number): boolean {
+  'worklet';
+  const isNewPause =
+    stroke.restIndex === undefined &&
+    isPausedAt(stroke.samples, nowMs - stroke.startMs);
+  if (isNewPause) {
+    stroke.restIndex = stroke.samples.length - 1;
+  }
+  return isNewPause;
+}
+
+export function takeUnsentSamples(stroke: LiveStroke): Sample[] {
+  'worklet';
+  const unsentSamples = stroke.samples.slice(stroke.sentCount);
+  stroke.sentCount = stroke.samples.length;
+  return unsentSamples;
+}
+
+/** A second finger starts a pinch if the first has only just landed or has not moved. */
+export function canBecomePinch(stroke: LiveStroke, nowMs: number): boolean {
+  'worklet';
+  return stroke.restIndex === 0 || nowMs - stroke.startMs < MAX_PINCH_DELAY_MS;
+}

@@ -1,0 +1,69 @@
+import {ARENA_LAYOUTS, hasMarker, type ArenaSize} from '../arena/arenaLayout';
+import {mapToArena} from '../arena/mapToArena';
+import type {Path} from '../path/types';
+import {adaptFigure} from '../steps/chooseFigure';
+import {buildStepPath} from '../steps/stepPath';
+import type {StepContext} from '../steps/types';
+import type {DressageTest, Step} from './types';
+
+export interface BlockingStep {
+  step: Step;
+  stepIndex: number;
+  /** Empty when the step blocks the change only by being drawn beyond the new arena's length. */
+  missingLetters: string[];
+}
+
+export function findBlockingSteps(
+  test: DressageTest,
+  arenaSize: ArenaSize,
+): BlockingStep[] {
+  const layout = ARENA_LAYOUTS[arenaSize];
+  return test.steps.flatMap((step, stepIndex) => {
+    const missingLetters = [...new Set(step.markers)].filter(
+      letter => !hasMarker(letter, layout),
+    );
+    const isDrawnBeyond =
+      step.path?.source === 'drawn' &&
+      step.path.points.some(point => point.y > layout.lengthM);
+    return missingLetters.length > 0 || isDrawnBeyond
+      ? [{step, stepIndex, missingLetters}]
+      : [];
+  });
+}
+
+function convertPath(
+  {markers, gait, path}: Step,
+  fromSize: ArenaSize,
+  context: StepContext,
+): Path | undefined {
+  const figure = adaptFigure(path?.figure, markers, context);
+  const isFigureLost = path?.figure !== undefined && figure === undefined;
+  return path && (path.source === 'drawn' || isFigureLost)
+    ? {
+        points: mapToArena(path.points, fromSize, context.arenaSize),
+        source: 'drawn',
+        figure,
+      }
+    : buildStepPath({markers, gait, figure}, context);
+}
+
+/** Rebuilds generated paths and maps drawn ones. Every marker of `test` must exist in the new arena. */
+export function changeArenaSize(
+  test: DressageTest,
+  arenaSize: ArenaSize,
+): DressageTest {
+  if (arenaSize === test.arenaSize) {
+    return test;
+  }
+  const steps: Step[] = [];
+  for (const step of test.steps) {
+    steps.push({
+      ...step,
+      path: convertPath(step, test.arenaSize, {
+        arenaSize,
+        previousSteps: steps,
+      }),
+    });
+  }
+  return {...test, arenaSize, steps};
+}

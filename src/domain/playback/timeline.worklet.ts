@@ -1,0 +1,55 @@
+import {clampNumber, roundPoint, type Point} from '../geometry/point.worklet';
+import {findIntervalIndex} from '../geometry/polyline.worklet';
+import type {Timeline} from './types';
+
+/** Bounds the work per frame. The longest figure, a serpentine of 5 loops, has about 260 keyframes. */
+const MAX_TRAIL_POINT_COUNT = 400;
+
+interface CarriagePose extends Point {
+  horseHeading: number;
+  carriageHeading: number;
+}
+
+export function getPoseAtTime(timeline: Timeline, timeS: number): CarriagePose {
+  'worklet';
+  const {timesS} = timeline;
+  const index = findIntervalIndex(timesS, timeS);
+  const nextIndex = Math.min(index + 1, timesS.length - 1);
+  const intervalS = timesS[nextIndex] - timesS[index];
+  const fraction =
+    intervalS > 0 ? clampNumber((timeS - timesS[index]) / intervalS, 0, 1) : 0;
+  const interpolate = (values: Float64Array): number =>
+    values[index] + (values[nextIndex] - values[index]) * fraction;
+  return {
+    x: interpolate(timeline.xs),
+    y: interpolate(timeline.ys),
+    horseHeading: interpolate(timeline.horseHeadings),
+    carriageHeading: interpolate(timeline.carriageHeadings),
+  };
+}
+
+/** Returns the part of the leg at `legIndex` that the carriage has driven by `timeS`. */
+export function getTrail(
+  timeline: Timeline,
+  legIndex: number,
+  timeS: number,
+): Point[] {
+  'worklet';
+  const startS = timeline.pathStartsS[legIndex];
+  const endS = clampNumber(
+    timeS,
+    startS,
+    timeline.legStartsS[legIndex + 1] ?? timeline.durationS,
+  );
+  const endIndex = findIntervalIndex(timeline.timesS, endS);
+  const startIndex = Math.max(
+    findIntervalIndex(timeline.timesS, startS),
+    endIndex - MAX_TRAIL_POINT_COUNT,
+  );
+  const points: Point[] = [];
+  for (let index = startIndex; index <= endIndex; index++) {
+    points.push(roundPoint({x: timeline.xs[index], y: timeline.ys[index]}));
+  }
+  points.push(roundPoint(getPoseAtTime(timeline, endS)));
+  return points;
+}
