@@ -1,0 +1,31 @@
+import {z} from 'zod';
+
+/** The version of every record on the device. docs/data-formats.md describes it. */
+const STORAGE_SCHEMA_VERSION = 1;
+
+export type RecordProblem = 'corrupt' | 'newerVersion';
+
+export type ParseResult<Value> =
+  | {value: Value; problem?: undefined}
+  | {value?: undefined; problem: RecordProblem};
+
+const versionSchema = z.object({schemaVersion: z.int().min(1)});
+
+export function serializeRecord(record: object): string {
+  return JSON.stringify({schemaVersion: STORAGE_SCHEMA_VERSION, ...record});
+}
+
+/** Reports a missing record, whose `json` is null, as corrupt. */
+export function parseRecord<Value>(
+  json: string | null,
+  schema: z.ZodType<Value>,
+): ParseResult<Value> {
+  try {
+    const record: unknown = JSON.parse(json ?? '');
+    return versionSchema.parse(record).schemaVersion > STORAGE_SCHEMA_VERSION
+      ? {problem: 'newerVersion'}
+      : {value: schema.parse(record)};
+  } catch {
+    return {problem: 'corrupt'};
+  }
+}

@@ -1,0 +1,15 @@
+import {useDispatch, useSelector, useStore} from 'react-redux';
+
+import type {DressageTest} from 'domain/dressageTest/types';
+
+import {selectTest} from './testSelectors';
+import type {AppDispatch, RootState} from './types';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore<RootState>;
+
+/** The navigator loads the test before it renders a screen that has a `testId`. */
+export function useTest(testId: string): DressageTest {
+  return useAppSelector(state => selectTest(state, testId));
+}
