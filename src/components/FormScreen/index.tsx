@@ -1,0 +1,53 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Header} from 'components/Header';
+import {Screen} from 'components/Screen';
+import {useLayoutSize} from 'hooks/useLayoutSize';
+import {colors, layoutStyles, spacing} from 'theme';
+
+interface Props {
+  title: string;
+  children: ReactNode;
+  /** Buttons that stay at the bottom, above the keyboard. */
+  footer: ReactNode;
+  isNarrow?: boolean;
+}
+
+/** A scrolling form that keeps its focused field and its footer clear of the keyboard. */
+export function FormScreen({
+  title,
+  children,
+  footer,
+  isNarrow = true,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [footerSize, handleFooterLayout] = useLayoutSize();
+  return (
+    <Screen isNarrow={isNarrow}>
+      <Header title={title} />
+      <KeyboardAwareScrollView
+        bottomOffset={(footerSize?.height ?? 0) + spacing.xxl + spacing.lg}
+        keyboardShouldPersistTaps="handled"
+        style={layoutStyles.fill}
+        contentContainerStyle={styles.content}>
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{opened: insets.bottom}}>
+        <View onLayout={handleFooterLayout} style={styles.footer}>
+          {footer}
+        </View>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, gap: spacing.lg, paddingVertical: spacing.sm},
+  footer: {gap: spacing.sm, backgroundColor: colors.background},
+});

@@ -1,0 +1,23 @@
+import type {ReactElement} from 'react';
+
+import {ChipGroup} from 'components/ChipGroup';
+import {GAITS, type Gait} from 'domain/dressageTest/types';
+import {translate} from 'i18n';
+
+const OPTIONS = GAITS.map(gait => ({
+  value: gait,
+  label: translate(`steps.gait.${gait}`),
+}));
+
+export function GaitPicker(props: {
+  value: Gait;
+  onChange(gait: Gait): void;
+}): ReactElement {
+  return (
+    <ChipGroup
+      {...props}
+      label={translate('steps.gaitTitle')}
+      options={OPTIONS}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import Delete from 'lucide-react-native/icons/delete';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {ErrorText} from 'components/ErrorText';
+import {IconButton} from 'components/IconButton';
+import {Text} from 'components/Text';
+import {translate} from 'i18n';
+import {formatMarkers} from 'i18n/format';
+import {fieldStyles, spacing} from 'theme';
+
+interface Props {
+  markers: string[];
+  error?: string;
+  onChange(markers: string[]): void;
+}
+
+/** Shows the letters picked so far, and takes the last one back. */
+export function MarkerField({markers, error, onChange}: Props): ReactElement {
+  const isEmpty = markers.length === 0;
+  const text = isEmpty ? translate('steps.tapLetters') : formatMarkers(markers);
+  return (
+    <View style={fieldStyles.field}>
+      <View
+        style={[fieldStyles.frame, error !== undefined && fieldStyles.invalid]}>
+        <Text
+          aria-label={`${translate('steps.markers')}: ${text}`}
+          variant={isEmpty ? 'caption' : 'markers'}
+          color={isEmpty ? 'secondaryText' : 'highlight'}
+          style={styles.text}>
+          {text}
+        </Text>
+        <IconButton
+          label={translate('steps.removeLastMarker')}
+          icon={Delete}
+          isDisabled={isEmpty}
+          onPress={() => onChange(markers.slice(0, -1))}
+        />
+      </View>
+      <ErrorText message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.md},
+});

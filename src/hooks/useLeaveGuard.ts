@@ -1,0 +1,39 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+
+export interface LeaveGuard {
+  /** True while the screen should ask whether to leave. */
+  isAsking: boolean;
+  cancelLeave(): void;
+  confirmLeave(): void;
+  /** Call before the navigation that follows a save, so that it does not ask. */
+  allowLeave(): void;
+}
+
+/** Intercepts every way out of the screen, Android's back button included, while `hasUnsavedWork`. */
+export function useLeaveGuard(hasUnsavedWork: boolean): LeaveGuard {
+  const navigation = useNavigation();
+  const [pendingAction, setPendingAction] = useState<NavigationAction>();
+  const isLeaveAllowed = useRef(false);
+
+  usePreventRemove(hasUnsavedWork, ({data: {action}}) => {
+    if (isLeaveAllowed.current) {
+      navigation.dispatch(action);
+    } else {
+      setPendingAction(action);
+    }
+  });
+
+  return {
+    isAsking: pendingAction !== undefined,
+    cancelLeave: () => setPendingAction(undefined),
+    confirmLeave: () => pendingAction && navigation.dispatch(pendingAction),
+    allowLeave: () => {
+      isLeaveAllowed.current = true;
+    },
+  };
+}

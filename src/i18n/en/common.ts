@@ -1,0 +1,25 @@
+export const common = {
+  appName: 'Wheeltrack',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  discard: 'Discard',
+  done: 'Done',
+  loading: 'Loading',
+  next: 'Next',
+  previous: 'Previous',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+  tooLong: 'Use at most %{limit} characters',
+  unsavedChanges: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    keep: 'Keep editing',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your saved tests are safe.',
+  },
+};

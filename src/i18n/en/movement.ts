@@ -1,0 +1,22 @@
+/** Suggested step texts. `direction` is "left" or "right". */
+export const movement = {
+  enter: 'Enter at A',
+  centerLine: 'Down the centre line',
+  changeRein: 'Change rein',
+  across: 'Across the arena',
+  returnToTrack: 'Return to the track at %{last}',
+  toCenterLine: 'To the centre line at %{last}',
+  joinTrack: 'Track %{direction}',
+  followTrack: 'Follow the track',
+  circle: 'Circle %{direction} %{diameterM} m',
+  halfCircle: 'Half circle %{direction} %{diameterM} m',
+  serpentine: 'Serpentine, %{loopCount} loops',
+  deviation: '%{depthM} m deviation',
+  halt: 'Halt at %{last}',
+  reinBack: 'Rein back',
+  atMarker: 'At %{last}',
+  loop: 'Loop from %{first} back to %{last}',
+  betweenMarkers: 'From %{first} to %{last}',
+  throughMarkers: 'From %{first} through %{middle} to %{last}',
+  thenHalt: '%{movement}, halt at %{last}',
+};

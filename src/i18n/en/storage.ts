@@ -1,0 +1,30 @@
+export const storage = {
+  writeFailed:
+    'Your latest changes are not saved yet. Free some space, then try again.',
+  openFailed: 'This test can’t be opened',
+  listFailed: 'Your tests can’t be loaded',
+  problem: {
+    corrupt: 'Its saved data is damaged. Nothing has been changed or deleted.',
+    newerVersion: 'Update the app to open this test',
+    readFailed: 'The device’s storage did not answer. Nothing has been lost.',
+  },
+  listNotice: {
+    corrupt: {
+      one: '1 test is damaged and can’t be shown. It has been left as it is.',
+      other:
+        '%{count} tests are damaged and can’t be shown. They have been left as they are.',
+    },
+    newerVersion: {
+      one: 'Update the app to open 1 more test.',
+      other: 'Update the app to open %{count} more tests.',
+    },
+  },
+  drawingProblem: {
+    title: 'Your unfinished drawing can’t be opened',
+    corrupt:
+      'It is damaged. Your saved steps are safe. A new drawing replaces it.',
+    newerVersion:
+      'Update the app to open it. Your saved steps are safe. A new drawing replaces it.',
+    replace: 'Start a new drawing',
+  },
+};

@@ -1,0 +1,54 @@
+import type {LineStyle} from 'domain/path/types';
+
+import {colors, strokeColors} from './colors';
+
+export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
+
+export const radius = {control: 12, card: 18, panel: 24, round: 999};
+
+export const sizes = {
+  touchTarget: 44,
+  control: 48,
+  mainButton: 54,
+  icon: 22,
+  smallIcon: 18,
+  /** The width of a single column of content on a tablet. */
+  column: 600,
+  sidePane: 330,
+};
+
+export const lineWidths = {thumbnail: 1.3, thin: 2.5, regular: 3, bold: 4.5};
+
+export const opacities = {pressed: 0.65, disabled: 0.35};
+
+export const accentShadow = `0 4px 14px ${colors.accentGlow}`;
+
+/** Android ignores a custom font that has a `fontWeight`, so each weight is a family. */
+export const fontFamilies = {
+  regular: 'Nunito-Regular',
+  bold: 'Nunito-Bold',
+  extraBold: 'Nunito-ExtraBold',
+};
+
+export const textVariants = {
+  caption: {fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20},
+  label: {fontFamily: fontFamilies.bold, fontSize: 14, lineHeight: 20},
+  /** A letter or a number in a shape of fixed size. It ignores the system's font size. */
+  symbol: {fontFamily: fontFamilies.extraBold, fontSize: 14, lineHeight: 18},
+  body: {fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22},
+  strong: {fontFamily: fontFamilies.bold, fontSize: 16, lineHeight: 22},
+  markers: {
+    fontFamily: fontFamilies.extraBold,
+    fontSize: 16,
+    lineHeight: 22,
+    letterSpacing: 1,
+  },
+  heading: {fontFamily: fontFamilies.extraBold, fontSize: 18, lineHeight: 24},
+  title: {fontFamily: fontFamilies.extraBold, fontSize: 22, lineHeight: 30},
+  display: {fontFamily: fontFamilies.extraBold, fontSize: 28, lineHeight: 38},
+};
+
+export const defaultLineStyle: LineStyle = {
+  color: strokeColors.red,
+  dash: 'solid',
+};
