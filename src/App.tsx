@@ -1,0 +1,51 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {Provider as StoreProvider} from 'react-redux';
+
+import {ErrorBoundary} from 'components/ErrorBoundary';
+import {ToastProvider} from 'components/Toast';
+import {ServicesContext} from 'hooks/useServices';
+import {RootNavigator} from 'navigation/RootNavigator';
+import {WriteFailureBar} from 'navigation/WriteFailureBar';
+import type {Services} from 'services/types';
+import {createStore} from 'store/createStore';
+import {loadLibrary} from 'store/loadThunks';
+import {colors} from 'theme';
+
+export function App({services}: {services: Services}): ReactElement {
+  const [store] = useState(() => createStore(services));
+
+  useEffect(() => {
+    store.dispatch(loadLibrary());
+  }, [store]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle="light-content" />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <StoreProvider store={store}>
+              <ToastProvider>
+                <ErrorBoundary>
+                  <RootNavigator />
+                </ErrorBoundary>
+                <WriteFailureBar />
+              </ToastProvider>
+            </StoreProvider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: {flex: 1, backgroundColor: colors.background},
+});

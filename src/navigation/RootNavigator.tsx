@@ -1,0 +1,114 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type RouteProp,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+
+import {translate} from 'i18n';
+import {EditDetailsScreen} from 'screens/EditDetails';
+import {FreeSketchboardScreen} from 'screens/FreeSketchboard';
+import {ImportScreen} from 'screens/Import';
+import {NewTestScreen} from 'screens/NewTest';
+import {QuizScreen} from 'screens/Quiz';
+import {ReviewScreen} from 'screens/Review';
+import {SettingsScreen} from 'screens/Settings';
+import {ShareScreen} from 'screens/Share';
+import {SignInScreen} from 'screens/SignIn';
+import {SplitScreen} from 'screens/Split';
+import {StepEditorScreen} from 'screens/StepEditor';
+import {TestDetailScreen} from 'screens/TestDetail';
+import {TestEditorScreen} from 'screens/TestEditor';
+import {TestListScreen} from 'screens/TestList';
+import {TestSketchboardScreen} from 'screens/TestSketchboard';
+import {WrittenViewScreen} from 'screens/WrittenView';
+import {colors} from 'theme';
+
+import {TestLoader} from './TestLoader';
+import type {RootStackParamList} from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const THEME = {
+  ...DarkTheme,
+  colors: {...DarkTheme.colors, background: colors.background},
+};
+
+const LINKING: LinkingOptions<RootStackParamList> = {
+  prefixes: ['wheeltrack://'],
+  config: {
+    initialRouteName: 'TestList',
+    screens: {TestList: '', Import: 'import/:code?'},
+  },
+};
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  title: translate('common.appName'),
+  headerShown: false,
+  // iOS 26 swipes back from anywhere on the screen, which would take over swiping a step or a row of chips.
+  fullScreenGestureEnabled: false,
+};
+
+const DRAWING_OPTIONS: NativeStackNavigationOptions = {gestureEnabled: false};
+
+function renderScreenLayout({
+  route: {params},
+  children,
+}: {
+  route: RouteProp<RootStackParamList>;
+  children: ReactElement;
+}): ReactElement {
+  return params && 'testId' in params ? (
+    <TestLoader testId={params.testId}>{children}</TestLoader>
+  ) : (
+    children
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  return (
+    <NavigationContainer theme={THEME} linking={LINKING}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={renderScreenLayout}>
+        <Stack.Screen name="TestList" component={TestListScreen} />
+        <Stack.Screen
+          name="NewTest"
+          component={NewTestScreen}
+          options={{presentation: 'modal'}}
+        />
+        <Stack.Screen
+          name="FreeSketchboard"
+          component={FreeSketchboardScreen}
+          options={DRAWING_OPTIONS}
+        />
+        <Stack.Screen name="TestDetail" component={TestDetailScreen} />
+        <Stack.Screen name="EditDetails" component={EditDetailsScreen} />
+        <Stack.Screen
+          name="TestSketchboard"
+          component={TestSketchboardScreen}
+          options={DRAWING_OPTIONS}
+        />
+        <Stack.Screen name="Split" component={SplitScreen} />
+        <Stack.Screen name="TestEditor" component={TestEditorScreen} />
+        <Stack.Screen
+          name="StepEditor"
+          component={StepEditorScreen}
+          options={DRAWING_OPTIONS}
+        />
+        <Stack.Screen name="WrittenView" component={WrittenViewScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="Quiz" component={QuizScreen} />
+        <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,62 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useCallback, useEffect, useState, type ReactElement} from 'react';
+
+import {Button} from 'components/Button';
+import {EmptyState} from 'components/EmptyState';
+import {Header} from 'components/Header';
+import {LoadingState} from 'components/LoadingState';
+import {Screen} from 'components/Screen';
+import {translate} from 'i18n';
+import {useAppDispatch, useAppSelector} from 'store/hooks';
+import {openTest, type OpenProblem} from 'store/loadThunks';
+import {selectIsTestOpen} from 'store/testSelectors';
+
+/** Renders a test's screen once the test is open, and its loading or error state until then. */
+export function TestLoader({
+  testId,
+  children,
+}: {
+  testId: string;
+  children: ReactElement;
+}): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const isOpen = useAppSelector(state => selectIsTestOpen(state, testId));
+  const name: string | undefined = useAppSelector(
+    state => state.tests.summaries[testId]?.name,
+  );
+  const [problem, setProblem] = useState<OpenProblem>();
+
+  const loadTest = useCallback(() => {
+    dispatch(openTest(testId)).then(setProblem);
+  }, [dispatch, testId]);
+  useEffect(loadTest, [loadTest]);
+
+  if (isOpen) {
+    return children;
+  }
+  // The test has been deleted and its screen is closing.
+  if (name === undefined) {
+    return null;
+  }
+  return (
+    <Screen>
+      <Header title={name} />
+      {problem ? (
+        <EmptyState
+          icon={TriangleAlert}
+          title={translate('storage.openFailed')}
+          message={translate(`storage.problem.${problem}`)}>
+          {problem === 'readFailed' && (
+            <Button
+              variant="primary"
+              label={translate('common.retry')}
+              onPress={loadTest}
+            />
+          )}
+        </EmptyState>
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}

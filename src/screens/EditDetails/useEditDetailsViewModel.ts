@@ -1,0 +1,54 @@
+import {useMemo} from 'react';
+
+import {
+  findBlockingSteps,
+  type BlockingStep,
+} from 'domain/dressageTest/changeArenaSize';
+import {useDetailsForm, type DetailsForm} from 'hooks/useDetailsForm';
+import {useLeaveGuard, type LeaveGuard} from 'hooks/useLeaveGuard';
+import type {ScreenProps} from 'navigation/types';
+import {useAppDispatch, useTest} from 'store/hooks';
+import {saveDetails} from 'store/testThunks';
+
+interface EditDetailsViewModel {
+  form: DetailsForm;
+  leaveGuard: LeaveGuard;
+  blockingSteps: BlockingStep[];
+  /** True when only points drawn beyond the new arena's length block the change. */
+  canShrink: boolean;
+  openStep(stepId: string): void;
+  saveAndClose(): void;
+}
+
+export function useEditDetailsViewModel({
+  navigation,
+  route,
+}: ScreenProps<'EditDetails'>): EditDetailsViewModel {
+  const {testId} = route.params;
+  const dispatch = useAppDispatch();
+  const test = useTest(testId);
+  const form = useDetailsForm(test);
+  const leaveGuard = useLeaveGuard(form.hasChanges);
+  const {arenaSize} = form.details;
+  const blockingSteps = useMemo(
+    () => findBlockingSteps(test, arenaSize),
+    [test, arenaSize],
+  );
+
+  return {
+    form,
+    leaveGuard,
+    blockingSteps,
+    canShrink:
+      blockingSteps.length > 0 &&
+      blockingSteps.every(({missingLetters}) => missingLetters.length === 0),
+    openStep: stepId => navigation.navigate('StepEditor', {testId, stepId}),
+    saveAndClose: () => {
+      if (form.validate()) {
+        dispatch(saveDetails(testId, form.details));
+        leaveGuard.allowLeave();
+        navigation.goBack();
+      }
+    },
+  };
+}

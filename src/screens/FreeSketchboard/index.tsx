@@ -1,0 +1,80 @@
+import Save from 'lucide-react-native/icons/save';
+import Scissors from 'lucide-react-native/icons/scissors';
+import type {ReactElement} from 'react';
+
+import {ArenaSizePicker} from 'components/ArenaSizePicker';
+import {Button} from 'components/Button';
+import {Dialog, type DialogContent} from 'components/Dialog';
+import {Sketchboard} from 'components/Sketchboard';
+import {TestNameField} from 'components/TestDetailsFields';
+import {translate} from 'i18n';
+
+import {styles} from './styles';
+import {useFreeSketchboardViewModel} from './useFreeSketchboardViewModel';
+
+export function FreeSketchboardScreen(): ReactElement {
+  const viewModel = useFreeSketchboardViewModel();
+  const {form, leaveGuard, startNaming, saveAsTest} = viewModel;
+  const {arenaSize} = form.details;
+  const saveLabel = translate('sketchboard.free.saveAsTest');
+
+  const nameDialog: DialogContent = {
+    title: saveLabel,
+    body: (
+      <>
+        <TestNameField form={form} autoFocus onSubmitEditing={saveAsTest} />
+        <Button
+          variant="primary"
+          label={translate('sketchboard.splitIntoSteps')}
+          icon={Scissors}
+          onPress={saveAsTest}
+        />
+      </>
+    ),
+  };
+  const leaveDialog: DialogContent = {
+    title: translate('sketchboard.free.leaveTitle'),
+    message: translate('sketchboard.free.leaveMessage'),
+    actions: [
+      {label: saveLabel, variant: 'primary', onPress: startNaming},
+      {
+        label: translate('common.discard'),
+        variant: 'destructive',
+        onPress: leaveGuard.confirmLeave,
+      },
+    ],
+    closeLabel: translate('sketchboard.free.keepDrawing'),
+  };
+  const isDialogOpen = viewModel.isNaming || leaveGuard.isAsking;
+  const dialog = viewModel.isNaming ? nameDialog : leaveDialog;
+
+  return (
+    <>
+      <Sketchboard
+        {...viewModel.boardOptions}
+        title={translate('sketchboard.free.title')}
+        arenaSize={arenaSize}
+        modes={['draw', 'animate']}
+        accessory={
+          <ArenaSizePicker
+            value={arenaSize}
+            onChange={viewModel.changeArenaSize}
+            style={styles.sizePicker}
+          />
+        }
+        drawAction={
+          <Button
+            variant="gradient"
+            label={saveLabel}
+            icon={Save}
+            onPress={startNaming}
+          />
+        }
+      />
+      <Dialog
+        content={isDialogOpen ? dialog : undefined}
+        onClose={viewModel.closeDialog}
+      />
+    </>
+  );
+}

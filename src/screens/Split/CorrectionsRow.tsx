@@ -1,0 +1,80 @@
+import Merge from 'lucide-react-native/icons/merge';
+import Scissors from 'lucide-react-native/icons/scissors';
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Chip} from 'components/Chip';
+import {Dialog} from 'components/Dialog';
+import {buildSplitLetterDialog} from 'components/Dialog/buildSplitLetterDialog';
+import {StepBadge} from 'components/StepBadge';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {listSplitLetters} from 'domain/steps/splitStep';
+import {translate} from 'i18n';
+import {formatMarkers} from 'i18n/format';
+import {layoutStyles} from 'theme';
+
+import {styles} from './styles';
+import type {SplitViewModel} from './useSplitViewModel';
+
+/** The selected step's number and markers, Join previous and Split. */
+export function CorrectionsRow({
+  viewModel,
+  onCorrectMarkers,
+}: {
+  viewModel: SplitViewModel;
+  onCorrectMarkers(): void;
+}): ReactElement {
+  const [isSplitting, setIsSplitting] = useState(false);
+  const {steps, selectedIndex, firstNumber, stepContext} = viewModel;
+  const step = steps[selectedIndex];
+  const markersText = formatMarkers(step.markers);
+
+  function handleSplit(passIndex: number): void {
+    setIsSplitting(false);
+    viewModel.splitAtPass(passIndex);
+  }
+
+  return (
+    <View style={layoutStyles.wrappingRow}>
+      <Touchable
+        aria-label={`${translate('steps.markers')}: ${markersText}`}
+        accessibilityHint={translate('split.correctMarkers')}
+        onPress={onCorrectMarkers}
+        style={styles.markersButton}>
+        <StepBadge number={firstNumber + selectedIndex} color={step.color} />
+        <Text
+          variant="markers"
+          color="highlight"
+          numberOfLines={2}
+          style={layoutStyles.fill}>
+          {markersText}
+        </Text>
+      </Touchable>
+      <View style={layoutStyles.row}>
+        <Chip
+          label={translate('steps.join')}
+          icon={Merge}
+          isDisabled={selectedIndex === 0}
+          onPress={viewModel.joinWithPrevious}
+        />
+        <Chip
+          label={translate('steps.split')}
+          icon={Scissors}
+          onPress={() => setIsSplitting(true)}
+        />
+      </View>
+      <Dialog
+        content={
+          isSplitting
+            ? buildSplitLetterDialog(
+                listSplitLetters(step, stepContext.arenaSize),
+                handleSplit,
+              )
+            : undefined
+        }
+        onClose={() => setIsSplitting(false)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import {usePreventRemove} from '@react-navigation/native';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Undo from 'lucide-react-native/icons/undo-2';
+import {useState, type ReactElement} from 'react';
+
+import {Button} from 'components/Button';
+import {EmptyState} from 'components/EmptyState';
+import {Header} from 'components/Header';
+import {IconButton} from 'components/IconButton';
+import {Screen} from 'components/Screen';
+import {StepList} from 'components/StepList';
+import {TwoPane} from 'components/TwoPane';
+import {translate} from 'i18n';
+import type {ScreenProps} from 'navigation/types';
+import {useScreenClass} from 'theme';
+
+import {FigureView} from './FigureView';
+import {MarkersView} from './MarkersView';
+import {StepView} from './StepView';
+import {useSplitViewModel} from './useSplitViewModel';
+
+export function SplitScreen(props: ScreenProps<'Split'>): ReactElement {
+  const {isTablet} = useScreenClass();
+  const viewModel = useSplitViewModel(props);
+  const {steps, hasProposals} = viewModel;
+  const [correction, setCorrection] = useState<
+    'correctMarkers' | 'changeFigure'
+  >();
+  const closeCorrection = (): void => setCorrection(undefined);
+  // Back closes a correction before it leaves the screen.
+  usePreventRemove(correction !== undefined, closeCorrection);
+
+  if (correction) {
+    const CorrectionView =
+      correction === 'correctMarkers' ? MarkersView : FigureView;
+    return (
+      <Screen isNarrow>
+        <Header title={translate(`split.${correction}`)} />
+        <CorrectionView viewModel={viewModel} onClose={closeCorrection} />
+      </Screen>
+    );
+  }
+
+  const stepList = (
+    <StepList
+      steps={steps}
+      firstNumber={viewModel.firstNumber}
+      selectedIndex={viewModel.selectedIndex}
+      onSelect={viewModel.selectStep}
+    />
+  );
+  return (
+    <Screen avoidsKeyboard>
+      <Header
+        title={translate('split.title', {count: steps.length})}
+        action={
+          <IconButton
+            label={translate('common.undo')}
+            icon={Undo}
+            isDisabled={!viewModel.canUndo}
+            onPress={viewModel.undo}
+          />
+        }
+      />
+      {steps.length > 0 ? (
+        <TwoPane side={isTablet && stepList}>
+          <StepView
+            viewModel={viewModel}
+            onCorrectMarkers={() => setCorrection('correctMarkers')}
+            onChangeFigure={() => setCorrection('changeFigure')}
+          />
+        </TwoPane>
+      ) : (
+        <EmptyState
+          icon={Scissors}
+          title={translate('split.emptyTitle')}
+          message={translate(
+            hasProposals ? 'split.allRemovedMessage' : 'split.tooShortMessage',
+          )}>
+          <Button
+            variant="primary"
+            label={translate('split.backToDrawing')}
+            onPress={props.navigation.goBack}
+          />
+          {hasProposals && (
+            <Button
+              label={translate('split.restart')}
+              onPress={viewModel.restart}
+            />
+          )}
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

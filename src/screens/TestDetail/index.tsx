@@ -1,0 +1,100 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FileText from 'lucide-react-native/icons/file-text';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share-2';
+import type {ReactElement} from 'react';
+import {ScrollView, View} from 'react-native';
+
+import {Button} from 'components/Button';
+import {Header} from 'components/Header';
+import {IconButton} from 'components/IconButton';
+import {Panel} from 'components/Panel';
+import {Screen} from 'components/Screen';
+import {TestMenu} from 'components/TestMenu';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {TwoPane} from 'components/TwoPane';
+import {translate} from 'i18n';
+import type {ScreenProps} from 'navigation/types';
+import {cardStyles, colors, layoutStyles, sizes, useScreenClass} from 'theme';
+
+import {Overview} from './Overview';
+import {StudyStages} from './StudyStages';
+import {styles} from './styles';
+import {useTestDetailViewModel} from './useTestDetailViewModel';
+
+const TILES = [
+  {
+    screenName: 'TestSketchboard',
+    label: translate('tests.detail.sketchboard'),
+    Icon: Pencil,
+  },
+  {
+    screenName: 'WrittenView',
+    label: translate('tests.detail.writtenView'),
+    Icon: FileText,
+  },
+  {screenName: 'Share', label: translate('tests.detail.share'), Icon: Share},
+] as const;
+
+export function TestDetailScreen(
+  props: ScreenProps<'TestDetail'>,
+): ReactElement {
+  const {isTablet} = useScreenClass();
+  const {test, strokes, lengthM, mainAction, menuProps, openMenu, openScreen} =
+    useTestDetailViewModel(props);
+
+  const overview = (
+    <Overview
+      test={test}
+      strokes={strokes}
+      lengthM={lengthM}
+      fillsParent={isTablet}
+    />
+  );
+  const actions = (
+    <>
+      <ScrollView contentContainerStyle={layoutStyles.column}>
+        {!isTablet && overview}
+        <View style={layoutStyles.buttonRow}>
+          {TILES.map(({screenName, label, Icon}) => (
+            <Touchable
+              key={screenName}
+              aria-label={label}
+              onPress={() => openScreen(screenName)}
+              style={[cardStyles.card, styles.tile]}>
+              <Icon size={sizes.icon} color={colors.highlight} />
+              <Text variant="label" isCentered>
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+        <StudyStages test={test} onOpen={openScreen} />
+        {test.notes !== undefined && (
+          <Panel style={styles.stagePanel}>
+            <Text color="secondaryText">{test.notes}</Text>
+          </Panel>
+        )}
+      </ScrollView>
+      <Button variant="gradient" {...mainAction} />
+    </>
+  );
+
+  return (
+    <Screen>
+      <Header
+        title={test.name}
+        action={
+          <IconButton
+            label={translate('tests.detail.options')}
+            icon={EllipsisVertical}
+            onPress={openMenu}
+          />
+        }
+      />
+      {isTablet ? <TwoPane side={actions}>{overview}</TwoPane> : actions}
+      <TestMenu {...menuProps} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import {StyleSheet} from 'react-native';
+
+import {sizes, spacing} from 'theme';
+
+export const styles = StyleSheet.create({
+  overview: {paddingHorizontal: spacing.xs, paddingTop: spacing.xs},
+  overviewText: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    minWidth: '29%',
+  },
+  stagePanel: {padding: spacing.lg, paddingBottom: spacing.md},
+  stageRow: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+});

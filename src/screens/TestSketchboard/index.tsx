@@ -1,0 +1,60 @@
+import Scissors from 'lucide-react-native/icons/scissors';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {ReactElement} from 'react';
+
+import {Button} from 'components/Button';
+import {EmptyState} from 'components/EmptyState';
+import {Header} from 'components/Header';
+import {Screen} from 'components/Screen';
+import {Sketchboard} from 'components/Sketchboard';
+import {translate} from 'i18n';
+import type {ScreenProps} from 'navigation/types';
+
+import {useTestSketchboardViewModel} from './useTestSketchboardViewModel';
+
+export function TestSketchboardScreen(
+  props: ScreenProps<'TestSketchboard'>,
+): ReactElement {
+  const {
+    test,
+    boardOptions,
+    drawingProblem,
+    discardUnreadableDrawing,
+    splitIntoSteps,
+  } = useTestSketchboardViewModel(props);
+
+  if (drawingProblem) {
+    return (
+      <Screen>
+        <Header title={test.name} />
+        <EmptyState
+          icon={TriangleAlert}
+          title={translate('storage.drawingProblem.title')}
+          message={translate(`storage.drawingProblem.${drawingProblem}`)}>
+          <Button
+            label={translate('storage.drawingProblem.replace')}
+            onPress={discardUnreadableDrawing}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Sketchboard
+      // After Split into steps the board starts again, on the first new step.
+      key={boardOptions.initialStepIndex}
+      {...boardOptions}
+      title={test.name}
+      arenaSize={test.arenaSize}
+      modes={['draw', 'step', 'animate']}
+      drawAction={
+        <Button
+          variant="gradient"
+          label={translate('sketchboard.splitIntoSteps')}
+          icon={Scissors}
+          onPress={splitIntoSteps}
+        />
+      }
+    />
+  );
+}
