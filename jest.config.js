@@ -7,6 +7,7 @@ function buildPlatformProject(platform, testMatch) {
     haste: {...preset.haste, defaultPlatform: platform},
     testMatch,
     testPathIgnorePatterns: ['<rootDir>/src/domain/'],
+    fakeTimers: {enableGlobally: true},
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupLibraryMocks.ts'],

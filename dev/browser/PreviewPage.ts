@@ -1,0 +1,185 @@
+import type {Browser, CDPSession, Locator, Page} from 'playwright-core';
+
+import type {Size} from 'domain/arena/viewport.worklet';
+import type {Sample} from 'domain/drawing/types';
+import type {DressageTest} from 'domain/dressageTest/types';
+import type {Point} from 'domain/geometry/point.worklet';
+
+import {FakeKeyValueStore} from '../../test/FakeKeyValueStore';
+import {storeTests} from '../storeTests';
+import {SCREEN_SIZES} from './screenSizes';
+import {Touchscreen} from './Touchscreen';
+
+/** A finger that lifts while moving starts a fling, and Chromium would spend the next tap on stopping it. */
+const LIFT_DELAY_MS = 100;
+
+type Role = Parameters<Page['getByRole']>[0];
+
+export interface PreviewPageOptions {
+  size?: Size;
+  deviceScaleFactor?: number;
+  /** Stored before the app starts. */
+  tests?: DressageTest[];
+  /** Raw storage entries, written over those of `tests`. */
+  records?: Record<string, string>;
+  path?: string;
+}
+
+/** Runs in the page, on the database of the `keyValueStore` stand-in. */
+function writeToIndexedDb(entries: [string, string][]): Promise<unknown> {
+  return new Promise(resolve => {
+    const request = indexedDB.open('keyval-store');
+    request.onupgradeneeded = () => request.result.createObjectStore('keyval');
+    request.onsuccess = () => {
+      const transaction = request.result.transaction('keyval', 'readwrite');
+      entries.forEach(([key, value]) =>
+        transaction.objectStore('keyval').put(value, key),
+      );
+      transaction.oncomplete = () => resolve(undefined);
+    };
+  });
+}
+
+/** Runs in the page. Until the next lift, the clock shows the timestamp of the latest touch event. */
+function setClockFromTouches(): void {
+  const getRealTime = Date.now;
+  const controller = new AbortController();
+  const options = {capture: true, signal: controller.signal};
+  for (const type of ['pointerdown', 'pointermove']) {
+    addEventListener(
+      type,
+      event =>
+        (Date.now = () => Math.round(performance.timeOrigin + event.timeStamp)),
+      options,
+    );
+  }
+  addEventListener(
+    'touchend',
+    () => {
+      Date.now = getRealTime;
+      controller.abort();
+    },
+    options,
+  );
+}
+
+/** One device: the preview in its own browser context, operated by touch. */
+export class PreviewPage {
+  readonly page: Page;
+  readonly session: CDPSession;
+  readonly touchscreen: Touchscreen;
+  /** Uncaught errors, and errors and warnings on the console. */
+  readonly consoleProblems: string[] = [];
+
+  private constructor(page: Page, session: CDPSession) {
+    this.page = page;
+    this.session = session;
+    this.touchscreen = new Touchscreen(session);
+    page.on('pageerror', error => this.consoleProblems.push(error.message));
+    page.on(
+      'console',
+      message =>
+        ['error', 'warning'].includes(message.type()) &&
+        this.consoleProblems.push(message.text()),
+    );
+  }
+
+  static async open(
+    browser: Browser,
+    url: string,
+    options: PreviewPageOptions = {},
+  ): Promise<PreviewPage> {
+    const {
+      size = SCREEN_SIZES.phone,
+      deviceScaleFactor,
+      tests = [],
+      records = {},
+      path = '/',
+    } = options;
+    const context = await browser.newContext({
+      viewport: size,
+      deviceScaleFactor,
+      hasTouch: true,
+      isMobile: true,
+    });
+    const page = await context.newPage();
+    const preview = new PreviewPage(page, await context.newCDPSession(page));
+
+    const keyValueStore = new FakeKeyValueStore();
+    await storeTests(keyValueStore, tests);
+    await keyValueStore.setMany(records);
+    await page.goto(`${url}/preview-config.json`);
+    await page.evaluate(writeToIndexedDb, [...keyValueStore.entries]);
+
+    await page.goto(url + path);
+    await page.getByRole('heading').first().waitFor();
+    return preview;
+  }
+
+  getControl(name: string | RegExp, role: Role = 'button'): Locator {
+    return this.page.getByRole(role, {name, exact: true}).last();
+  }
+
+  getText(text: string | RegExp): Locator {
+    return this.page
+      .getByText(text, {exact: true})
+      .filter({visible: true})
+      .first();
+  }
+
+  tapControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
+    return this.getControl(name, role).tap();
+  }
+
+  /** Opens the detail screen of the test called `name` from the Test List. */
+  openTest(name: string): Promise<void> {
+    return this.getText(name).tap();
+  }
+
+  fillField(label: string, text: string): Promise<void> {
+    return this.getControl(label, 'textbox').fill(text);
+  }
+
+  /** Reads the positions from the rendered arena, so they hold at any zoom or rotation. */
+  toScreenPositions(points: Point[]): Promise<Point[]> {
+    const arenaGroup = this.page
+      .getByTestId('arena-ground')
+      .filter({visible: true})
+      .last()
+      .locator('g');
+    return arenaGroup.evaluate((group: SVGGElement, arenaPoints) => {
+      const matrix = group.getScreenCTM()!;
+      return arenaPoints
+        .map(point => DOMPoint.fromPoint(point).matrixTransform(matrix))
+        .map(({x, y}) => ({x, y}));
+    }, points);
+  }
+
+  async tapArena(point: Point): Promise<void> {
+    const [{x, y}] = await this.toScreenPositions([point]);
+    await this.page.touchscreen.tap(x, y);
+  }
+
+  /** The app sees each sample's own `timeMs`, so a busy machine adds no pause. */
+  async drawStroke(samples: Sample[]): Promise<void> {
+    const positions = await this.toScreenPositions(samples);
+    const startMs = Date.now();
+    await this.page.evaluate(setClockFromTouches);
+    for (const [index, position] of positions.entries()) {
+      await this.touchscreen.sendEvent(
+        index === 0 ? 'touchStart' : 'touchMove',
+        [position],
+        startMs + samples[index].timeMs,
+      );
+    }
+    await this.touchscreen.sendEvent(
+      'touchEnd',
+      [],
+      startMs + samples[samples.length - 1].timeMs + LIFT_DELAY_MS,
+    );
+  }
+
+  close(): Promise<void> {
+    return this.page.context().close();
+  }
+}

@@ -1,0 +1,51 @@
+import {buildDressageTest} from '../../../test/support/builders';
+import type {Scene} from '../types';
+
+export const captureScene: Scene = async ({
+  test,
+  openPreview,
+  captureScreen,
+  captureWithKeyboard,
+}) => {
+  let preview = await openPreview();
+  await captureScreen('list-empty');
+  await preview.tapControl('New test');
+  await preview.tapControl('Draw path');
+  await captureScreen('new-test-error');
+  await preview.fillField('Name', test.name);
+  await captureScreen('new-test');
+  await captureWithKeyboard('new-test');
+
+  const learnedTest = buildDressageTest({
+    name: 'Club evening',
+    arenaSize: 'small',
+    stage: 'learned',
+    lastStudiedAt: new Date().toISOString(),
+  });
+  preview = await openPreview({
+    tests: [test, learnedTest, buildDressageTest({steps: []})],
+  });
+  await captureScreen('list');
+  await preview.fillField('Search by name', 'Championship');
+  await captureWithKeyboard('list-no-match');
+  await preview.tapControl('Clear search');
+  await preview.openTest(test.name);
+  await captureScreen('detail');
+  await preview.tapControl('Test options');
+  await captureScreen('detail-menu');
+  await preview.tapControl('Delete');
+  await captureScreen('detail-delete');
+  await preview.tapControl('Cancel');
+  await preview.tapControl('Test options');
+  await preview.tapControl('Edit details');
+  await preview.tapControl('Small', 'radio');
+  await captureScreen('edit-details-blocked');
+
+  preview = await openPreview({
+    tests: [test],
+    records: {'test:damaged:summary': '{', [`test:${test.id}:steps`]: '{'},
+  });
+  await captureScreen('list-error');
+  await preview.openTest(test.name);
+  await captureScreen('detail-error');
+};

@@ -1,0 +1,25 @@
+import {buildSummary} from 'domain/dressageTest/testSummary';
+import type {DressageTest} from 'domain/dressageTest/types';
+import {RecordStore} from 'repositories/RecordStore';
+import {writeTestChange} from 'repositories/testRepository';
+import type {KeyValueStore} from 'services/types';
+
+/** Writes `tests` as the app stores them, for an app that starts afterwards. */
+export async function storeTests(
+  keyValueStore: KeyValueStore,
+  tests: DressageTest[],
+): Promise<void> {
+  const recordStore = new RecordStore(keyValueStore, hasFailed => {
+    if (hasFailed) {
+      throw new Error(`failed to store ${tests.length} tests`);
+    }
+  });
+  await Promise.all(
+    tests.map(test =>
+      writeTestChange(recordStore, {
+        summary: buildSummary(test, test.updatedAt),
+        steps: test.steps,
+      }),
+    ),
+  );
+}

@@ -1,0 +1,3 @@
+export default async function stopPreview() {
+  await globalThis.previewServer.close();
+}

@@ -1,0 +1,27 @@
+import {screen, within} from '@testing-library/react-native';
+import {getAnimatedStyle} from 'react-native-reanimated';
+
+import {toArenaPoint} from 'domain/arena/viewport.worklet';
+
+import {getViewport} from './canvasTouches';
+
+/** Returns the native props of each stroked path in the `LineLayer` of `variant`. */
+export function getRenderedLines(variant) {
+  const layer = screen.queryByTestId(`lines-${variant}`);
+  const paths = layer ? within(layer).UNSAFE_getAllByType('RNSVGPath') : [];
+  return paths.map(path => path.props).filter(props => props.stroke);
+}
+
+/** Returns where the horse is shown, to the nearest metre. */
+export function getCarriagePoint() {
+  const carriage = screen.getByTestId('carriage');
+  const [{translateX}, {translateY}] = getAnimatedStyle(carriage).transform;
+  const halfSize =
+    within(carriage).UNSAFE_getAllByProps({viewBox: '-24 -24 48 48'})[0].props
+      .width / 2;
+  const {x, y} = toArenaPoint(
+    {x: translateX + halfSize, y: translateY + halfSize},
+    getViewport(),
+  );
+  return {x: Math.round(x) + 0, y: Math.round(y) + 0};
+}
