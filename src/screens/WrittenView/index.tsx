@@ -1,12 +1,62 @@
+import Share from 'lucide-react-native/icons/share';
 import type {ReactElement} from 'react';
 
+import {Arena} from 'components/Arena';
+import {LineLayer} from 'components/Arena/LineLayer';
 import {Header} from 'components/Header';
+import {IconButton} from 'components/IconButton';
+import {NoStepsScreen} from 'components/NoStepsScreen';
+import {Panel} from 'components/Panel';
 import {Screen} from 'components/Screen';
+import {TwoPane} from 'components/TwoPane';
+import {getStepLine} from 'domain/steps/stepPath';
+import {translate} from 'i18n';
+import type {ScreenProps} from 'navigation/types';
+import {layoutStyles, useScreenClass} from 'theme';
 
-export function WrittenViewScreen(): ReactElement {
+import {Page} from './Page';
+import {useWrittenViewViewModel} from './useWrittenViewViewModel';
+
+export function WrittenViewScreen({
+  route,
+}: ScreenProps<'WrittenView'>): ReactElement {
+  const {isWide} = useScreenClass();
+  const {test, exportText} = useWrittenViewViewModel(route.params.testId);
+  const title = translate('study.written.title');
+
+  if (test.steps.length === 0) {
+    return (
+      <NoStepsScreen
+        testId={test.id}
+        title={title}
+        message={translate('study.written.noSteps')}
+      />
+    );
+  }
+
+  const diagram = (
+    <Panel style={layoutStyles.fill}>
+      <Arena arenaSize={test.arenaSize}>
+        <LineLayer lines={test.steps.map(getStepLine)} variant="diagram" />
+      </Arena>
+    </Panel>
+  );
+
   return (
     <Screen>
-      <Header title="WrittenView" />
+      <Header
+        title={title}
+        action={
+          <IconButton
+            label={translate('study.written.export')}
+            icon={Share}
+            onPress={exportText}
+          />
+        }
+      />
+      <TwoPane side={isWide && diagram}>
+        <Page test={test} />
+      </TwoPane>
     </Screen>
   );
 }

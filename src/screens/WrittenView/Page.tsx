@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {FlatList, useWindowDimensions, View} from 'react-native';
+
+import {Text} from 'components/Text';
+import type {DressageTest} from 'domain/dressageTest/types';
+import {formatArena} from 'i18n/format';
+import {useScreenClass} from 'theme';
+
+import {StepRow} from './StepRow';
+import {styles} from './styles';
+
+const MIN_ROW_HEIGHTS = {phone: 67, tablet: 47};
+
+export function Page({test}: {test: DressageTest}): ReactElement {
+  const {isTablet} = useScreenClass();
+  const visibleRowCount = Math.floor(
+    useWindowDimensions().height /
+      MIN_ROW_HEIGHTS[isTablet ? 'tablet' : 'phone'],
+  );
+
+  const heading = (
+    <View style={styles.heading}>
+      <Text role="heading" variant="title" color="pageText">
+        {test.name}
+      </Text>
+      <Text color="arenaLetter">{formatArena(test.arenaSize)}</Text>
+      {test.notes !== undefined && (
+        <Text color="pageText" style={styles.testNotes}>
+          {test.notes}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <View style={styles.page}>
+      <FlatList
+        data={test.steps}
+        initialNumToRender={visibleRowCount}
+        indicatorStyle="black"
+        ListHeaderComponent={heading}
+        contentContainerStyle={
+          isTablet ? styles.tabletMargins : styles.phoneMargins
+        }
+        renderItem={({item, index}) => (
+          <StepRow step={item} number={index + 1} hasGaitColumn={isTablet} />
+        )}
+      />
+    </View>
+  );
+}
