@@ -12,6 +12,8 @@ interface Props<Value> {
   label: string;
   options: {value: Value; label: string}[];
   value: Value | undefined;
+  /** Wraps the rows on a phone too. */
+  isWrapped?: boolean;
   onChange(value: Value): void;
 }
 
@@ -20,6 +22,7 @@ export function ChipGroup<Value extends string | number>({
   label,
   options,
   value,
+  isWrapped,
   onChange,
 }: Props<Value>): ReactElement {
   const {isTablet} = useScreenClass();
@@ -47,7 +50,7 @@ export function ChipGroup<Value extends string | number>({
     />
   ));
 
-  return isTablet ? (
+  return isTablet || isWrapped ? (
     <View role="radiogroup" aria-label={label} style={layoutStyles.wrappingRow}>
       {chips}
     </View>

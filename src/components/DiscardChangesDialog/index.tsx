@@ -7,7 +7,7 @@ import {translate} from 'i18n';
 export function DiscardChangesDialog({
   leaveGuard,
 }: {
-  leaveGuard: LeaveGuard;
+  leaveGuard: Omit<LeaveGuard, 'allowLeave'>;
 }): ReactElement {
   const content: DialogContent = {
     title: translate('common.unsavedChanges.title'),

@@ -1,13 +1,15 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
+import {TwoPane} from 'components/TwoPane';
 import {useLayoutSize} from 'hooks/useLayoutSize';
 import {colors, layoutStyles, spacing} from 'theme';
 
@@ -17,6 +19,9 @@ interface Props {
   /** Buttons that stay at the bottom, above the keyboard. */
   footer: ReactNode;
   isNarrow?: boolean;
+  /** A tablet's fixed pane. The form becomes the side pane beside it. */
+  mainPane?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A scrolling form that keeps its focused field and its footer clear of the keyboard. */
@@ -25,13 +30,15 @@ export function FormScreen({
   children,
   footer,
   isNarrow = true,
+  mainPane,
+  scrollRef,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerSize, handleFooterLayout] = useLayoutSize();
-  return (
-    <Screen isNarrow={isNarrow}>
-      <Header title={title} />
+  const form = (
+    <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={(footerSize?.height ?? 0) + spacing.xxl + spacing.lg}
         keyboardShouldPersistTaps="handled"
         style={layoutStyles.fill}
@@ -43,6 +50,12 @@ export function FormScreen({
           {footer}
         </View>
       </KeyboardStickyView>
+    </>
+  );
+  return (
+    <Screen isNarrow={isNarrow}>
+      <Header title={title} />
+      {mainPane ? <TwoPane side={form}>{mainPane}</TwoPane> : form}
     </Screen>
   );
 }

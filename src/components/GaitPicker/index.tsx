@@ -11,6 +11,7 @@ const OPTIONS = GAITS.map(gait => ({
 
 export function GaitPicker(props: {
   value: Gait;
+  isWrapped?: boolean;
   onChange(gait: Gait): void;
 }): ReactElement {
   return (

@@ -12,6 +12,7 @@ interface Props {
   step: StepContent;
   number: number;
   maxTextLines?: number;
+  maxMarkerLines?: number;
 }
 
 /** A step's number, markers, gait and text. It fills the rest of a row. */
@@ -19,6 +20,7 @@ export function StepSummary({
   step,
   number,
   maxTextLines = 2,
+  maxMarkerLines = maxTextLines,
 }: Props): ReactElement {
   return (
     <View style={styles.summary}>
@@ -28,7 +30,7 @@ export function StepSummary({
           <Text
             variant="markers"
             color="highlight"
-            numberOfLines={maxTextLines}
+            numberOfLines={maxMarkerLines}
             style={styles.markers}>
             {formatMarkers(step.markers)}
           </Text>

@@ -103,15 +103,23 @@ export function moveStep(
   return setSteps(test, steps);
 }
 
+/** Undoes every edit to the steps since `earlierTest`, and what those edits did to the stage. */
+export function revertSteps(
+  test: DressageTest,
+  earlierTest: DressageTest,
+): DressageTest {
+  const {steps, stage, reviewedStepIds, updatedAt} = earlierTest;
+  return {...test, steps, stage, reviewedStepIds, updatedAt};
+}
+
 /** Undoes `removeStep(testBeforeRemoval, stepId)`. The stage returns too, unless another edit came between. */
 export function restoreStep(
   test: DressageTest,
   testBeforeRemoval: DressageTest,
   stepId: string,
 ): DressageTest {
-  const {steps, stage, reviewedStepIds, updatedAt} = testBeforeRemoval;
   const stepIndex = getStepIndex(testBeforeRemoval, stepId);
   return areSameSteps(test.steps, removeStep(testBeforeRemoval, stepId).steps)
-    ? {...test, steps, stage, reviewedStepIds, updatedAt}
-    : insertSteps(test, stepIndex, [steps[stepIndex]]);
+    ? revertSteps(test, testBeforeRemoval)
+    : insertSteps(test, stepIndex, [testBeforeRemoval.steps[stepIndex]]);
 }
