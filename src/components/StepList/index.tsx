@@ -3,14 +3,19 @@ import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import {StepSummary} from 'components/StepSummary';
+import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import type {StepContent} from 'domain/dressageTest/types';
+import {translate} from 'i18n';
 import {formatStepLabel} from 'i18n/format';
 import {cardStyles, spacing, textVariants} from 'theme';
 
 interface Props {
   steps: StepContent[];
   firstNumber?: number;
+  /** Replaces `firstNumber` for `steps` that are not consecutive. */
+  stepNumbers?: number[];
+  showsNumbersOnly?: boolean;
   selectedIndex: number | undefined;
   onSelect(stepIndex: number): void;
 }
@@ -21,6 +26,7 @@ interface RowProps {
   number: number;
   height: number;
   isSelected: boolean;
+  showsNumberOnly?: boolean;
   onSelect(stepIndex: number): void;
 }
 
@@ -31,10 +37,15 @@ const StepRow = memo(
     number,
     height,
     isSelected,
+    showsNumberOnly,
     onSelect,
   }: RowProps): ReactElement => (
     <Touchable
-      aria-label={formatStepLabel(step, number)}
+      aria-label={
+        showsNumberOnly
+          ? translate('steps.number', {number})
+          : formatStepLabel(step, number)
+      }
       aria-selected={isSelected}
       onPress={() => onSelect(index)}
       style={[
@@ -43,7 +54,11 @@ const StepRow = memo(
         {height},
         isSelected && cardStyles.selected,
       ]}>
-      <StepSummary step={step} number={number} maxTextLines={1} />
+      {showsNumberOnly ? (
+        <Text variant="heading">{translate('steps.number', {number})}</Text>
+      ) : (
+        <StepSummary step={step} number={number} maxTextLines={1} />
+      )}
     </Touchable>
   ),
 );
@@ -52,6 +67,8 @@ const StepRow = memo(
 export function StepList({
   steps,
   firstNumber = 1,
+  stepNumbers,
+  showsNumbersOnly,
   selectedIndex,
   onSelect,
 }: Props): ReactElement {
@@ -89,7 +106,8 @@ export function StepList({
         <StepRow
           step={item}
           index={index}
-          number={firstNumber + index}
+          number={stepNumbers?.[index] ?? firstNumber + index}
+          showsNumberOnly={showsNumbersOnly}
           height={rowHeight}
           isSelected={index === selectedIndex}
           onSelect={handleSelect}
@@ -100,5 +118,10 @@ export function StepList({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', paddingVertical: 0, marginBottom: spacing.sm},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 0,
+    marginBottom: spacing.sm,
+  },
 });
