@@ -1,12 +1,98 @@
-import type {ReactElement} from 'react';
+import FileText from 'lucide-react-native/icons/file-text';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Plus from 'lucide-react-native/icons/plus';
+import {useState, type ReactElement} from 'react';
 
+import {Button} from 'components/Button';
+import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
+import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
+import {Snackbar} from 'components/Snackbar';
+import {TwoPane} from 'components/TwoPane';
+import {translate} from 'i18n';
+import type {ScreenProps} from 'navigation/types';
+import {useScreenClass} from 'theme';
 
-export function TestEditorScreen(): ReactElement {
+import {SortableSteps} from './SortableSteps';
+import {StepMenu} from './StepMenu';
+import {TestArena} from './TestArena';
+import {useTestEditorViewModel} from './useTestEditorViewModel';
+
+export function TestEditorScreen(
+  props: ScreenProps<'TestEditor'>,
+): ReactElement {
+  const {isTablet} = useScreenClass();
+  const viewModel = useTestEditorViewModel(props);
+  const {test, selectedStepId, undoMessage, selectStep} = viewModel;
+  const [menuStepId, setMenuStepId] = useState<string>();
+  const hasSteps = test.steps.length > 0;
+
+  function openMenu(stepId: string): void {
+    selectStep(stepId);
+    setMenuStepId(stepId);
+  }
+
+  const listPane = (
+    <>
+      {hasSteps ? (
+        <SortableSteps
+          steps={test.steps}
+          selectedStepId={isTablet ? selectedStepId : undefined}
+          onSelect={selectStep}
+          onEdit={viewModel.editStep}
+          onOpenMenu={openMenu}
+          onMove={viewModel.reorderStep}
+          onDelete={viewModel.deleteStep}
+        />
+      ) : (
+        <EmptyState
+          icon={ListOrdered}
+          title={translate('editor.list.emptyTitle')}
+          message={translate('editor.list.emptyMessage')}
+        />
+      )}
+      {undoMessage !== undefined && (
+        <Snackbar
+          message={undoMessage}
+          actionLabel={translate('common.undo')}
+          onAction={viewModel.undoEdit}
+        />
+      )}
+      <Button
+        variant="primary"
+        label={translate('editor.list.addStep')}
+        icon={Plus}
+        onPress={() => viewModel.addStep(test.steps.length)}
+      />
+    </>
+  );
+
   return (
     <Screen>
-      <Header title="TestEditor" />
+      <Header
+        title={translate('editor.list.title')}
+        action={
+          <IconButton
+            label={translate('tests.detail.writtenView')}
+            icon={FileText}
+            isDisabled={!hasSteps}
+            onPress={viewModel.openWrittenView}
+          />
+        }
+      />
+      {isTablet ? (
+        <TwoPane side={listPane}>
+          <TestArena test={test} selectedStepId={selectedStepId} />
+        </TwoPane>
+      ) : (
+        listPane
+      )}
+      <StepMenu
+        viewModel={viewModel}
+        stepId={menuStepId}
+        onClose={() => setMenuStepId(undefined)}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,83 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Button} from 'components/Button';
+import {ColorPicker} from 'components/ColorPicker';
+import {DashPicker} from 'components/DashPicker';
+import {MarkerField} from 'components/MarkerField';
+import {Text} from 'components/Text';
+import {translate} from 'i18n';
+import {useScreenClass} from 'theme';
+
+import {styles} from './styles';
+import type {StepEditorViewModel} from './useStepEditorViewModel';
+
+interface Props {
+  viewModel: StepEditorViewModel;
+  onRedraw(): void;
+}
+
+/** The step's markers, the source of its path, and its colour and dash. */
+export function PathControls({
+  viewModel: {form, pathChanges},
+  onRedraw,
+}: Props): ReactElement {
+  const {isTablet} = useScreenClass();
+  const {draft, stepIndex, previousStep, changeDraft} = form;
+  const endLetter = previousStep?.markers.at(-1);
+  return (
+    <View style={styles.pathControls}>
+      <FieldLabel text={translate('steps.markers')} />
+      <MarkerField
+        markers={draft.markers}
+        error={form.getError('markers')}
+        onChange={pathChanges.setMarkers}
+      />
+      {endLetter && (
+        <Text variant="caption" color="highlight">
+          {translate('editor.step.previousEnd', {
+            number: stepIndex,
+            letter: endLetter,
+          })}
+        </Text>
+      )}
+      <Button
+        label={translate('editor.redraw.title')}
+        icon={Pencil}
+        onPress={onRedraw}
+        style={styles.pathButton}
+      />
+      {draft.drawnPath && (
+        <Button
+          label={translate('editor.step.useMarkerPath')}
+          onPress={pathChanges.restoreGeneratedPath}
+          style={styles.pathButton}
+        />
+      )}
+      <View>
+        <FieldLabel text={translate('arena.color.title')} />
+        <ColorPicker
+          value={draft.color}
+          onChange={color => changeDraft({color})}
+          style={[styles.swatches, !isTablet && styles.phoneSwatches]}
+        />
+        <FieldLabel text={translate('arena.dash.title')} />
+        <DashPicker
+          value={draft.dash}
+          onChange={dash => changeDraft({dash})}
+          style={styles.swatches}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Hidden from screen readers, since the control below it has the same label. */
+function FieldLabel({text}: {text: string}): ReactElement {
+  return (
+    <Text variant="caption" color="secondaryText" aria-hidden>
+      {text}
+    </Text>
+  );
+}

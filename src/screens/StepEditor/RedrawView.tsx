@@ -1,0 +1,117 @@
+import {usePreventRemove} from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+import {useMemo, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {LineLayer} from 'components/Arena/LineLayer';
+import {ArenaCanvas} from 'components/ArenaCanvas';
+import {DiscardChangesDialog} from 'components/DiscardChangesDialog';
+import {Header} from 'components/Header';
+import {IconButton} from 'components/IconButton';
+import {Panel} from 'components/Panel';
+import {Screen} from 'components/Screen';
+import {useStrokeHistory} from 'components/Sketchboard/useStrokeHistory';
+import {Text} from 'components/Text';
+import type {Stroke} from 'domain/drawing/types';
+import {simplifyPath} from 'domain/path/simplifyPath';
+import {findPathMarkers} from 'domain/split/findPathMarkers';
+import {findEndPose} from 'domain/steps/stepContext';
+import {setDrawnPath} from 'domain/steps/stepDraft';
+import {getStepLine} from 'domain/steps/stepPath';
+import {translate} from 'i18n';
+import {formatMarkers} from 'i18n/format';
+import {layoutStyles} from 'theme';
+
+import {MarkerOffer} from './MarkerOffer';
+import {styles} from './styles';
+import type {StepForm} from './useStepForm';
+
+interface Props {
+  form: StepForm;
+  onClose(): void;
+}
+
+/** A full-screen arena on which the step's path is drawn, in one stroke or several. */
+export function RedrawView({form, onClose}: Props): ReactElement {
+  const {draft, previousStep, context} = form;
+  const {color, dash} = draft;
+  const [strokes, setStrokes] = useState<Stroke[]>([]);
+  const [isAsking, setIsAsking] = useState(false);
+  const history = useStrokeHistory(strokes, setStrokes);
+  const lineStyle = useMemo(() => ({color, dash}), [color, dash]);
+  const points = useMemo(
+    () => simplifyPath(strokes.flatMap(stroke => stroke.points)),
+    [strokes],
+  );
+  const pathMarkers = useMemo(
+    () => findPathMarkers(points, context.arenaSize),
+    [points, context.arenaSize],
+  );
+  const hasStrokes = strokes.length > 0;
+  usePreventRemove(true, () => (hasStrokes ? setIsAsking(true) : onClose()));
+
+  function finishDrawing(markers: string[]): void {
+    form.changeDraft(setDrawnPath(draft, points, markers, context));
+    onClose();
+  }
+
+  return (
+    <Screen>
+      <Header title={translate('editor.redraw.title')} />
+      <ArenaCanvas
+        arenaSize={context.arenaSize}
+        drawing={{
+          strokes,
+          lineStyle,
+          startPoint: findEndPose(context.previousSteps)?.point,
+          hint: translate('editor.redraw.hint'),
+          onStroke: history.addStroke,
+        }}>
+        {previousStep && (
+          <LineLayer lines={[getStepLine(previousStep)]} variant="background" />
+        )}
+      </ArenaCanvas>
+      <Panel style={styles.redrawPanel}>
+        <View style={layoutStyles.row}>
+          <Text
+            variant="strong"
+            color={hasStrokes ? 'highlight' : 'secondaryText'}
+            style={layoutStyles.fill}>
+            {hasStrokes
+              ? translate('editor.redraw.passes', {
+                  markers: formatMarkers(pathMarkers),
+                })
+              : translate('editor.redraw.empty')}
+          </Text>
+          <IconButton
+            variant="outlined"
+            label={translate('common.undo')}
+            icon={Undo}
+            isDisabled={!history.canUndo}
+            onPress={history.undo}
+          />
+          <IconButton
+            variant="outlined"
+            label={translate('sketchboard.clear')}
+            icon={Trash}
+            isDisabled={!history.canClear}
+            onPress={history.clear}
+          />
+        </View>
+        <MarkerOffer
+          stepMarkers={draft.markers}
+          pathMarkers={pathMarkers}
+          onChoose={finishDrawing}
+        />
+      </Panel>
+      <DiscardChangesDialog
+        leaveGuard={{
+          isAsking,
+          cancelLeave: () => setIsAsking(false),
+          confirmLeave: onClose,
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type {ReactElement} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
+
+import {Arena} from 'components/Arena';
+import {ArenaPin} from 'components/Arena/ArenaPin';
+import {LineLayer} from 'components/Arena/LineLayer';
+import {MarkerPicker} from 'components/MarkerPicker';
+import {ARENA_LAYOUTS, getMarker} from 'domain/arena/arenaLayout';
+import {getStepLine} from 'domain/steps/stepPath';
+import {useScreenClass} from 'theme';
+
+import {styles} from './styles';
+import type {StepForm} from './useStepForm';
+
+/** Larger than the letter button that lies on the ring. */
+const END_RING_SIZES = {phone: 44, tablet: 58};
+
+interface Props {
+  form: StepForm;
+  style?: StyleProp<ViewStyle>;
+  onPick(letter: string): void;
+}
+
+/** The letters to tap, over the step's path. The previous step is faded, with a ring at its last letter. */
+export function StepArena({
+  form: {step, previousStep, context},
+  style,
+  onPick,
+}: Props): ReactElement {
+  const {isTablet} = useScreenClass();
+  const endLetter = previousStep?.markers.at(-1);
+  return (
+    <Arena arenaSize={context.arenaSize} hidesLetters style={style}>
+      {previousStep && (
+        <LineLayer lines={[getStepLine(previousStep)]} variant="background" />
+      )}
+      {endLetter && (
+        <ArenaPin
+          point={getMarker(endLetter, ARENA_LAYOUTS[context.arenaSize])}
+          size={END_RING_SIZES[isTablet ? 'tablet' : 'phone']}
+          style={styles.endRing}
+        />
+      )}
+      <LineLayer lines={[getStepLine(step)]} variant="current" />
+      <MarkerPicker selectedLetters={step.markers} onPick={onPick} />
+    </Arena>
+  );
+}
