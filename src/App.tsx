@@ -14,6 +14,7 @@ import {ServicesContext} from 'hooks/useServices';
 import {RootNavigator} from 'navigation/RootNavigator';
 import {WriteFailureBar} from 'navigation/WriteFailureBar';
 import type {Services} from 'services/types';
+import {loadAccount} from 'store/accountThunks';
 import {createStore} from 'store/createStore';
 import {loadLibrary} from 'store/loadThunks';
 import {colors} from 'theme';
@@ -23,6 +24,7 @@ export function App({services}: {services: Services}): ReactElement {
 
   useEffect(() => {
     store.dispatch(loadLibrary());
+    store.dispatch(loadAccount());
   }, [store]);
 
   return (

@@ -1,10 +1,12 @@
 import {combineSlices} from '@reduxjs/toolkit';
 
+import {accountSlice} from './accountSlice';
 import {settingsSlice} from './settingsSlice';
 import {storageSlice} from './storageSlice';
 import {testsSlice} from './testsSlice';
 
 export const rootReducer = combineSlices(
+  accountSlice,
   settingsSlice,
   storageSlice,
   testsSlice,

@@ -1,1 +1,29 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  version: 'Wheeltrack %{version}',
+  account: {
+    title: 'Account',
+    signedIn: 'Signed in',
+    signedOut: 'Not signed in',
+    signedOutMessage:
+      'You’re asked to sign in when you share or import a test. Nothing else needs an account.',
+    expired: 'Your sign-in has expired, so nothing was changed.',
+    signOut: 'Sign out',
+    delete: 'Delete account',
+    deleteTitle: 'Delete your account?',
+    deleteMessage:
+      'Your email address is erased and all your share codes stop working. This can’t be undone. The tests on this device stay.',
+    confirmDelete: 'Delete my account',
+    deleted: 'Account deleted',
+  },
+  speed: {
+    title: 'Animation speed',
+    message: 'The speed that the carriage starts at when you play a test.',
+  },
+  shares: {
+    title: 'Shared tests',
+    signedOut: 'When you’re signed in, the tests you share are listed here.',
+    empty: 'You aren’t sharing any tests. Open a test and tap Share.',
+    caption: '%{size} · Shared %{date}',
+  },
+};

@@ -1,12 +1,94 @@
+import Download from 'lucide-react-native/icons/download';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 
-import {Header} from 'components/Header';
-import {Screen} from 'components/Screen';
+import {Button} from 'components/Button';
+import {CodeField} from 'components/CodeField';
+import {FormIntro} from 'components/FormIntro';
+import {FormScreen} from 'components/FormScreen';
+import {Text} from 'components/Text';
+import {translate} from 'i18n';
+import type {ScreenProps} from 'navigation/types';
+import {fieldStyles} from 'theme';
 
-export function ImportScreen(): ReactElement {
+import {CameraNotice} from './CameraNotice';
+import {ImportPreview} from './ImportPreview';
+import {Scanner} from './Scanner';
+import {useImportViewModel} from './useImportViewModel';
+
+export function ImportScreen(props: ScreenProps<'Import'>): ReactElement {
+  const {
+    lookup,
+    cameraStatus,
+    isImporting,
+    openScanner,
+    closeScanner,
+    handleScannedCode,
+    handleCameraError,
+    importAndOpen,
+  } = useImportViewModel(props);
+  const submitCode = (): void => lookup.findTest(lookup.codeText);
+
+  if (lookup.sharedTest) {
+    return (
+      <ImportPreview
+        test={lookup.sharedTest}
+        isImporting={isImporting}
+        onImport={importAndOpen}
+      />
+    );
+  }
+  if (cameraStatus === 'scanning') {
+    return (
+      <Scanner
+        onCode={handleScannedCode}
+        onError={handleCameraError}
+        onClose={closeScanner}
+      />
+    );
+  }
   return (
-    <Screen>
-      <Header title="Import" />
-    </Screen>
+    <FormScreen
+      title={translate('sharing.import.title')}
+      footer={
+        <Button
+          variant="gradient"
+          label={translate('sharing.import.find')}
+          isLoading={lookup.isPending}
+          onPress={submitCode}
+        />
+      }>
+      {cameraStatus === 'closed' ? (
+        <FormIntro
+          icon={Download}
+          title={translate('sharing.import.introTitle')}
+          message={translate('sharing.import.introMessage')}
+        />
+      ) : (
+        <CameraNotice problem={cameraStatus} />
+      )}
+      <View style={fieldStyles.field}>
+        <CodeField
+          label={translate('sharing.import.label')}
+          value={lookup.codeText}
+          error={lookup.error}
+          autoCapitalize="characters"
+          autoComplete="off"
+          enterKeyHint="search"
+          onChangeText={lookup.changeCodeText}
+          onSubmitEditing={submitCode}
+        />
+        <Text variant="caption" color="secondaryText">
+          {translate('sharing.import.hint')}
+        </Text>
+      </View>
+      <Button
+        label={translate('sharing.scan.action')}
+        icon={ScanLine}
+        isDisabled={lookup.isPending}
+        onPress={openScanner}
+      />
+    </FormScreen>
   );
 }

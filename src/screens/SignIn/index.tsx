@@ -1,12 +1,61 @@
+import Mail from 'lucide-react-native/icons/mail';
 import type {ReactElement} from 'react';
 
-import {Header} from 'components/Header';
-import {Screen} from 'components/Screen';
+import {Button} from 'components/Button';
+import {FormIntro} from 'components/FormIntro';
+import {FormScreen} from 'components/FormScreen';
+import {TextField} from 'components/TextField';
+import {translate} from 'i18n';
+import type {ScreenProps} from 'navigation/types';
 
-export function SignInScreen(): ReactElement {
+import {CodeForm} from './CodeForm';
+import {useSignInViewModel} from './useSignInViewModel';
+
+export function SignInScreen(props: ScreenProps<'SignIn'>): ReactElement {
+  const {
+    emailText,
+    error,
+    isSending,
+    recipient,
+    changeEmailText,
+    sendCode,
+    editEmail,
+  } = useSignInViewModel(props);
+
+  if (recipient) {
+    return <CodeForm email={recipient} onChangeEmail={editEmail} />;
+  }
   return (
-    <Screen>
-      <Header title="SignIn" />
-    </Screen>
+    <FormScreen
+      title={translate('account.signIn')}
+      footer={
+        <Button
+          variant="gradient"
+          label={translate('account.email.submit')}
+          isLoading={isSending}
+          onPress={sendCode}
+        />
+      }>
+      <FormIntro
+        icon={Mail}
+        title={translate('account.email.title')}
+        message={translate('account.email.message')}
+      />
+      <TextField
+        label={translate('account.email.label')}
+        placeholder={translate('account.email.placeholder')}
+        value={emailText}
+        error={error}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        inputMode="email"
+        enterKeyHint="send"
+        submitBehavior="submit"
+        onChangeText={changeEmailText}
+        onSubmitEditing={sendCode}
+      />
+    </FormScreen>
   );
 }

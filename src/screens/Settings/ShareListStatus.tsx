@@ -1,0 +1,45 @@
+import type {ReactElement} from 'react';
+
+import {Button} from 'components/Button';
+import {LoadingState} from 'components/LoadingState';
+import {Panel} from 'components/Panel';
+import {Text} from 'components/Text';
+import {translate} from 'i18n';
+
+import {styles} from './styles';
+import type {ShareList} from './useShareList';
+
+interface Props {
+  isSignedIn: boolean;
+  shareList: ShareList;
+}
+
+/** Returns undefined while the list is loading. */
+function getMessage({isSignedIn, shareList}: Props): string | undefined {
+  if (!isSignedIn) {
+    return translate('settings.shares.signedOut');
+  }
+  return shareList.shares
+    ? translate('settings.shares.empty')
+    : shareList.listRequest.errorMessage;
+}
+
+/** The reason that the list has no rows. */
+export function ShareListStatus(props: Props): ReactElement {
+  const {errorKind, retryTask} = props.shareList.listRequest;
+  const message = getMessage(props);
+  return (
+    <Panel style={[styles.panel, styles.listStatus]}>
+      {message ? (
+        <Text color="secondaryText" isCentered>
+          {message}
+        </Text>
+      ) : (
+        <LoadingState />
+      )}
+      {props.isSignedIn && errorKind && (
+        <Button label={translate('common.retry')} onPress={retryTask} />
+      )}
+    </Panel>
+  );
+}

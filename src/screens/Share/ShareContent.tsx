@@ -1,0 +1,77 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {ReactElement} from 'react';
+import {ScrollView, View} from 'react-native';
+
+import {Button} from 'components/Button';
+import {Dialog} from 'components/Dialog';
+import {ErrorText} from 'components/ErrorText';
+import {InfoRow} from 'components/InfoRow';
+import {TestPreview} from 'components/TestPreview';
+import {TwoPane} from 'components/TwoPane';
+import type {DressageTest} from 'domain/dressageTest/types';
+import {translate} from 'i18n';
+import {cardStyles, useScreenClass} from 'theme';
+
+import {CodePanel} from './CodePanel';
+import {ContentsPanel} from './ContentsPanel';
+import {RequestStatus} from './RequestStatus';
+import {styles} from './styles';
+import {useShareViewModel} from './useShareViewModel';
+
+export function ShareContent({test}: {test: DressageTest}): ReactElement {
+  const {isTablet} = useScreenClass();
+  const {
+    request,
+    code,
+    isOutdated,
+    isStatusKnown,
+    mainAction,
+    dialog,
+    confirmStop,
+    closeDialog,
+  } = useShareViewModel(test);
+
+  if (!isStatusKnown) {
+    return <RequestStatus request={request} />;
+  }
+
+  const preview = <TestPreview test={test} fillsParent={isTablet} />;
+  const details = (
+    <>
+      <ScrollView key={code} contentContainerStyle={styles.content}>
+        {isOutdated && (
+          <View style={[cardStyles.card, styles.changedNotice]}>
+            <InfoRow
+              icon={TriangleAlert}
+              title={translate('sharing.share.changedTitle')}
+              caption={translate('sharing.share.changedMessage')}
+            />
+          </View>
+        )}
+        {code ? <CodePanel name={test.name} code={code} /> : <ContentsPanel />}
+        {!code && !isTablet && preview}
+      </ScrollView>
+      <ErrorText message={request.errorMessage} />
+      {code !== undefined && (
+        <Button
+          variant="destructive"
+          label={translate('sharing.stop.action')}
+          isDisabled={request.isPending}
+          onPress={() => confirmStop(code)}
+        />
+      )}
+      <Button
+        variant="gradient"
+        isLoading={request.isPending}
+        {...mainAction}
+      />
+    </>
+  );
+
+  return (
+    <>
+      {isTablet ? <TwoPane side={details}>{preview}</TwoPane> : details}
+      <Dialog content={dialog} onClose={closeDialog} />
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share from 'lucide-react-native/icons/share';
+import {useState, type ComponentProps} from 'react';
+
+import type {Button} from 'components/Button';
+import type {DialogContent} from 'components/Dialog';
+import {buildStopSharingDialog} from 'components/Dialog/buildStopSharingDialog';
+import {useToast} from 'components/Toast';
+import type {DressageTest} from 'domain/dressageTest/types';
+import {buildShareLink} from 'domain/sharing/shareCode';
+import {useDoubleTapGuard} from 'hooks/useDoubleTapGuard';
+import {useServices} from 'hooks/useServices';
+import {translate} from 'i18n';
+
+import {useTestShare, type TestShare} from './useTestShare';
+
+type ButtonProps = ComponentProps<typeof Button>;
+
+interface ShareViewModel extends Pick<
+  TestShare,
+  'request' | 'code' | 'isOutdated'
+> {
+  /** False until the first response, and after a failure that leaves the backend's state in doubt. */
+  isStatusKnown: boolean;
+  mainAction: ButtonProps;
+  dialog?: DialogContent;
+  confirmStop(code: string): void;
+  closeDialog(): void;
+}
+
+export function useShareViewModel(test: DressageTest): ShareViewModel {
+  const {name} = test;
+  const {shareSheet} = useServices();
+  const showToast = useToast();
+  const share = useTestShare(test);
+  const {runGuarded} = useDoubleTapGuard();
+  const [dialog, setDialog] = useState<DialogContent>();
+  const {errorKind} = share.request;
+
+  function sendCode(code: string): void {
+    const link = buildShareLink(code);
+    const message = translate('sharing.share.message', {name, code, link});
+    shareSheet
+      .shareText({title: name, message})
+      .catch(() => showToast(translate('sharing.share.sendFailed')));
+  }
+
+  function confirmReplace(code: string): void {
+    setDialog({
+      title: translate('sharing.share.replaceTitle'),
+      message: translate('sharing.share.replaceMessage', {code}),
+      isCentered: true,
+      actions: [
+        {
+          label: translate('sharing.share.confirmReplace'),
+          variant: 'primary',
+          onPress: share.shareCurrentVersion,
+        },
+      ],
+    });
+  }
+
+  function getMainAction({code, isOutdated}: TestShare): ButtonProps {
+    if (!code) {
+      return {
+        label: translate('sharing.share.publish'),
+        icon: QrCode,
+        onPress: share.shareCurrentVersion,
+      };
+    }
+    if (isOutdated) {
+      return {
+        label: translate('sharing.share.replace'),
+        icon: RefreshCw,
+        onPress: () => confirmReplace(code),
+      };
+    }
+    return {
+      label: translate('sharing.share.send'),
+      icon: Share,
+      onPress: () => runGuarded(() => sendCode(code)),
+    };
+  }
+
+  return {
+    request: share.request,
+    code: share.code,
+    isOutdated: share.isOutdated,
+    isStatusKnown:
+      share.isLoaded && errorKind !== 'offline' && errorKind !== 'unauthorized',
+    mainAction: getMainAction(share),
+    dialog,
+    confirmStop: code =>
+      setDialog(buildStopSharingDialog({name, code}, share.stopSharing)),
+    closeDialog: () => setDialog(undefined),
+  };
+}

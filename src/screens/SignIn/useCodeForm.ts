@@ -1,0 +1,75 @@
+import {useState} from 'react';
+
+import {useToast} from 'components/Toast';
+import {parseSignInCode} from 'domain/sharing/signInCode';
+import {useRequest} from 'hooks/useRequest';
+import {useServices} from 'hooks/useServices';
+import {translate} from 'i18n';
+import {signIn} from 'store/accountThunks';
+import {useAppDispatch} from 'store/hooks';
+
+interface CodeFormState {
+  codeText: string;
+  error?: string;
+  isVerifying: boolean;
+  isResending: boolean;
+  /** Submits as soon as `text` is a new, complete code. */
+  changeCodeText(text: string): void;
+  submitCode(): void;
+  resendCode(): void;
+}
+
+export function useCodeForm(email: string): CodeFormState {
+  const dispatch = useAppDispatch();
+  const {shareApi} = useServices();
+  const showToast = useToast();
+  const verifyRequest = useRequest();
+  const resendRequest = useRequest();
+  const [codeText, setCodeText] = useState('');
+  const [isMalformed, setIsMalformed] = useState(false);
+  const typedCode = parseSignInCode(codeText);
+
+  function clearErrors(): void {
+    setIsMalformed(false);
+    verifyRequest.clearError();
+    resendRequest.clearError();
+  }
+
+  function verifyCode(code: string): void {
+    verifyRequest.runTask(() => dispatch(signIn(email, code)));
+  }
+
+  function getError(): string | undefined {
+    if (isMalformed) {
+      return translate('account.code.invalid');
+    }
+    return verifyRequest.errorKind === 'unauthorized'
+      ? translate('account.code.refused')
+      : (verifyRequest.errorMessage ?? resendRequest.errorMessage);
+  }
+
+  return {
+    codeText,
+    error: getError(),
+    isVerifying: verifyRequest.isPending,
+    isResending: resendRequest.isPending,
+    changeCodeText: text => {
+      setCodeText(text);
+      clearErrors();
+      const code = parseSignInCode(text);
+      if (code && code !== typedCode) {
+        verifyCode(code);
+      }
+    },
+    submitCode: () =>
+      typedCode ? verifyCode(typedCode) : setIsMalformed(true),
+    resendCode: () => {
+      clearErrors();
+      resendRequest.runTask(async () => {
+        await shareApi.requestSignInCode(email);
+        setCodeText('');
+        showToast(translate('account.code.resent'));
+      });
+    },
+  };
+}
