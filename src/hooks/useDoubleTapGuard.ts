@@ -4,26 +4,27 @@ import {useRef} from 'react';
 export const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 interface DoubleTapGuard {
-  /** True for `DOUBLE_TAP_TIMEOUT_MS` after `runGuarded` has run an action. */
-  isBlocking(): boolean;
-  /** Runs `action` unless the guard is blocking. */
+  /** Makes `runGuarded` ignore its calls for `DOUBLE_TAP_TIMEOUT_MS`. */
+  startBlocking(): void;
+  /** Runs `action` and starts blocking, unless the guard is already blocking. */
   runGuarded(action: () => void): void;
 }
 
 /** For a control that stays on screen, or that another replaces, between the taps of a double tap. */
 export function useDoubleTapGuard(): DoubleTapGuard {
-  const lastRunAtMs = useRef(-Infinity);
-  // The difference is negative after the system clock is set back.
-  const isBlocking = (): boolean =>
-    Math.abs(Date.now() - lastRunAtMs.current) < DOUBLE_TAP_TIMEOUT_MS;
+  const blockedAtMs = useRef(-Infinity);
 
-  return {
-    isBlocking,
-    runGuarded: action => {
-      if (!isBlocking()) {
-        lastRunAtMs.current = Date.now();
-        action();
-      }
-    },
-  };
+  function startBlocking(): void {
+    blockedAtMs.current = Date.now();
+  }
+
+  function runGuarded(action: () => void): void {
+    // The difference is negative after the system clock is set back.
+    if (Math.abs(Date.now() - blockedAtMs.current) >= DOUBLE_TAP_TIMEOUT_MS) {
+      startBlocking();
+      action();
+    }
+  }
+
+  return {startBlocking, runGuarded};
 }

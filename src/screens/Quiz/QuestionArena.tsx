@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {Keyboard, View} from 'react-native';
+
+import {Arena} from 'components/Arena';
+import {ArenaTapArea} from 'components/Arena/ArenaTapArea';
+import {LineLayer} from 'components/Arena/LineLayer';
+import {MarkerPicker} from 'components/MarkerPicker';
+import {getStepLine} from 'domain/steps/stepPath';
+import {useLayoutSize} from 'hooks/useLayoutSize';
+import {layoutStyles} from 'theme';
+
+import type {QuizViewModel} from './useQuizViewModel';
+
+/** The letters overlap in a lower frame, which a tall keyboard can leave on a small phone. */
+const MIN_FRAME_HEIGHT = 100;
+
+interface Props {
+  quiz: QuizViewModel;
+  isRevealed: boolean;
+}
+
+export function QuestionArena({quiz, isRevealed}: Props): ReactElement {
+  const {test, mode, stepIndex} = quiz;
+  const step = test.steps[stepIndex];
+  const [frameSize, handleLayout] = useLayoutSize();
+  const isTooSmall = frameSize && frameSize.height < MIN_FRAME_HEIGHT;
+
+  return (
+    <View onLayout={handleLayout} style={layoutStyles.fill}>
+      {!isTooSmall && (
+        <Arena arenaSize={test.arenaSize} hidesLetters={mode === 'tap'}>
+          <LineLayer
+            lines={test.steps.slice(0, stepIndex).map(getStepLine)}
+            variant="history"
+          />
+          {isRevealed && (
+            <LineLayer lines={[getStepLine(step)]} variant="current" />
+          )}
+          {mode === 'tap' ? (
+            <MarkerPicker
+              selectedLetters={isRevealed ? step.markers : quiz.given}
+              onPick={quiz.addLetter}
+            />
+          ) : (
+            <ArenaTapArea onTap={() => Keyboard.dismiss()} />
+          )}
+        </Arena>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Button} from 'components/Button';
+import {Header} from 'components/Header';
+import {Screen} from 'components/Screen';
+import {StepProgress} from 'components/StepProgress';
+import {StudyCard} from 'components/StudyCard';
+import {TwoPane} from 'components/TwoPane';
+import type {QuizAnswer} from 'domain/study/types';
+import {translate} from 'i18n';
+import {layoutStyles, useScreenClass, type ColorName} from 'theme';
+
+import {AnswerField} from './AnswerField';
+import {AnswerHistory} from './AnswerHistory';
+import {LeaveQuizDialog} from './LeaveQuizDialog';
+import {Question} from './Question';
+import {QuestionArena} from './QuestionArena';
+import {getResultColor} from './ResultIcon';
+import {Reveal} from './Reveal';
+import {styles} from './styles';
+import type {QuizViewModel} from './useQuizViewModel';
+
+interface Props {
+  quiz: QuizViewModel;
+  answers: QuizAnswer[];
+}
+
+export function QuestionView({quiz, answers}: Props): ReactElement {
+  const {isTablet} = useScreenClass();
+  const {stepIndex} = quiz;
+  const {steps} = quiz.test;
+  const number = stepIndex + 1;
+  const answer = answers.at(stepIndex);
+  const isTyping = quiz.mode === 'type';
+  const nextLabel = translate(
+    number === steps.length ? 'study.quiz.seeScore' : 'steps.next',
+  );
+
+  function getStepColor(index: number): ColorName {
+    if (index < answers.length) {
+      return getResultColor(answers[index]);
+    }
+    return index === stepIndex ? 'highlight' : 'raised';
+  }
+
+  return (
+    <Screen avoidsKeyboard={isTyping}>
+      <TwoPane
+        side={isTablet && <AnswerHistory answers={answers} steps={steps} />}>
+        <Header
+          title={translate('steps.position', {number, total: steps.length})}
+        />
+        <StepProgress
+          stepColors={steps.map((_step, index) => getStepColor(index))}
+          currentIndex={stepIndex}
+        />
+        <QuestionArena quiz={quiz} isRevealed={answer !== undefined} />
+        <StudyCard
+          contentKey={answer ? 'reveal' : 'question'}
+          borderColor={answer && getResultColor(answer)}>
+          {answer ? (
+            <Reveal answer={answer} step={steps[stepIndex]} number={number} />
+          ) : (
+            <Question quiz={quiz} />
+          )}
+        </StudyCard>
+        <View style={layoutStyles.buttonRow}>
+          {isTyping && <AnswerField quiz={quiz} />}
+          <Button
+            variant="primary"
+            label={answer ? nextLabel : translate('study.quiz.check')}
+            onPress={quiz.advanceQuiz}
+            style={isTyping ? styles.inlineButton : layoutStyles.fill}
+          />
+        </View>
+      </TwoPane>
+      <LeaveQuizDialog {...quiz.leaveGuard} />
+    </Screen>
+  );
+}

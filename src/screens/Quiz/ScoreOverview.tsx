@@ -1,0 +1,87 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {LineLayer} from 'components/Arena/LineLayer';
+import {ProgressRing} from 'components/ProgressRing';
+import {StageIndicator} from 'components/StageIndicator';
+import {Text} from 'components/Text';
+import type {DressageTest} from 'domain/dressageTest/types';
+import {getStepLine} from 'domain/steps/stepPath';
+import {getScorePct} from 'domain/study/getScorePct';
+import type {QuizAnswer} from 'domain/study/types';
+import {useAnnouncement} from 'hooks/useAnnouncement';
+import {translate} from 'i18n';
+import {useScreenClass} from 'theme';
+
+import {Overview} from './Overview';
+import {styles} from './styles';
+
+const RING_SIZES = {
+  regular: {diameter: 108, fontSize: 28},
+  large: {diameter: 168, fontSize: 42},
+};
+
+interface Props {
+  test: DressageTest;
+  answers: QuizAnswer[];
+}
+
+/** The score, over a diagram that emphasises the missed steps, or the whole test when none was missed. */
+export function ScoreOverview({test, answers}: Props): ReactElement {
+  const lines = test.steps.map(getStepLine);
+  const correctLines = lines.filter((_line, index) => answers[index].correct);
+  const missedLines = lines.filter((_line, index) => !answers[index].correct);
+  const isPerfect = missedLines.length === 0;
+  const isLarge = useScreenClass().isTablet || isPerfect;
+
+  const scorePct = getScorePct(answers);
+  const percentage = translate('study.score.percentage', {scorePct});
+  const title = isPerfect
+    ? translate('study.score.learned')
+    : translate('study.score.correctCount', {
+        correctCount: correctLines.length,
+        total: answers.length,
+      });
+  const imperfectOutcome =
+    test.stage === 'learned' ? 'staysLearned' : 'notLearned';
+  useAnnouncement(`${percentage}. ${title}`);
+
+  const arenaLayers = isPerfect ? (
+    <LineLayer lines={lines} variant="diagram" />
+  ) : (
+    <>
+      <LineLayer lines={correctLines} variant="background" />
+      <LineLayer lines={missedLines} variant="diagram" />
+    </>
+  );
+
+  return (
+    <Overview arenaSize={test.arenaSize} arenaLayers={arenaLayers}>
+      <View style={[styles.score, isLarge && styles.largeScore]}>
+        <ProgressRing
+          text={percentage}
+          fraction={scorePct / 100}
+          color={isPerfect ? 'success' : 'highlight'}
+          {...RING_SIZES[isLarge ? 'large' : 'regular']}
+        />
+        <View style={[styles.scoreText, isLarge && styles.largeScoreText]}>
+          <Text
+            role="heading"
+            variant={isLarge ? 'display' : 'title'}
+            isCentered={isLarge}>
+            {title}
+          </Text>
+          <Text
+            variant={isLarge ? 'body' : 'caption'}
+            color="secondaryText"
+            isCentered={isLarge}>
+            {translate(
+              `study.score.message.${isPerfect ? 'perfect' : imperfectOutcome}`,
+            )}
+          </Text>
+          <StageIndicator stage={test.stage} />
+        </View>
+      </View>
+    </Overview>
+  );
+}

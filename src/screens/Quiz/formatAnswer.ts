@@ -1,0 +1,32 @@
+import type {StepContent} from 'domain/dressageTest/types';
+import type {QuizAnswer} from 'domain/study/types';
+import {translate} from 'i18n';
+import {formatMarkers, formatStepLabel} from 'i18n/format';
+
+export function formatResult({correct, given}: QuizAnswer): string {
+  if (correct) {
+    return translate('study.quiz.result.correct');
+  }
+  return translate(
+    `study.quiz.result.${given.length > 0 ? 'wrong' : 'skipped'}`,
+  );
+}
+
+export function formatGiven({given}: QuizAnswer): string {
+  return given.length > 0
+    ? translate('study.quiz.given', {markers: formatMarkers(given)})
+    : translate('study.quiz.notGiven');
+}
+
+/** What a screen reader says for a marked answer. */
+export function formatAnswerLabel(
+  answer: QuizAnswer,
+  step: StepContent,
+  number: number,
+): string {
+  return [
+    formatResult(answer),
+    ...(answer.correct ? [] : [formatGiven(answer)]),
+    formatStepLabel(step, number),
+  ].join('. ');
+}

@@ -1,0 +1,59 @@
+import {StyleSheet} from 'react-native';
+
+import {colors, radius, sizes, spacing} from 'theme';
+
+export const styles = StyleSheet.create({
+  overview: {gap: 0, padding: spacing.xs},
+  introduction: {gap: spacing.xs, padding: spacing.md},
+  modeCard: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  modeIcon: {borderRadius: radius.round, backgroundColor: colors.background},
+
+  question: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  skipButton: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+  },
+  slots: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
+  slot: {
+    width: 40,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.swatchBorder,
+    backgroundColor: colors.card,
+  },
+  smallSlot: {width: 22, height: 24, borderRadius: radius.control / 2},
+  nextSlot: {borderWidth: 2, borderColor: colors.highlight},
+  extraSlot: {borderStyle: 'dashed', borderColor: colors.error},
+  inlineButton: {minWidth: 120},
+
+  reveal: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs + 2,
+  },
+  revealHeading: {justifyContent: 'space-between', rowGap: 0},
+  revealMarkers: {flexShrink: 1, letterSpacing: 1},
+
+  listHeading: {paddingHorizontal: spacing.xs, paddingTop: spacing.md},
+  listMessage: {paddingHorizontal: spacing.xs},
+  summaryResult: {marginTop: spacing.xs, marginLeft: 40},
+  score: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.md,
+  },
+  largeScore: {flexDirection: 'column', paddingTop: spacing.xl},
+  scoreText: {flexShrink: 1, gap: spacing.xs},
+  largeScoreText: {alignItems: 'center'},
+});

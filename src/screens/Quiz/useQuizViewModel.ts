@@ -1,0 +1,157 @@
+import {useState} from 'react';
+import {v4 as generateId} from 'uuid';
+
+import {parseMarkers} from 'domain/arena/parseMarkers';
+import type {DressageTest} from 'domain/dressageTest/types';
+import {getScorePct} from 'domain/study/getScorePct';
+import {
+  findAnswerProblem,
+  markAnswer,
+  type AnswerProblem,
+} from 'domain/study/markAnswer';
+import type {QuizAttempt, QuizMode} from 'domain/study/types';
+import {useDoubleTapGuard} from 'hooks/useDoubleTapGuard';
+import {useLeaveGuard, type LeaveGuard} from 'hooks/useLeaveGuard';
+import type {ScreenProps} from 'navigation/types';
+import {useAppDispatch, useAppSelector, useTest} from 'store/hooks';
+import {settingsChanged} from 'store/settingsSlice';
+import {saveQuizAttempt} from 'store/testThunks';
+
+type UnscoredAttempt = Omit<QuizAttempt, 'scorePct'>;
+
+interface AnswerInput {
+  /** As typed, or the tapped letters. */
+  text: string;
+  problem?: AnswerProblem;
+}
+
+const EMPTY_INPUT: AnswerInput = {text: ''};
+
+export interface QuizViewModel {
+  test: DressageTest;
+  mode: QuizMode;
+  /** Undefined until the quiz starts. */
+  attempt?: UnscoredAttempt;
+  /** Equals the step count once the score is shown. */
+  stepIndex: number;
+  input: AnswerInput;
+  /** The markers in `input`. */
+  given: string[];
+  leaveGuard: LeaveGuard;
+  selectMode(mode: QuizMode): void;
+  startQuiz(): void;
+  changeText(text: string): void;
+  addLetter(letter: string): void;
+  removeLetter(): void;
+  skipStep(): void;
+  /** Checks the answer, or shows the next step when the answer has been checked. */
+  advanceQuiz(): void;
+  reviewSteps(stepIds: string[]): void;
+  closeQuiz(): void;
+}
+
+export function useQuizViewModel({
+  navigation,
+  route,
+}: ScreenProps<'Quiz'>): QuizViewModel {
+  const {testId} = route.params;
+  const dispatch = useAppDispatch();
+  const test = useTest(testId);
+  const mode = useAppSelector(state => state.settings.quizMode);
+  const {startBlocking, runGuarded} = useDoubleTapGuard();
+  const [attempt, setAttempt] = useState<UnscoredAttempt>();
+  const [stepIndex, setStepIndex] = useState(0);
+  const [input, setInput] = useState(EMPTY_INPUT);
+
+  const given = parseMarkers(input.text);
+  const answerCount = attempt?.answers.length ?? 0;
+  const isRevealed = stepIndex < answerCount;
+  const hasProgress = answerCount > 0 || given.length > 0;
+  const leaveGuard = useLeaveGuard(
+    hasProgress && answerCount < test.steps.length,
+  );
+
+  function showStep(index: number): void {
+    setStepIndex(index);
+    setInput(EMPTY_INPUT);
+  }
+
+  function startQuiz(): void {
+    const startedAt = new Date().toISOString();
+    setAttempt({id: generateId(), testId, startedAt, mode, answers: []});
+    showStep(0);
+  }
+
+  function changeInput(changedInput: AnswerInput): void {
+    if (!isRevealed) {
+      setInput(changedInput);
+    }
+  }
+
+  /** The last answer stores the attempt, so that leaving before the score loses nothing. */
+  function recordAnswer(markers: string[]): void {
+    if (!attempt) {
+      return;
+    }
+    const answers = [
+      ...attempt.answers,
+      markAnswer(test.steps[stepIndex], markers),
+    ];
+    setAttempt({...attempt, answers});
+    if (answers.length === test.steps.length) {
+      const scorePct = getScorePct(answers);
+      dispatch(saveQuizAttempt({...attempt, answers, scorePct}));
+    }
+  }
+
+  function checkAnswer(): void {
+    const problem = findAnswerProblem(given, test.arenaSize);
+    if (problem) {
+      setInput({...input, problem});
+    } else {
+      recordAnswer(given);
+    }
+  }
+
+  function advanceQuiz(): void {
+    if (isRevealed) {
+      runGuarded(() => showStep(stepIndex + 1));
+    } else if (input.text === '') {
+      runGuarded(checkAnswer);
+    } else {
+      // A press that follows input is never the second tap of a double tap, however soon it comes.
+      startBlocking();
+      checkAnswer();
+    }
+  }
+
+  function skipStep(): void {
+    setInput(EMPTY_INPUT);
+    recordAnswer([]);
+  }
+
+  return {
+    test,
+    mode,
+    attempt,
+    stepIndex,
+    input,
+    given,
+    leaveGuard,
+    selectMode: quizMode => dispatch(settingsChanged({quizMode})),
+    startQuiz: () => runGuarded(startQuiz),
+    changeText: text => changeInput({text}),
+    addLetter: letter =>
+      changeInput(
+        given.length < test.steps[stepIndex].markers.length
+          ? {text: input.text + letter}
+          : {...input, problem: {kind: 'tooLong'}},
+      ),
+    removeLetter: () => changeInput({text: input.text.slice(0, -1)}),
+    skipStep: () => runGuarded(skipStep),
+    advanceQuiz,
+    reviewSteps: stepIds =>
+      runGuarded(() => navigation.navigate('Review', {testId, stepIds})),
+    closeQuiz: () => runGuarded(navigation.goBack),
+  };
+}

@@ -1,0 +1,77 @@
+import type {ReactElement} from 'react';
+import {ScrollView} from 'react-native';
+
+import {Arena} from 'components/Arena';
+import {ArenaTapArea} from 'components/Arena/ArenaTapArea';
+import {Panel} from 'components/Panel';
+import {ProgressRing} from 'components/ProgressRing';
+import {StepLayers} from 'components/StepLayers';
+import {StudyCard} from 'components/StudyCard';
+import type {DressageTest} from 'domain/dressageTest/types';
+import {layoutStyles} from 'theme';
+
+import {styles} from './styles';
+import {TextCue} from './TextCue';
+import type {Cues} from './useReviewViewModel';
+
+const NUMBER_RING_SIZE = {diameter: 240, fontSize: 88};
+
+interface Props {
+  test: DressageTest;
+  stepIndex: number;
+  cues: Cues;
+  driveCount: number;
+  onDrive(): void;
+}
+
+/** The cues that are switched on, or the step's number when both are off. */
+export function StepCues({
+  test,
+  stepIndex,
+  cues,
+  driveCount,
+  onDrive,
+}: Props): ReactElement {
+  const step = test.steps[stepIndex];
+
+  if (cues.showsDrawingCue) {
+    return (
+      <>
+        <Arena arenaSize={test.arenaSize}>
+          <StepLayers
+            steps={test.steps}
+            stepIndex={stepIndex}
+            driveCount={driveCount}
+          />
+          <ArenaTapArea onTap={onDrive} />
+        </Arena>
+        {cues.showsTextCue && (
+          <StudyCard contentKey={step.id}>
+            <TextCue step={step} />
+          </StudyCard>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Panel style={layoutStyles.fill}>
+      <ScrollView
+        key={step.id}
+        indicatorStyle="white"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.centeredContent}>
+        {cues.showsTextCue ? (
+          <TextCue step={step} isLarge />
+        ) : (
+          <ProgressRing
+            text={String(stepIndex + 1)}
+            fraction={(stepIndex + 1) / test.steps.length}
+            color="highlight"
+            {...NUMBER_RING_SIZE}
+          />
+        )}
+      </ScrollView>
+    </Panel>
+  );
+}
