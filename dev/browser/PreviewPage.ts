@@ -7,6 +7,12 @@ import type {Point} from 'domain/geometry/point.worklet';
 
 import {FakeKeyValueStore} from '../../test/FakeKeyValueStore';
 import {storeTests} from '../storeTests';
+import {
+  readFromIndexedDb,
+  setClockFromTouches,
+  waitForFrames,
+  writeToIndexedDb,
+} from './pageScripts';
 import {SCREEN_SIZES} from './screenSizes';
 import {Touchscreen} from './Touchscreen';
 
@@ -23,44 +29,6 @@ export interface PreviewPageOptions {
   /** Raw storage entries, written over those of `tests`. */
   records?: Record<string, string>;
   path?: string;
-}
-
-/** Runs in the page, on the database of the `keyValueStore` stand-in. */
-function writeToIndexedDb(entries: [string, string][]): Promise<unknown> {
-  return new Promise(resolve => {
-    const request = indexedDB.open('keyval-store');
-    request.onupgradeneeded = () => request.result.createObjectStore('keyval');
-    request.onsuccess = () => {
-      const transaction = request.result.transaction('keyval', 'readwrite');
-      entries.forEach(([key, value]) =>
-        transaction.objectStore('keyval').put(value, key),
-      );
-      transaction.oncomplete = () => resolve(undefined);
-    };
-  });
-}
-
-/** Runs in the page. Until the next lift, the clock shows the timestamp of the latest touch event. */
-function setClockFromTouches(): void {
-  const getRealTime = Date.now;
-  const controller = new AbortController();
-  const options = {capture: true, signal: controller.signal};
-  for (const type of ['pointerdown', 'pointermove']) {
-    addEventListener(
-      type,
-      event =>
-        (Date.now = () => Math.round(performance.timeOrigin + event.timeStamp)),
-      options,
-    );
-  }
-  addEventListener(
-    'touchend',
-    () => {
-      Date.now = getRealTime;
-      controller.abort();
-    },
-    options,
-  );
 }
 
 /** One device: the preview in its own browser context, operated by touch. */
@@ -127,6 +95,12 @@ export class PreviewPage {
       .first();
   }
 
+  async getCenter(locator: Locator): Promise<Point> {
+    await locator.scrollIntoViewIfNeeded();
+    const {x, y, width, height} = (await locator.boundingBox())!;
+    return {x: x + width / 2, y: y + height / 2};
+  }
+
   tapControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
     return this.getControl(name, role).tap();
   }
@@ -141,7 +115,8 @@ export class PreviewPage {
   }
 
   /** Reads the positions from the rendered arena, so they hold at any zoom or rotation. */
-  toScreenPositions(points: Point[]): Promise<Point[]> {
+  async toScreenPositions(points: Point[]): Promise<Point[]> {
+    await this.page.evaluate(waitForFrames);
     const arenaGroup = this.page
       .getByTestId('arena-ground')
       .filter({visible: true})
@@ -177,6 +152,20 @@ export class PreviewPage {
       [],
       startMs + samples[samples.length - 1].timeMs + LIFT_DELAY_MS,
     );
+  }
+
+  /** Resolves to the first stored record whose key ends with `keySuffix`, or null. */
+  async readRecord(keySuffix: string): Promise<unknown> {
+    await this.page.evaluate(waitForFrames);
+    return JSON.parse(
+      (await this.page.evaluate(readFromIndexedDb, keySuffix)) ?? 'null',
+    );
+  }
+
+  async restartApp(): Promise<void> {
+    // A read queues behind the write in progress, which leaving the page would abort.
+    await this.readRecord(':summary');
+    await this.page.goto(new URL(this.page.url()).origin);
   }
 
   close(): Promise<void> {
