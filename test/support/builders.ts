@@ -83,3 +83,13 @@ export function buildStroke(
     dash: 'solid',
   };
 }
+
+export function markPathsAsDrawn(test: DressageTest): DressageTest {
+  return {
+    ...test,
+    steps: test.steps.map(step => ({
+      ...step,
+      path: step.path && {...step.path, source: 'drawn'},
+    })),
+  };
+}

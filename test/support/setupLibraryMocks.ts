@@ -1,5 +1,7 @@
 import {setUpTests} from 'react-native-reanimated';
 
+import {setScreenSize} from './setScreenSize';
+
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   getUIRuntimeHolder: () => ({}),
@@ -15,3 +17,5 @@ jest.mock(
 setUpTests();
 // Reanimated finishes its initialisation on the first animation frame.
 jest.runOnlyPendingTimers();
+
+beforeEach(() => setScreenSize('phone'));

@@ -38,6 +38,15 @@ export const captureScene: Scene = async ({
   await preview.tapControl('Cancel');
   await preview.tapControl('Test options');
   await preview.tapControl('Edit details');
+  await captureScreen('edit-details');
+
+  const largeArenaTest = buildDressageTest({
+    name: test.name,
+    steps: ['AKV', 'VXR', 'RM'],
+  });
+  preview = await openPreview({tests: [largeArenaTest]});
+  await preview.tapControl(/^Options for/);
+  await preview.tapControl('Edit details');
   await preview.tapControl('Small', 'radio');
   await captureScreen('edit-details-blocked');
 

@@ -23,6 +23,6 @@ const styles = StyleSheet.create({
     maxWidth: 184,
     padding: spacing.md,
     borderRadius: radius.control,
-    backgroundColor: colors.backdrop,
+    backgroundColor: colors.raised,
   },
 });

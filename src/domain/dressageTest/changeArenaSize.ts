@@ -31,6 +31,10 @@ export function findBlockingSteps(
   });
 }
 
+export function hasMissingLetters(blockingSteps: BlockingStep[]): boolean {
+  return blockingSteps.some(({missingLetters}) => missingLetters.length > 0);
+}
+
 function convertPath(
   {markers, gait, path}: Step,
   fromSize: ArenaSize,
@@ -54,6 +58,11 @@ export function changeArenaSize(
 ): DressageTest {
   if (arenaSize === test.arenaSize) {
     return test;
+  }
+  if (hasMissingLetters(findBlockingSteps(test, arenaSize))) {
+    throw new RangeError(
+      `test ${test.id} has a marker that is not in the ${arenaSize} arena`,
+    );
   }
   const steps: Step[] = [];
   for (const step of test.steps) {

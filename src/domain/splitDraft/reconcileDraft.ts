@@ -30,7 +30,10 @@ function countKeptProposals(draft: SplitDraft, proposalKeys: string[]): number {
   );
 }
 
-/** A part that is redrawn between the same markers keeps its text, its gait and the halts added after it. */
+/**
+ * A part that is redrawn between the same markers, or is what remains of a join, keeps its text, its
+ * gait and the halts added after it.
+ */
 function buildDraftSteps(
   {markers, points, figure, color, dash}: StepProposal,
   proposalIndex: number,
@@ -45,11 +48,13 @@ function buildDraftSteps(
     lastProposalIndex: proposalIndex,
   };
   const [replacedStep, ...followingSteps] = draft.steps.filter(
-    ({firstProposalIndex, lastProposalIndex}) =>
-      firstProposalIndex === proposalIndex &&
-      lastProposalIndex === proposalIndex,
+    ({firstProposalIndex}) => firstProposalIndex === proposalIndex,
   );
-  if (!isEqual(replacedStep?.markers, markers)) {
+  const wasJoined = replacedStep?.lastProposalIndex > proposalIndex;
+  const replacedMarkers = wasJoined
+    ? replacedStep.markers.slice(0, markers.length)
+    : replacedStep?.markers;
+  if (!isEqual(replacedMarkers, markers)) {
     return [step];
   }
   const {typedText, chosenGait} = replacedStep;

@@ -5,7 +5,7 @@ export const sketchboard = {
   cleared: 'Drawing cleared. Undo brings it back.',
   pen: 'Pen',
   hint: 'Draw the path with a finger. Pause or lift where a step ends.',
-  tapHint: 'Drag your finger to draw a line',
+  tapHint: 'Drag your finger inside the arena to draw a line',
   drawingFull:
     'This drawing is full (%{limit} points). Save it as steps, then carry on.',
   pathEnd: 'The path ends at %{letter}',

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 
 import {
   findBlockingSteps,
+  hasMissingLetters,
   type BlockingStep,
 } from 'domain/dressageTest/changeArenaSize';
 import {useDetailsForm, type DetailsForm} from 'hooks/useDetailsForm';
@@ -39,9 +40,7 @@ export function useEditDetailsViewModel({
     form,
     leaveGuard,
     blockingSteps,
-    canShrink:
-      blockingSteps.length > 0 &&
-      blockingSteps.every(({missingLetters}) => missingLetters.length === 0),
+    canShrink: blockingSteps.length > 0 && !hasMissingLetters(blockingSteps),
     openStep: stepId => navigation.navigate('StepEditor', {testId, stepId}),
     saveAndClose: () => {
       if (form.validate()) {

@@ -10,6 +10,7 @@ import {Dialog, type DialogAction, type DialogContent} from 'components/Dialog';
 import {IconButton} from 'components/IconButton';
 import {listFigures} from 'domain/figures/listFigures';
 import {translate} from 'i18n';
+import {formatMarkers} from 'i18n/format';
 
 import type {SplitViewModel} from './useSplitViewModel';
 
@@ -29,7 +30,7 @@ export function CorrectionsMenu({
   const {steps, selectedIndex, firstNumber, stepContext} = viewModel;
 
   function buildMenu(): DialogContent {
-    const {markers, path, gait, text} = steps[selectedIndex];
+    const {markers, path, gait} = steps[selectedIndex];
     const allowsFigure =
       path !== undefined &&
       gait !== 'reinBack' &&
@@ -41,7 +42,7 @@ export function CorrectionsMenu({
     };
     return {
       title: translate('steps.number', {number: firstNumber + selectedIndex}),
-      message: text,
+      message: formatMarkers(markers),
       actions: [
         {
           label: translate('split.correctMarkers'),

@@ -1,4 +1,3 @@
-import {usePreventRemove} from '@react-navigation/native';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {useState, type ReactElement} from 'react';
@@ -10,6 +9,7 @@ import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {StepList} from 'components/StepList';
 import {TwoPane} from 'components/TwoPane';
+import {useBackOverride} from 'hooks/useBackOverride';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 import {useScreenClass} from 'theme';
@@ -27,8 +27,7 @@ export function SplitScreen(props: ScreenProps<'Split'>): ReactElement {
     'correctMarkers' | 'changeFigure'
   >();
   const closeCorrection = (): void => setCorrection(undefined);
-  // Back closes a correction before it leaves the screen.
-  usePreventRemove(correction !== undefined, closeCorrection);
+  useBackOverride(correction !== undefined, closeCorrection);
 
   if (correction) {
     const CorrectionView =

@@ -56,7 +56,7 @@ export function TestDetailScreen(
     <>
       <ScrollView contentContainerStyle={layoutStyles.column}>
         {!isTablet && overview}
-        <View style={layoutStyles.buttonRow}>
+        <View style={layoutStyles.wrappingRow}>
           {TILES.map(({screenName, label, Icon}) => (
             <Touchable
               key={screenName}

@@ -11,11 +11,11 @@ export const styles = StyleSheet.create({
   },
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
+
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
-    minWidth: '29%',
+    minWidth: '22%',
   },
   stagePanel: {padding: spacing.lg, paddingBottom: spacing.md},
   stageRow: {

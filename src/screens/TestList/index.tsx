@@ -78,11 +78,14 @@ export function TestListScreen(props: ScreenProps<'TestList'>): ReactElement {
           />
         )}
         {status === 'noMatch' && (
-          <EmptyState
-            icon={Search}
-            title={translate('tests.list.noMatchTitle')}
-            message={translate('tests.list.noMatchMessage')}
-          />
+          <View style={styles.noMatch}>
+            <Text role="heading" variant="heading" isCentered>
+              {translate('tests.list.noMatchTitle')}
+            </Text>
+            <Text color="secondaryText" isCentered>
+              {translate('tests.list.noMatchMessage')}
+            </Text>
+          </View>
         )}
         {status === 'failed' && (
           <EmptyState

@@ -29,6 +29,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  noMatch: {flex: 1, justifyContent: 'center', gap: spacing.xs},
   welcomeTitle: {marginTop: spacing.sm},
   welcomeMessage: {maxWidth: 300},
 });

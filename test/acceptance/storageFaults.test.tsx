@@ -1,0 +1,164 @@
+import {screen} from '@testing-library/react-native';
+
+import {buildDressageTest, buildSamples} from '../support/builders';
+import {drawStroke} from '../support/canvasTouches';
+import {readStoredTest} from '../support/readStoredTest';
+import {
+  openTest,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
+
+const goodTest = buildDressageTest({
+  name: 'Good',
+  updatedAt: '2026-05-01T10:00:00.000Z',
+});
+const otherTest = buildDressageTest({
+  name: 'Other',
+  updatedAt: '2026-06-01T10:00:00.000Z',
+});
+const CORRUPT_JSON = '{"schemaVersion":1,"na';
+const NEWER_JSON = '{"schemaVersion":2}';
+let services;
+
+async function restartWithRecord(recordName, json) {
+  await services.keyValueStore.setMany({
+    [`test:${otherTest.id}:${recordName}`]: json,
+  });
+  await restartApp(services);
+}
+
+function readRecord(recordName) {
+  return services.keyValueStore.entries.get(
+    `test:${otherTest.id}:${recordName}`,
+  );
+}
+
+async function deleteOtherTest() {
+  await pressControl('Options for Other');
+  await pressControl('Delete');
+  await pressControl('Delete test');
+}
+
+beforeEach(async () => {
+  services = await renderApp({tests: [goodTest, otherTest]});
+});
+
+describe('a write that fails', () => {
+  beforeEach(async () => {
+    await openTest('Good');
+    await pressControl('Sketchboard');
+    jest
+      .spyOn(services.keyValueStore, 'setMany')
+      .mockRejectedValueOnce(new Error('disk full'));
+    await drawStroke(buildSamples(['BF']));
+  });
+
+  it('is shown', () => {
+    expect(screen.getByText(/not saved yet/)).toBeOnTheScreen();
+  });
+
+  it('is stored by a retry', async () => {
+    await pressControl('Try again');
+
+    expect((await readStoredTest(services)).strokes).toHaveLength(1);
+    expect(screen.queryByText(/not saved yet/)).toBeNull();
+  });
+
+  it('is stored with the next change', async () => {
+    await pressControl('Split into steps');
+    await pressControl('Tidy', 'switch');
+
+    expect((await readStoredTest(services)).strokes).toHaveLength(1);
+  });
+});
+
+it('keeps a test whole after a restart in the middle of its deletion', async () => {
+  jest
+    .spyOn(services.keyValueStore, 'removeMany')
+    .mockReturnValueOnce(new Promise(() => {}));
+  await deleteOtherTest();
+
+  await restartApp(services);
+
+  expect((await readStoredTest(services)).steps).toEqual(otherTest.steps);
+});
+
+it('completes a failed deletion on retry', async () => {
+  jest
+    .spyOn(services.keyValueStore, 'removeMany')
+    .mockRejectedValueOnce(new Error('I/O error'));
+  await deleteOtherTest();
+
+  await pressControl('Try again');
+
+  expect(await services.keyValueStore.getAllKeys()).toEqual([
+    `test:${goodTest.id}:summary`,
+    `test:${goodTest.id}:steps`,
+  ]);
+});
+
+it('loads the list on retry after a failed read', async () => {
+  jest
+    .spyOn(services.keyValueStore, 'getAllKeys')
+    .mockRejectedValueOnce(new Error('I/O error'));
+  await restartApp(services);
+
+  await pressControl('Try again');
+
+  expect(screen.getByText('Good')).toBeOnTheScreen();
+});
+
+describe.each([
+  ['corrupt', CORRUPT_JSON, /damaged/],
+  ['of a newer version', NEWER_JSON, /Update the app/],
+])('a record that is %s', (_name, json, expectedMessage) => {
+  it('is reported beside the other tests when it is a summary', async () => {
+    await restartWithRecord('summary', json);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByText('Good')).toBeOnTheScreen();
+  });
+
+  it('is reported on opening when it holds the steps', async () => {
+    await restartWithRecord('steps', json);
+
+    await openTest('Other');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('is reported on the Sketchboard alone when it holds the drawing', async () => {
+    await restartWithRecord('drawing', json);
+
+    await openTest('Other');
+    await pressControl('Sketchboard');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('is left untouched when the rest of its test changes', async () => {
+    await restartWithRecord('drawing', json);
+
+    await pressControl('Options for Other');
+    await pressControl('Edit details');
+    await pressControl('Small', 'radio');
+    await pressControl('Save');
+
+    expect(readRecord('drawing')).toBe(json);
+  });
+});
+
+it('replaces an unreadable drawing only on request', async () => {
+  await restartWithRecord('drawing', CORRUPT_JSON);
+  await openTest('Other');
+  await pressControl('Sketchboard');
+
+  await pressControl('Start a new drawing');
+
+  expect(await readStoredTest(services)).toMatchObject({
+    drawingProblem: undefined,
+    steps: otherTest.steps,
+  });
+});
