@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement, ReactNode} from 'react';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
@@ -43,7 +44,9 @@ interface Props {
 export function Dialog({content, onClose}: Props): ReactElement | null {
   const insets = useSafeAreaInsets();
   const {isTablet} = useScreenClass();
-  if (!content) {
+  // A modal would cover the Import screen that a link opens above this one.
+  const isFocused = useIsFocused();
+  if (!content || !isFocused) {
     return null;
   }
 
