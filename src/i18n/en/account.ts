@@ -3,7 +3,7 @@ export const account = {
   email: {
     title: 'No password needed',
     message:
-      'We’ll email you a 6-digit code. You only need an account to share and import tests.',
+      'To share or import a test, sign in with a code that we email to you.',
     label: 'Email address',
     placeholder: 'name@example.com',
     invalid: 'Enter an email address, such as name@example.com',
@@ -11,10 +11,10 @@ export const account = {
   },
   code: {
     title: 'Check your email',
-    message: 'We sent a code to %{email}. It works for %{minutes} minutes.',
+    message: 'We sent a code to %{email}.\nIt works for %{minutes} minutes.',
     label: '6-digit code',
     invalid: 'Enter the 6 digits from the email',
-    refused: 'That code is wrong or has expired. Check it, or get a new one.',
+    refused: 'That code is wrong or has expired',
     resend: 'Resend code',
     resent: 'New code sent',
     changeEmail: 'Change email',

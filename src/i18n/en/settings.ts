@@ -18,7 +18,7 @@ export const settings = {
   },
   speed: {
     title: 'Animation speed',
-    message: 'The speed that the carriage starts at when you play a test.',
+    message: 'The carriage starts at this speed.',
   },
   shares: {
     title: 'Shared tests',

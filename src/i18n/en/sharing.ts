@@ -22,9 +22,9 @@ export const sharing = {
     contents: {
       title: 'What you’re sharing',
       stepsTitle: 'Steps and drawings',
-      stepsCaption: 'Anyone with the code can import their own copy.',
+      stepsCaption: 'Anyone with the code can import a copy.',
       notesTitle: 'Your notes are included',
-      notesCaption: 'Both the test’s notes and those on each step.',
+      notesCaption: 'Those on the test and on each step.',
       progressTitle: 'Your progress stays private',
       progressCaption: 'So do your quiz scores and email address.',
     },
@@ -57,9 +57,9 @@ export const sharing = {
   import: {
     title: 'Import',
     introTitle: 'Got a share code?',
-    introMessage: 'Type it, paste the message you were sent, or scan it.',
+    introMessage:
+      'Type its 6 characters, paste the message you were sent, or scan the QR code.',
     label: 'Share code',
-    hint: '6 letters and digits, never 0, O, 1 or I',
     find: 'Find test',
     submit: 'Import test',
     done: 'Added to your tests',
@@ -68,7 +68,7 @@ export const sharing = {
   },
   scan: {
     action: 'Scan QR code',
-    instructions: 'Point the camera at the QR code on the other device.',
+    instructions: 'Point the camera at the QR code',
     foreignCode: 'That isn’t a Wheeltrack QR code',
     typeInstead: 'Type the code instead',
     deniedTitle: 'Camera access is off',

@@ -1,16 +1,13 @@
 import Download from 'lucide-react-native/icons/download';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 
 import {Button} from 'components/Button';
 import {CodeField} from 'components/CodeField';
 import {FormIntro} from 'components/FormIntro';
 import {FormScreen} from 'components/FormScreen';
-import {Text} from 'components/Text';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
-import {fieldStyles} from 'theme';
 
 import {CameraNotice} from './CameraNotice';
 import {ImportPreview} from './ImportPreview';
@@ -68,21 +65,16 @@ export function ImportScreen(props: ScreenProps<'Import'>): ReactElement {
       ) : (
         <CameraNotice problem={cameraStatus} />
       )}
-      <View style={fieldStyles.field}>
-        <CodeField
-          label={translate('sharing.import.label')}
-          value={lookup.codeText}
-          error={lookup.error}
-          autoCapitalize="characters"
-          autoComplete="off"
-          enterKeyHint="search"
-          onChangeText={lookup.changeCodeText}
-          onSubmitEditing={submitCode}
-        />
-        <Text variant="caption" color="secondaryText">
-          {translate('sharing.import.hint')}
-        </Text>
-      </View>
+      <CodeField
+        label={translate('sharing.import.label')}
+        value={lookup.codeText}
+        error={lookup.error}
+        autoCapitalize="characters"
+        autoComplete="off"
+        enterKeyHint="search"
+        onChangeText={lookup.changeCodeText}
+        onSubmitEditing={submitCode}
+      />
       <Button
         label={translate('sharing.scan.action')}
         icon={ScanLine}

@@ -19,7 +19,7 @@ import {styles} from './styles';
 import {useShareViewModel} from './useShareViewModel';
 
 export function ShareContent({test}: {test: DressageTest}): ReactElement {
-  const {isTablet} = useScreenClass();
+  const {isTablet, isShort} = useScreenClass();
   const {
     request,
     code,
@@ -35,6 +35,8 @@ export function ShareContent({test}: {test: DressageTest}): ReactElement {
     return <RequestStatus request={request} />;
   }
 
+  // On a short screen the diagram would push the notice about notes out of view.
+  const showsInlinePreview = !code && !isTablet && !isShort;
   const preview = <TestPreview test={test} fillsParent={isTablet} />;
   const details = (
     <>
@@ -48,8 +50,8 @@ export function ShareContent({test}: {test: DressageTest}): ReactElement {
             />
           </View>
         )}
+        {showsInlinePreview && preview}
         {code ? <CodePanel name={test.name} code={code} /> : <ContentsPanel />}
-        {!code && !isTablet && preview}
       </ScrollView>
       <ErrorText message={request.errorMessage} />
       {code !== undefined && (

@@ -1,0 +1,160 @@
+import {screen} from '@testing-library/react-native';
+
+import {REQUEST_TIMEOUT_MS} from 'domain/sharing/protocol';
+import {MAX_SIGN_IN_CODE_ATTEMPTS} from 'domain/sharing/signInCode';
+
+import {TEST_LOGIN} from '../../../dev/testLogin';
+import {buildDressageTest} from '../../../test/support/builders';
+import {
+  advanceTime,
+  pressControl,
+  renderTestScreen,
+  typeText,
+} from '../../../test/support/renderApp';
+import {
+  completeSignIn,
+  OFFLINE_MESSAGE,
+  pressTwice,
+  submitEmail,
+} from '../../../test/support/sharing';
+
+let services;
+
+beforeEach(async () => {
+  services = await renderTestScreen(buildDressageTest(), 'Share');
+  jest.spyOn(services.shareApi, 'requestSignInCode');
+});
+
+describe('the email', () => {
+  it('is trimmed and lower-cased', async () => {
+    await submitEmail(' Driver@Wheeltrack.TEST ');
+
+    expect(services.shareApi.requestSignInCode).toHaveBeenCalledWith(
+      'driver@wheeltrack.test',
+    );
+  });
+
+  it('gets a message when it is malformed', async () => {
+    await submitEmail('driver@');
+
+    expect(screen.getByText(/^Enter an email address/)).toBeOnTheScreen();
+  });
+
+  it('is kept after a timeout', async () => {
+    services.shareApi.setFailure('timeout');
+
+    await submitEmail();
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue(TEST_LOGIN.email)).toBeOnTheScreen();
+  });
+
+  it('is sent once on a double tap', async () => {
+    await typeText('Email address', TEST_LOGIN.email);
+
+    await pressTwice('Email me a code');
+
+    expect(services.shareApi.requestSignInCode).toHaveBeenCalledTimes(1);
+  });
+
+  it('can be corrected after the code is sent', async () => {
+    await submitEmail('drvier@wheeltrack.test');
+
+    await pressControl('Change email');
+
+    expect(
+      screen.getByDisplayValue('drvier@wheeltrack.test'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('the code', () => {
+  beforeEach(() => submitEmail());
+
+  it.each(['246810', '246 810', '246-810', ' 246810\n'])(
+    '%j signs in without a tap',
+    async text => {
+      await typeText('6-digit code', text);
+
+      expect(screen.getByText('Create share code')).toBeOnTheScreen();
+    },
+  );
+
+  it('offers one-time-code autofill', () => {
+    expect(screen.getByLabelText('6-digit code')).toHaveProp(
+      'autoComplete',
+      'one-time-code',
+    );
+  });
+
+  it('gets a message when it is incomplete', async () => {
+    await typeText('6-digit code', '246');
+    await pressControl('Sign in');
+
+    expect(screen.getByText(/^Enter the 6 digits/)).toBeOnTheScreen();
+  });
+
+  it('keeps the email when it is wrong', async () => {
+    await typeText('6-digit code', '000000');
+
+    expect(screen.getByText(/wrong or has expired/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(TEST_LOGIN.email, {exact: false}),
+    ).toBeOnTheScreen();
+  });
+
+  it('can be submitted again after an offline failure', async () => {
+    services.shareApi.setFailure('offline');
+    await typeText('6-digit code', TEST_LOGIN.signInCode);
+    services.shareApi.clearFailures();
+
+    await pressControl('Sign in');
+
+    expect(screen.getByText('Create share code')).toBeOnTheScreen();
+  });
+
+  it('can be resent after its attempts are exhausted', async () => {
+    for (let attempt = 0; attempt < MAX_SIGN_IN_CODE_ATTEMPTS; attempt++) {
+      await typeText('6-digit code', `00000${attempt}`);
+    }
+
+    await pressControl('Resend code');
+    await typeText('6-digit code', TEST_LOGIN.signInCode);
+
+    expect(screen.getByText('Create share code')).toBeOnTheScreen();
+  });
+
+  it('reports a rate-limited resend', async () => {
+    services.shareApi.setFailure(429);
+
+    await pressControl('Resend code');
+
+    expect(screen.getByText(/^Too many attempts/)).toBeOnTheScreen();
+  });
+});
+
+it('reports a token that cannot be stored', async () => {
+  jest
+    .spyOn(services.tokenStore, 'writeToken')
+    .mockRejectedValue(new Error('keychain failed'));
+
+  await completeSignIn();
+
+  expect(screen.getByText(/wrong on this device/)).toBeOnTheScreen();
+});
+
+it('stays closed after the user backs out', async () => {
+  await pressControl('Back');
+  await advanceTime(REQUEST_TIMEOUT_MS);
+
+  expect(screen.getByText('Sign in to continue')).toBeOnTheScreen();
+});
+
+it('opens again from the button on Share', async () => {
+  await pressControl('Back');
+
+  await pressControl('Sign in');
+
+  expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
+});
