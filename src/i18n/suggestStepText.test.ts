@@ -1,4 +1,4 @@
-import {buildSteps} from '../../dev/sampleTests';
+import {buildSteps} from '../../test/support/builders';
 import {suggestStepText} from './suggestStepText';
 
 it.each([

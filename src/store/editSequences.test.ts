@@ -19,7 +19,7 @@ import {joinSteps} from 'domain/steps/joinSteps';
 import {listSplitLetters, splitStep} from 'domain/steps/splitStep';
 import {suggestStepText} from 'i18n/suggestStepText';
 
-import {buildSteps} from '../../dev/sampleTests';
+import {buildSteps} from '../../test/support/builders';
 import {createFakeServices} from '../../test/support/createFakeServices';
 import {readStoredTest} from '../../test/support/readStoredTest';
 import {createStore} from './createStore';

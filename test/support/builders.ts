@@ -12,6 +12,8 @@ import {
   type StepOutline,
 } from '../../dev/sampleTests';
 
+export {buildSteps};
+
 const CREATED_AT = '2027-01-01T09:00:00.000Z';
 const SAMPLE_SPACING_M = 1.5;
 const SAMPLE_INTERVAL_MS = 33;

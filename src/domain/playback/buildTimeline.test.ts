@@ -1,4 +1,4 @@
-import {buildSteps, SAMPLE_TESTS} from '../../../dev/sampleTests';
+import {buildLongTest, buildSteps} from '../../../test/support/builders';
 import {getDistance, getTurnAngle, roundPoint} from '../geometry/point.worklet';
 import {buildTimeline} from './buildTimeline';
 import {getPoseAtTime, getTrail} from './timeline.worklet';
@@ -90,7 +90,7 @@ describe('a quarter of the way round a right circle at B', () => {
 });
 
 describe.each([
-  ['a whole test', SAMPLE_TESTS[1].steps],
+  ['a whole test', buildLongTest(16).steps],
   ['gaps and reversals', buildSteps(['XGX', 'KA', 'CX', 'XC'])],
 ])('between two frames of %s', (_name, steps) => {
   const timeline = buildTestTimeline(steps);

@@ -1,4 +1,4 @@
-import {buildSteps} from '../../../dev/sampleTests';
+import {buildSteps} from '../../../test/support/builders';
 import {adaptFigure, chooseFigure} from './chooseFigure';
 
 const CIRCLE = {kind: 'circle', direction: 'left', diameterM: 30};

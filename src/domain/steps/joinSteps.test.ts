@@ -1,4 +1,4 @@
-import {buildSteps} from '../../../dev/sampleTests';
+import {buildSteps} from '../../../test/support/builders';
 import {joinSteps} from './joinSteps';
 
 function joinOutlines(...outlines) {

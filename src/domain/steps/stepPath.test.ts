@@ -1,4 +1,4 @@
-import {buildSteps} from '../../../dev/sampleTests';
+import {buildSteps} from '../../../test/support/builders';
 import {alignReinBacks} from './stepPath';
 
 const REIN_BACK = {letters: 'X', gait: 'reinBack'};
