@@ -160,6 +160,9 @@ function isFigureInsideArena(
   markers: string[],
   layout: ArenaLayout,
 ): boolean {
+  if (figure.kind === 'line' || figure.kind === 'track') {
+    return true;
+  }
   const positions = markers.map(letter => getMarker(letter, layout));
   return buildFigure(positions, layout, figure).every(point =>
     isInsideArena(roundPoint(point), layout),
