@@ -3,13 +3,12 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'components/Button';
-import {ColorPicker} from 'components/ColorPicker';
-import {DashPicker} from 'components/DashPicker';
 import {MarkerField} from 'components/MarkerField';
 import {Text} from 'components/Text';
 import {translate} from 'i18n';
-import {useScreenClass} from 'theme';
 
+import {FieldLabel} from './FieldLabel';
+import {LineStyleFields} from './LineStyleFields';
 import {styles} from './styles';
 import type {StepEditorViewModel} from './useStepEditorViewModel';
 
@@ -23,7 +22,6 @@ export function PathControls({
   viewModel: {form, pathChanges},
   onRedraw,
 }: Props): ReactElement {
-  const {isTablet} = useScreenClass();
   const {draft, stepIndex, previousStep, changeDraft} = form;
   const endLetter = previousStep?.markers.at(-1);
   return (
@@ -55,29 +53,11 @@ export function PathControls({
           style={styles.pathButton}
         />
       )}
-      <View>
-        <FieldLabel text={translate('arena.color.title')} />
-        <ColorPicker
-          value={draft.color}
-          onChange={color => changeDraft({color})}
-          style={[styles.swatches, !isTablet && styles.phoneSwatches]}
-        />
-        <FieldLabel text={translate('arena.dash.title')} />
-        <DashPicker
-          value={draft.dash}
-          onChange={dash => changeDraft({dash})}
-          style={styles.swatches}
-        />
-      </View>
+      <LineStyleFields
+        color={draft.color}
+        dash={draft.dash}
+        onChange={changeDraft}
+      />
     </View>
-  );
-}
-
-/** Hidden from screen readers, since the control below it has the same label. */
-function FieldLabel({text}: {text: string}): ReactElement {
-  return (
-    <Text variant="caption" color="secondaryText" aria-hidden>
-      {text}
-    </Text>
   );
 }

@@ -1,5 +1,5 @@
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import {useMemo, type ReactElement} from 'react';
+import {memo, useCallback, useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {FigurePicker} from 'components/FigurePicker';
@@ -7,12 +7,15 @@ import {GaitPicker} from 'components/GaitPicker';
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
 import {TextField} from 'components/TextField';
+import type {Gait} from 'domain/dressageTest/types';
 import {listFigures} from 'domain/figures/listFigures';
 import {MAX_NOTES_LENGTH, MAX_STEP_TEXT_LENGTH} from 'domain/limits';
 import {translate} from 'i18n';
 
 import {styles} from './styles';
 import type {StepEditorViewModel} from './useStepEditorViewModel';
+
+const MemoizedGaitPicker = memo(GaitPicker);
 
 /** The step's figure, text, gait and notes. */
 export function StepFields({
@@ -25,6 +28,10 @@ export function StepFields({
   const allowsFigure = useMemo(
     () => listFigures(step.markers, context.arenaSize).length > 0,
     [step.markers, context.arenaSize],
+  );
+  const handleGaitChange = useCallback(
+    (gait: Gait) => changeDraft({gait}),
+    [changeDraft],
   );
   const restoreTextButton = (
     <IconButton
@@ -65,10 +72,10 @@ export function StepFields({
           onChangeText={typedText => changeDraft({typedText})}
         />
       </View>
-      <GaitPicker
+      <MemoizedGaitPicker
         isWrapped
         value={step.gait}
-        onChange={gait => changeDraft({gait})}
+        onChange={handleGaitChange}
       />
       <TextField
         label={translate('editor.step.notes')}

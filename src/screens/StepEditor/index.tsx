@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useDeferredValue, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'components/Button';
@@ -24,6 +24,8 @@ export function StepEditorScreen(
   const [isRedrawing, setIsRedrawing] = useState(false);
   const viewModel = useStepEditorViewModel(props, isRedrawing);
   const {form, pathChanges} = viewModel;
+  // The fields render after the first frame, so that the screen starts to open at once.
+  const showsFields = useDeferredValue(true, false);
   const title = translate('steps.number', {number: form.stepIndex + 1});
   useAnnouncement(form.followsSave ? title : undefined);
 
@@ -39,7 +41,7 @@ export function StepEditorScreen(
       onPick={pathChanges.addMarker}
     />
   );
-  const pathControls = (
+  const pathControls = showsFields && (
     <PathControls viewModel={viewModel} onRedraw={() => setIsRedrawing(true)} />
   );
   const footer = (
@@ -75,7 +77,7 @@ export function StepEditorScreen(
               <View style={layoutStyles.fill}>{pathControls}</View>
             </View>
           )}
-          <StepFields viewModel={viewModel} />
+          {showsFields && <StepFields viewModel={viewModel} />}
         </View>
       </FormScreen>
       {pathChanges.confirmation ? (

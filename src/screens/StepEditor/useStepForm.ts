@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 
 import {createStep} from 'domain/dressageTest/editSteps';
 import {getStepContext} from 'domain/dressageTest/getStepContext';
@@ -92,6 +92,14 @@ export function useStepForm(
     [draft, context, initialStep.id],
   );
   const problems = findStepProblems(step);
+  const changeDraft = useCallback(
+    (changes: Partial<StepDraft>) =>
+      setState(current => ({
+        ...current,
+        draft: {...current.draft, ...changes},
+      })),
+    [],
+  );
 
   function getError(fieldName: FieldName): string | undefined {
     const problem = problems[fieldName];
@@ -107,11 +115,7 @@ export function useStepForm(
     step,
     hasChanges: !isEqual(trimStep(step), trimStep(initialStep)),
     getError,
-    changeDraft: changes =>
-      setState(current => ({
-        ...current,
-        draft: {...current.draft, ...changes},
-      })),
+    changeDraft,
     validate: () => {
       const invalidField = (Object.keys(problems) as FieldName[]).at(0);
       if (invalidField) {

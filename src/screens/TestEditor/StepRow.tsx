@@ -1,105 +1,39 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import {memo, type ReactElement} from 'react';
-import {View, type AccessibilityActionEvent} from 'react-native';
-import Sortable from 'react-native-sortables';
+import {createContext, memo, useDeferredValue, type ReactElement} from 'react';
+import {View} from 'react-native';
 
-import {StepSummary} from 'components/StepSummary';
-import {Touchable} from 'components/Touchable';
-import type {Step} from 'domain/dressageTest/types';
-import {translate} from 'i18n';
-import {formatStepLabel} from 'i18n/format';
-import {cardStyles, colors, sizes} from 'theme';
-
-import {styles} from './styles';
+import {StepCard, type StepCardProps} from './StepCard';
 import {SwipeToDelete} from './SwipeToDelete';
 
-const MOVE_UP = {name: 'moveUp', label: translate('editor.list.moveUp')};
-const MOVE_DOWN = {name: 'moveDown', label: translate('editor.list.moveDown')};
-const DELETE = {name: 'delete', label: translate('common.delete')};
+/** Carries the card's props past `SwipeToDelete`, so that renumbering does not re-render its gesture. */
+const CardContext = createContext<StepCardProps | undefined>(undefined);
 
-// React skips constant elements when a row is renumbered.
-const MENU_ICON = (
-  <EllipsisVertical size={sizes.icon} color={colors.secondaryText} />
-);
-const DRAG_HANDLE = (
-  <Sortable.Handle style={styles.rowControl}>
-    <View aria-hidden testID="drag-handle">
-      <GripVertical size={sizes.icon} color={colors.secondaryText} />
-    </View>
-  </Sortable.Handle>
+const CARD = (
+  <CardContext.Consumer>
+    {cardProps => cardProps && <StepCard {...cardProps} />}
+  </CardContext.Consumer>
 );
 
-export interface RowHandlers {
-  onEdit(stepId: string): void;
-  onOpenMenu(stepId: string): void;
-  onMove(stepId: string, toIndex: number): void;
-  onDelete(stepId: string): void;
-}
-
-interface Props extends RowHandlers {
-  step: Step;
-  index: number;
+interface Props extends StepCardProps {
   height: number;
-  isLast: boolean;
-  isSelected: boolean;
+  /** Such a row mounts in the background, after the delete or scroll that brought it near. */
+  isBelowViewport: boolean;
 }
 
 export const StepRow = memo(
-  ({
-    step,
-    index,
-    height,
-    isLast,
-    isSelected,
-    ...handlers
-  }: Props): ReactElement => {
-    const accessibilityActions = [
-      ...(index > 0 ? [MOVE_UP] : []),
-      ...(isLast ? [] : [MOVE_DOWN]),
-      DELETE,
-    ];
-
-    function handleAccessibilityAction(event: AccessibilityActionEvent): void {
-      switch (event.nativeEvent.actionName) {
-        case MOVE_UP.name:
-          return handlers.onMove(step.id, index - 1);
-        case MOVE_DOWN.name:
-          return handlers.onMove(step.id, index + 1);
-        case DELETE.name:
-          return handlers.onDelete(step.id);
-      }
+  ({height, isBelowViewport, ...cardProps}: Props): ReactElement => {
+    const isMountPending = useDeferredValue(false, isBelowViewport);
+    if (isMountPending && isBelowViewport) {
+      return <View style={{height}} />;
     }
-
     return (
-      <SwipeToDelete
-        height={height}
-        testID={`swipe-${step.id}`}
-        onDelete={() => handlers.onDelete(step.id)}>
-        <View
-          style={[
-            cardStyles.card,
-            styles.row,
-            isSelected && cardStyles.selected,
-          ]}>
-          <Touchable
-            aria-label={formatStepLabel(step, index + 1)}
-            aria-selected={isSelected}
-            accessibilityActions={accessibilityActions}
-            onAccessibilityAction={handleAccessibilityAction}
-            onPress={() => handlers.onEdit(step.id)}
-            style={styles.summary}>
-            <StepSummary step={step} number={index + 1} maxMarkerLines={1} />
-          </Touchable>
-          <Touchable
-            aria-label={translate('editor.list.options', {number: index + 1})}
-            onPress={() => handlers.onOpenMenu(step.id)}
-            style={[styles.rowControl, styles.menuButton]}>
-            {MENU_ICON}
-          </Touchable>
-          {DRAG_HANDLE}
-        </View>
-      </SwipeToDelete>
+      <CardContext value={cardProps}>
+        <SwipeToDelete
+          height={height}
+          stepId={cardProps.step.id}
+          onDelete={cardProps.onDelete}>
+          {CARD}
+        </SwipeToDelete>
+      </CardContext>
     );
   },
 );

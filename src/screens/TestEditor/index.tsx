@@ -1,7 +1,9 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
-import {useState, type ReactElement} from 'react';
+import {useDeferredValue, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
@@ -10,14 +12,17 @@ import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {Snackbar} from 'components/Snackbar';
 import {TwoPane} from 'components/TwoPane';
+import type {Step} from 'domain/dressageTest/types';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
-import {useScreenClass} from 'theme';
+import {layoutStyles, useScreenClass} from 'theme';
 
 import {SortableSteps} from './SortableSteps';
 import {StepMenu} from './StepMenu';
 import {TestArena} from './TestArena';
 import {useTestEditorViewModel} from './useTestEditorViewModel';
+
+const NO_STEPS: Step[] = [];
 
 export function TestEditorScreen(
   props: ScreenProps<'TestEditor'>,
@@ -27,31 +32,39 @@ export function TestEditorScreen(
   const {test, selectedStepId, undoMessage, selectStep} = viewModel;
   const [menuStepId, setMenuStepId] = useState<string>();
   const hasSteps = test.steps.length > 0;
+  // The list is the slowest part to render, so it follows the rest of the screen.
+  const listedSteps = useDeferredValue(test.steps, NO_STEPS);
 
-  function openMenu(stepId: string): void {
+  const handleEdit = useLatestCallback(viewModel.editStep);
+  const handleMove = useLatestCallback(viewModel.reorderStep);
+  const handleDelete = useLatestCallback(viewModel.deleteStep);
+  const handleOpenMenu = useLatestCallback((stepId: string) => {
     selectStep(stepId);
     setMenuStepId(stepId);
-  }
+  });
 
   const listPane = (
     <>
-      {hasSteps ? (
-        <SortableSteps
-          steps={test.steps}
-          selectedStepId={isTablet ? selectedStepId : undefined}
-          onSelect={selectStep}
-          onEdit={viewModel.editStep}
-          onOpenMenu={openMenu}
-          onMove={viewModel.reorderStep}
-          onDelete={viewModel.deleteStep}
-        />
-      ) : (
-        <EmptyState
-          icon={ListOrdered}
-          title={translate('editor.list.emptyTitle')}
-          message={translate('editor.list.emptyMessage')}
-        />
-      )}
+      <View style={layoutStyles.fill}>
+        {hasSteps && listedSteps.length > 0 && (
+          <SortableSteps
+            steps={listedSteps}
+            selectedStepId={isTablet ? selectedStepId : undefined}
+            onSelect={selectStep}
+            onEdit={handleEdit}
+            onOpenMenu={handleOpenMenu}
+            onMove={handleMove}
+            onDelete={handleDelete}
+          />
+        )}
+        {!hasSteps && (
+          <EmptyState
+            icon={ListOrdered}
+            title={translate('editor.list.emptyTitle')}
+            message={translate('editor.list.emptyMessage')}
+          />
+        )}
+      </View>
       {undoMessage !== undefined && (
         <Snackbar
           message={undoMessage}

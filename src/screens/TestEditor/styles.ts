@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {colors, radius, sizes, spacing} from 'theme';
 
 export const ROW_GAP = spacing.sm;
+export const ROW_ANIMATION_MS = 150;
 
 export const styles = StyleSheet.create({
   row: {flex: 1, flexDirection: 'row', padding: 0},

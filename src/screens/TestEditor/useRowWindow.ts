@@ -13,8 +13,12 @@ import {ROW_GAP} from './styles';
 const ROW_LINE_COUNT = 3;
 const OVERSCAN_ROW_COUNT = 2;
 
+/** The screen's header, button and margins. */
+const CONTROLS_HEIGHT = 140;
+
 /** Cells mounted in one frame. An empty cell costs a fraction of one with a row. */
-const BATCH_SIZES = {rendered: 3, empty: 10};
+const BATCH_SIZES = {rendered: 4, empty: 10};
+const BATCH_INTERVAL_MS = 16;
 
 interface RowWindow {
   rowHeight: number;
@@ -23,6 +27,7 @@ interface RowWindow {
   /** Only cells from `startIndex` up to, but not including, `endIndex` need content. */
   startIndex: number;
   endIndex: number;
+  isRowVisible(index: number): boolean;
   handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
 }
 
@@ -34,15 +39,18 @@ export function useRowWindow(rowCount: number): RowWindow {
     spacing.md;
   const rowInterval = rowHeight + ROW_GAP;
   const [topIndex, setTopIndex] = useState(0);
-  const [cellCount, setCellCount] = useState(0);
-  const endIndex = topIndex + Math.ceil(height / rowInterval) + 1;
+  const [cellCount, setCellCount] = useState(BATCH_SIZES.rendered);
+  const viewportRowCount = Math.floor((height - CONTROLS_HEIGHT) / rowInterval);
+  const endIndex = topIndex + 1 + viewportRowCount + OVERSCAN_ROW_COUNT;
 
   useEffect(() => {
     const batchSize = BATCH_SIZES[cellCount < endIndex ? 'rendered' : 'empty'];
-    const frameId = requestAnimationFrame(() =>
-      setCellCount(cellCount < rowCount ? cellCount + batchSize : Infinity),
+    const timer = setTimeout(
+      () =>
+        setCellCount(cellCount < rowCount ? cellCount + batchSize : Infinity),
+      BATCH_INTERVAL_MS,
     );
-    return () => cancelAnimationFrame(frameId);
+    return () => clearTimeout(timer);
   }, [cellCount, rowCount, endIndex]);
 
   return {
@@ -50,6 +58,8 @@ export function useRowWindow(rowCount: number): RowWindow {
     cellCount,
     startIndex: topIndex - OVERSCAN_ROW_COUNT,
     endIndex,
+    isRowVisible: index =>
+      index >= topIndex && index < topIndex + viewportRowCount - 1,
     handleScroll: ({nativeEvent}) =>
       setTopIndex(Math.floor(nativeEvent.contentOffset.y / rowInterval)),
   };

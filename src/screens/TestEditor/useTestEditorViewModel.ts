@@ -70,20 +70,30 @@ export function useTestEditorViewModel({
     });
   }
 
+  /** A gesture can end after its step was deleted, or before `test` shows the last edit. */
+  function findTestWithStep(stepId: string): DressageTest | undefined {
+    const currentTest = selectTest(store.getState(), testId);
+    return currentTest.steps.some(({id}) => id === stepId)
+      ? currentTest
+      : undefined;
+  }
+
   function deleteStep(stepId: string): void {
-    // Two swipes can end before the next render, so `test` may be out of date.
-    const testBefore = selectTest(store.getState(), testId);
-    if (testBefore.steps.some(({id}) => id === stepId)) {
+    const testBefore = findTestWithStep(stepId);
+    if (testBefore) {
       dispatch(editTest(testId, () => removeStep(testBefore, stepId)));
       undo.recordRemoval({testBefore, stepId});
     }
   }
 
   function reorderStep(stepId: string, toIndex: number): void {
-    dispatch(editTest(testId, current => moveStep(current, stepId, toIndex)));
-    AccessibilityInfo.announceForAccessibility(
-      translate('editor.list.moved', {number: toIndex + 1}),
-    );
+    const testBefore = findTestWithStep(stepId);
+    if (testBefore) {
+      dispatch(editTest(testId, () => moveStep(testBefore, stepId, toIndex)));
+      AccessibilityInfo.announceForAccessibility(
+        translate('editor.list.moved', {number: toIndex + 1}),
+      );
+    }
   }
 
   function joinWithPrevious(stepIndex: number): void {

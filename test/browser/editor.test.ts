@@ -1,0 +1,101 @@
+import {buildDressageTest, buildLongTest} from '../support/builders';
+import {openPreview} from './support/openPreview';
+
+async function openEditor(test) {
+  const preview = await openPreview({tests: [test]});
+  await preview.openTest(test.name);
+  await preview.tapControl(/^Edit steps/);
+  await preview.getControl(/^Step 3,/).waitFor();
+  return preview;
+}
+
+function listStepLabels(preview) {
+  return preview.page
+    .getByRole('button', {name: /^Step \d+,/})
+    .evaluateAll(rows =>
+      rows.map(row => row.ariaLabel.split(', ').slice(0, 2).join(', ')),
+    );
+}
+
+/** Puts a finger on the handle of step `number`. Resolves to its position once the row is lifted. */
+async function startDrag(preview, number) {
+  const {page, touchscreen} = preview;
+  const handle = page.getByTestId('drag-handle').nth(number - 1);
+  // The grid takes drags once it has measured its cells and positioned them absolutely.
+  const cell = handle.locator(
+    'xpath=ancestor::*[contains(@style, "position: absolute")][1]',
+  );
+  await cell.waitFor();
+  const position = await preview.getCenter(handle);
+  await touchscreen.sendEvent('touchStart', [position]);
+  await page.locator('[aria-selected="true"]').waitFor();
+  return position;
+}
+
+async function swipeLeft(preview, number, distance) {
+  const {y} = await preview.getCenter(
+    preview.getControl(new RegExp(`^Step ${number},`)),
+  );
+  await preview.touchscreen.dragFingers(
+    [{x: 260, y}],
+    [{x: 260 - distance, y}],
+  );
+}
+
+it('moves a step that is dragged by its handle', async () => {
+  const preview = await openEditor(buildDressageTest());
+  const {y} = await preview.getCenter(preview.getControl(/^Step 1,/));
+  const start = await startDrag(preview, 3);
+
+  await preview.touchscreen.moveFingers([start], [{...start, y: y - 20}]);
+  await preview.touchscreen.sendEvent('touchEnd');
+
+  await preview.getControl(/^Step 1, C M B/).waitFor();
+  expect(await listStepLabels(preview)).toEqual([
+    'Step 1, C M B',
+    'Step 2, A X',
+    'Step 3, X C',
+  ]);
+});
+
+it('scrolls to the end while a dragged step is held at the bottom edge', async () => {
+  const preview = await openEditor(buildLongTest(30));
+  const list = preview.page.getByTestId('step-list');
+  const {y, height} = await list.boundingBox();
+  const start = await startDrag(preview, 2);
+
+  await preview.touchscreen.moveFingers([start], [{...start, y: y + height}]);
+  await preview.page.waitForFunction(
+    element =>
+      element.scrollTop + element.clientHeight >= element.scrollHeight - 1,
+    await list.elementHandle(),
+  );
+  await preview.touchscreen.sendEvent('touchEnd');
+
+  await preview.getControl(/^Step 30, X C/).waitFor();
+  expect((await listStepLabels(preview)).slice(-2)).toEqual([
+    'Step 29, A X',
+    'Step 30, X C',
+  ]);
+});
+
+it('scrolls the list when a row is dragged outside its handle', async () => {
+  const preview = await openEditor(buildLongTest(30));
+
+  await preview.touchscreen.dragFingers([{x: 150, y: 700}], [{x: 150, y: 100}]);
+
+  await preview.getControl(/^Step 15,/).waitFor();
+  expect(await listStepLabels(preview)).toContain('Step 15, X');
+});
+
+it('deletes a step that is swiped to the left', async () => {
+  const preview = await openEditor(buildDressageTest());
+
+  await swipeLeft(preview, 2, 200);
+
+  await preview.getControl(/^Step 2, C M B/).waitFor();
+  expect(await listStepLabels(preview)).toEqual([
+    'Step 1, A X',
+    'Step 2, C M B',
+  ]);
+});
