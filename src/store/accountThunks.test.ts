@@ -1,5 +1,4 @@
-import {TEST_LOGIN} from '../../dev/testLogin';
-import {createSignedInServices} from '../../test/support/sharing';
+import {createSignedInServices, TEST_LOGIN} from '../../test/support/sharing';
 import {loadAccount, signOut} from './accountThunks';
 import {createStore} from './createStore';
 import {listShares} from './shareThunks';

@@ -1,10 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
-import {TEST_LOGIN} from '../../dev/testLogin';
 import {buildDressageTest} from '../support/builders';
 import {createFakeServices} from '../support/createFakeServices';
 import {pressControl, pressHardwareBack, renderTestScreen} from '../support/renderApp';
-import {createSignedInServices, insertShare, renderImport, submitEmail, submitShareCode} from '../support/sharing';
+import {createSignedInServices, insertShare, renderImport, submitEmail, submitShareCode, TEST_LOGIN} from '../support/sharing';
 
 it('goes back from Sign-in through Share to the test', async () => {
   await renderTestScreen(buildDressageTest(), 'Share');

@@ -9,6 +9,8 @@ import {TEST_LOGIN} from '../../dev/testLogin';
 import {createFakeServices} from './createFakeServices';
 import {advanceTime, pressControl, renderApp, typeText} from './renderApp';
 
+export {TEST_LOGIN};
+
 export const OFFLINE_MESSAGE = "You're offline — try again when connected";
 
 /** The services of a device that has signed in as `TEST_LOGIN`. */

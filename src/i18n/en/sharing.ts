@@ -35,8 +35,9 @@ export const sharing = {
       'On the other device, tap Import in Wheeltrack, then scan or type this code. Your notes are included.',
     send: 'Send the code',
     sendFailed: 'The code couldn’t be sent. Try again.',
-    message:
-      'I’ve shared the driving dressage test “%{name}” with you.\n\nIn the Wheeltrack app, tap Import and enter the code %{code}, or open this link:\n%{link}',
+    messageIntro: 'I’ve shared the driving dressage test “%{name}” with you.',
+    messageInstructions:
+      'In the Wheeltrack app, tap Import and enter the code %{code}, or open this link:\n%{link}',
     changedTitle: 'This test has changed since you shared it',
     changedMessage: 'The code still gives the earlier version.',
     replace: 'Share the latest version',

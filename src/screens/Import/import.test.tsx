@@ -42,11 +42,7 @@ describe('finding a test', () => {
   it.each([
     ' k7m-2qx ',
     LINK,
-    translate('sharing.share.message', {
-      name: 'SUMMER',
-      code: CODE,
-      link: LINK,
-    }),
+    translate('sharing.share.messageInstructions', {code: CODE, link: LINK}),
   ])('accepts %j', async text => {
     await submitShareCode(text);
 

@@ -2,7 +2,6 @@ import {readFileSync} from 'node:fs';
 
 import {screen} from '@testing-library/react-native';
 
-import {TEST_LOGIN} from '../../../dev/testLogin';
 import {buildDressageTest} from '../../../test/support/builders';
 import {createFakeServices} from '../../../test/support/createFakeServices';
 import {
@@ -16,6 +15,7 @@ import {
   insertShare,
   listLiveCodes,
   OFFLINE_MESSAGE,
+  TEST_LOGIN,
 } from '../../../test/support/sharing';
 
 const LOCAL_TEST = buildDressageTest();

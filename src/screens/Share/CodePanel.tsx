@@ -41,8 +41,7 @@ export function CodePanel({name, code}: Props): ReactElement {
           color="highlight"
           isCentered
           selectable
-          adjustsFontSizeToFit
-          numberOfLines={1}
+          allowFontScaling={false}
           style={styles.code}>
           {code}
         </Text>

@@ -35,9 +35,9 @@ export function ShareContent({test}: {test: DressageTest}): ReactElement {
     return <RequestStatus request={request} />;
   }
 
-  // On a short screen the diagram would push the notice about notes out of view.
-  const showsInlinePreview = !code && !isTablet && !isShort;
   const preview = <TestPreview test={test} fillsParent={isTablet} />;
+  // On a short phone it goes last, to keep the notice about notes in view.
+  const phonePreview = !code && !isTablet && preview;
   const details = (
     <>
       <ScrollView key={code} contentContainerStyle={styles.content}>
@@ -50,8 +50,9 @@ export function ShareContent({test}: {test: DressageTest}): ReactElement {
             />
           </View>
         )}
-        {showsInlinePreview && preview}
+        {!isShort && phonePreview}
         {code ? <CodePanel name={test.name} code={code} /> : <ContentsPanel />}
+        {isShort && phonePreview}
       </ScrollView>
       <ErrorText message={request.errorMessage} />
       {code !== undefined && (

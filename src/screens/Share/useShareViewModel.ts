@@ -40,7 +40,10 @@ export function useShareViewModel(test: DressageTest): ShareViewModel {
 
   function sendCode(code: string): void {
     const link = buildShareLink(code);
-    const message = translate('sharing.share.message', {name, code, link});
+    const message = [
+      translate('sharing.share.messageIntro', {name}),
+      translate('sharing.share.messageInstructions', {code, link}),
+    ].join('\n\n');
     shareSheet
       .shareText({title: name, message})
       .catch(() => showToast(translate('sharing.share.sendFailed')));

@@ -3,7 +3,6 @@ import {screen} from '@testing-library/react-native';
 import {REQUEST_TIMEOUT_MS} from 'domain/sharing/protocol';
 import {MAX_SIGN_IN_CODE_ATTEMPTS} from 'domain/sharing/signInCode';
 
-import {TEST_LOGIN} from '../../../dev/testLogin';
 import {buildDressageTest} from '../../../test/support/builders';
 import {
   advanceTime,
@@ -16,6 +15,7 @@ import {
   OFFLINE_MESSAGE,
   pressTwice,
   submitEmail,
+  TEST_LOGIN,
 } from '../../../test/support/sharing';
 
 let services;
