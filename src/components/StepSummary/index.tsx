@@ -34,7 +34,11 @@ export function StepSummary({
             style={styles.markers}>
             {formatMarkers(step.markers)}
           </Text>
-          <Text variant="caption" color="secondaryText">
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            style={layoutStyles.fill}>
             {translate(`steps.gait.${step.gait}`)}
           </Text>
         </View>
