@@ -36,7 +36,7 @@ export const editor = {
     title: 'Redraw path',
     hint: 'Draw this step’s path with a finger.',
     empty: 'Nothing drawn yet',
-    passes: 'Your path passes %{markers}',
+    passes: 'Your path passes\n%{markers}',
     useMarkers: 'Use these markers',
     keepMarkers: 'Keep %{markers}',
   },

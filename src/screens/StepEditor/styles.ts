@@ -3,8 +3,9 @@ import {StyleSheet} from 'react-native';
 import {colors, radius, sizes, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
-  arena: {width: '49%', minHeight: 368},
-  shortArena: {width: '49%', minHeight: 328},
+  // A fixed height keeps the letters still when the controls beside them grow.
+  arena: {width: '49%', height: 368},
+  shortArena: {width: '49%', height: 328},
   endRing: {
     pointerEvents: 'none',
     borderRadius: radius.round,

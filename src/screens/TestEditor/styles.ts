@@ -6,6 +6,7 @@ export const ROW_GAP = spacing.sm;
 export const ROW_ANIMATION_MS = 150;
 
 export const styles = StyleSheet.create({
+  lineSample: {position: 'absolute', opacity: 0},
   row: {flex: 1, flexDirection: 'row', padding: 0},
   summary: {flex: 1, flexDirection: 'row', paddingLeft: spacing.md},
   rowControl: {

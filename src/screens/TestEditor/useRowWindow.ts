@@ -32,11 +32,12 @@ interface RowWindow {
 }
 
 /** `Sortable.Grid` is not virtualised, so its cells are mounted over several frames and filled only near the viewport. */
-export function useRowWindow(rowCount: number): RowWindow {
-  const {height, fontScale} = useWindowDimensions();
-  const rowHeight =
-    Math.ceil(ROW_LINE_COUNT * textVariants.body.lineHeight * fontScale) +
-    spacing.md;
+export function useRowWindow(
+  rowCount: number,
+  lineHeight = textVariants.body.lineHeight,
+): RowWindow {
+  const {height} = useWindowDimensions();
+  const rowHeight = Math.ceil(ROW_LINE_COUNT * lineHeight) + spacing.md;
   const rowInterval = rowHeight + ROW_GAP;
   const [topIndex, setTopIndex] = useState(0);
   const [cellCount, setCellCount] = useState(BATCH_SIZES.rendered);
