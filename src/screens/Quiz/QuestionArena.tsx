@@ -23,7 +23,8 @@ export function QuestionArena({quiz, isRevealed}: Props): ReactElement {
   const {test, mode, stepIndex} = quiz;
   const step = test.steps[stepIndex];
   const [frameSize, handleLayout] = useLayoutSize();
-  const isTooSmall = frameSize && frameSize.height < MIN_FRAME_HEIGHT;
+  const isTooSmall =
+    mode === 'type' && frameSize && frameSize.height < MIN_FRAME_HEIGHT;
 
   return (
     <View onLayout={handleLayout} style={layoutStyles.fill}>

@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Chip} from 'components/Chip';
@@ -20,19 +20,17 @@ interface Props {
   onToggle(name: keyof Cues): void;
 }
 
-export function CueSwitches({cues, onToggle}: Props): ReactElement {
-  return (
-    <View style={[layoutStyles.wrappingRow, styles.cueSwitches]}>
-      {SWITCHES.map(({name, label}) => (
-        <Chip
-          key={name}
-          role="switch"
-          label={label}
-          icon={cues[name] ? Eye : EyeOff}
-          isChecked={cues[name]}
-          onPress={() => onToggle(name)}
-        />
-      ))}
-    </View>
-  );
-}
+export const CueSwitches = memo(({cues, onToggle}: Props): ReactElement => (
+  <View style={[layoutStyles.wrappingRow, styles.cueSwitches]}>
+    {SWITCHES.map(({name, label}) => (
+      <Chip
+        key={name}
+        role="switch"
+        label={label}
+        icon={cues[name] ? Eye : EyeOff}
+        isChecked={cues[name]}
+        onPress={() => onToggle(name)}
+      />
+    ))}
+  </View>
+));

@@ -11,6 +11,9 @@ import {
   renderTestScreen,
   restartApp,
 } from '../../../test/support/renderApp';
+import {setScreenSize} from '../../../test/support/setScreenSize';
+
+import {SAVE_DELAY_MS} from './useReviewViewModel';
 
 const TEST = buildDressageTest({
   steps: [
@@ -26,6 +29,7 @@ function renderReview(test = TEST) {
 }
 
 async function reopenReview(services) {
+  await advanceTime(SAVE_DELAY_MS);
   await restartApp(services);
   await openTest(TEST.name);
   await pressControl(/^Review, /);
@@ -67,8 +71,9 @@ it('drives the step again from its start on request', async () => {
   expect(getCarriagePoint()).toEqual({x: 20, y: 15});
 });
 
-describe('with the text off', () => {
+describe('on a tablet with the text off', () => {
   beforeEach(async () => {
+    setScreenSize('tabletLandscape');
     await renderReview();
     await pressControl('Show text', 'switch');
     await pressControl('Next');
@@ -116,6 +121,7 @@ it('keeps the test written while a step has not been viewed', async () => {
   await pressControl('Next');
 
   await pressControl('Back');
+  await advanceTime(SAVE_DELAY_MS);
 
   expect(screen.getByText('Written')).toBeOnTheScreen();
 });
@@ -127,6 +133,7 @@ it('moves the test to reviewed when two visits cover every step', async () => {
 
   await pressControl('Next');
   await pressControl('Back');
+  await advanceTime(SAVE_DELAY_MS);
 
   expect(screen.getByText('Reviewed')).toBeOnTheScreen();
 });

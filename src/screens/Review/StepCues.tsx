@@ -7,7 +7,8 @@ import {Panel} from 'components/Panel';
 import {ProgressRing} from 'components/ProgressRing';
 import {StepLayers} from 'components/StepLayers';
 import {StudyCard} from 'components/StudyCard';
-import type {DressageTest} from 'domain/dressageTest/types';
+import type {ArenaSize} from 'domain/arena/arenaLayout';
+import type {Step} from 'domain/dressageTest/types';
 import {layoutStyles} from 'theme';
 
 import {styles} from './styles';
@@ -17,7 +18,8 @@ import type {Cues} from './useReviewViewModel';
 const NUMBER_RING_SIZE = {diameter: 240, fontSize: 88};
 
 interface Props {
-  test: DressageTest;
+  arenaSize: ArenaSize;
+  steps: Step[];
   stepIndex: number;
   cues: Cues;
   driveCount: number;
@@ -26,20 +28,21 @@ interface Props {
 
 /** The cues that are switched on, or the step's number when both are off. */
 export function StepCues({
-  test,
+  arenaSize,
+  steps,
   stepIndex,
   cues,
   driveCount,
   onDrive,
 }: Props): ReactElement {
-  const step = test.steps[stepIndex];
+  const step = steps[stepIndex];
 
   if (cues.showsDrawingCue) {
     return (
       <>
-        <Arena arenaSize={test.arenaSize}>
+        <Arena arenaSize={arenaSize}>
           <StepLayers
-            steps={test.steps}
+            steps={steps}
             stepIndex={stepIndex}
             driveCount={driveCount}
           />
@@ -66,7 +69,7 @@ export function StepCues({
         ) : (
           <ProgressRing
             text={String(stepIndex + 1)}
-            fraction={(stepIndex + 1) / test.steps.length}
+            fraction={(stepIndex + 1) / steps.length}
             color="highlight"
             {...NUMBER_RING_SIZE}
           />

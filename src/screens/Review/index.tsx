@@ -1,11 +1,6 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CirclePlay from 'lucide-react-native/icons/circle-play';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 
-import {Button} from 'components/Button';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {NoStepsScreen} from 'components/NoStepsScreen';
@@ -16,21 +11,22 @@ import {Text} from 'components/Text';
 import {TwoPane} from 'components/TwoPane';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
-import {layoutStyles, useScreenClass} from 'theme';
+import {useScreenClass} from 'theme';
 
 import {CueSwitches} from './CueSwitches';
+import {StepControls} from './StepControls';
 import {StepCues} from './StepCues';
 import {useReviewViewModel} from './useReviewViewModel';
 
 export function ReviewScreen(props: ScreenProps<'Review'>): ReactElement {
   const {isTablet} = useScreenClass();
   const review = useReviewViewModel(props);
-  const {test, steps, stepNumbers, currentIndex, cues, selectStep} = review;
+  const {allSteps, steps, stepNumbers, currentIndex, cues, selectStep} = review;
 
   if (steps.length === 0) {
     return (
       <NoStepsScreen
-        testId={test.id}
+        testId={props.route.params.testId}
         title={translate('study.review.title')}
         message={translate('study.review.noSteps')}
       />
@@ -42,14 +38,6 @@ export function ReviewScreen(props: ScreenProps<'Review'>): ReactElement {
   const quizLabel = translate(
     showsMissedSteps ? 'study.review.returnToQuiz' : 'study.review.openQuiz',
   );
-  const nextAction =
-    currentIndex === steps.length - 1
-      ? {label: quizLabel, onPress: review.openQuiz}
-      : {
-          label: translate('common.next'),
-          trailingIcon: ChevronRight,
-          onPress: () => selectStep(currentIndex + 1),
-        };
   const cueSwitches = <CueSwitches cues={cues} onToggle={review.toggleCue} />;
   const sidePane = (
     <>
@@ -70,7 +58,7 @@ export function ReviewScreen(props: ScreenProps<'Review'>): ReactElement {
         <Header
           title={translate('steps.position', {
             number,
-            total: test.steps.length,
+            total: allSteps.length,
           })}
           action={
             <IconButton
@@ -97,30 +85,22 @@ export function ReviewScreen(props: ScreenProps<'Review'>): ReactElement {
         )}
         {!isTablet && cueSwitches}
         <StepCues
-          test={test}
+          arenaSize={review.arenaSize}
+          steps={allSteps}
           stepIndex={number - 1}
           cues={cues}
           driveCount={review.driveCount}
           onDrive={review.driveStep}
         />
-        <View style={layoutStyles.buttonRow}>
-          <Button
-            label={translate('common.previous')}
-            icon={ChevronLeft}
-            isDisabled={currentIndex === 0}
-            onPress={() => selectStep(currentIndex - 1)}
-            style={layoutStyles.fill}
-          />
-          {cues.showsDrawingCue && (
-            <IconButton
-              variant="outlined"
-              label={translate('steps.drive')}
-              icon={CirclePlay}
-              onPress={review.driveStep}
-            />
-          )}
-          <Button variant="primary" {...nextAction} style={layoutStyles.fill} />
-        </View>
+        <StepControls
+          isFirstStep={currentIndex === 0}
+          isLastStep={currentIndex === steps.length - 1}
+          canDrive={cues.showsDrawingCue}
+          quizLabel={quizLabel}
+          onMove={review.moveStep}
+          onDrive={review.driveStep}
+          onOpenQuiz={review.openQuiz}
+        />
       </TwoPane>
     </Screen>
   );

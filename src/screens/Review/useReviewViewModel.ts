@@ -1,6 +1,8 @@
 import {useEffect, useMemo, useReducer, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 
-import type {DressageTest, Step} from 'domain/dressageTest/types';
+import type {ArenaSize} from 'domain/arena/arenaLayout';
+import type {Step} from 'domain/dressageTest/types';
 import {getResumeIndex} from 'domain/study/getResumeIndex';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useDoubleTapGuard} from 'hooks/useDoubleTapGuard';
@@ -8,15 +10,20 @@ import {translate} from 'i18n';
 import {formatStepWithNotes} from 'i18n/formatStudy';
 import type {ScreenProps} from 'navigation/types';
 import type {Settings} from 'repositories/settingsRepository';
-import {useAppDispatch, useAppSelector, useTest} from 'store/hooks';
+import {useAppDispatch, useAppSelector, useAppStore} from 'store/hooks';
 import {settingsChanged} from 'store/settingsSlice';
+import {selectTest} from 'store/testSelectors';
 import {saveStepReview} from 'store/testThunks';
+
+/** Saving a viewed step renders the screens below this one, so it waits until the step has been painted. */
+export const SAVE_DELAY_MS = 100;
 
 export type Cues = Pick<Settings, 'showsDrawingCue' | 'showsTextCue'>;
 
 interface ReviewViewModel {
-  test: DressageTest;
-  /** The steps under review: all of the test's, or those in `stepIds`. */
+  arenaSize: ArenaSize;
+  allSteps: Step[];
+  /** The steps under review: `allSteps`, or those in `stepIds`. */
   steps: Step[];
   /** The number that each of `steps` has in the test. */
   stepNumbers: number[];
@@ -27,6 +34,7 @@ interface ReviewViewModel {
   driveCount: number;
   driveStep(): void;
   selectStep(index: number): void;
+  moveStep(offset: number): void;
   toggleCue(name: keyof Cues): void;
   openQuiz(): void;
 }
@@ -37,19 +45,24 @@ export function useReviewViewModel({
 }: ScreenProps<'Review'>): ReviewViewModel {
   const {testId, stepIds} = route.params;
   const dispatch = useAppDispatch();
-  const test = useTest(testId);
+  const store = useAppStore();
+  // `useTest` would render the screen a second time for each step that is recorded as viewed.
+  const allSteps = useAppSelector(state => selectTest(state, testId).steps);
+  const arenaSize = useAppSelector(
+    state => selectTest(state, testId).arenaSize,
+  );
   const cues: Cues = useAppSelector(state => state.settings);
   const {startBlocking, runGuarded} = useDoubleTapGuard();
   const steps = useMemo(
-    () => test.steps.filter(({id}) => !stepIds || stepIds.includes(id)),
-    [test.steps, stepIds],
+    () => allSteps.filter(({id}) => !stepIds || stepIds.includes(id)),
+    [allSteps, stepIds],
   );
   const stepNumbers = useMemo(
-    () => steps.map(step => test.steps.indexOf(step) + 1),
-    [steps, test.steps],
+    () => steps.map(step => allSteps.indexOf(step) + 1),
+    [steps, allSteps],
   );
   const [currentIndex, setCurrentIndex] = useState(() =>
-    stepIds ? 0 : getResumeIndex(test),
+    stepIds ? 0 : getResumeIndex(selectTest(store.getState(), testId)),
   );
   const [driveCount, driveStep] = useReducer((count: number) => count + 1, 1);
   const currentStep = steps.at(currentIndex);
@@ -57,7 +70,11 @@ export function useReviewViewModel({
 
   useEffect(() => {
     if (currentStep) {
-      dispatch(saveStepReview(testId, currentStep.id));
+      // The timer is never cleared: a step counts as viewed however briefly it was shown.
+      setTimeout(
+        () => dispatch(saveStepReview(testId, currentStep.id)),
+        SAVE_DELAY_MS,
+      );
     }
   }, [dispatch, testId, currentStep]);
 
@@ -68,21 +85,35 @@ export function useReviewViewModel({
         : translate('steps.number', {number})),
   );
 
+  function selectStep(index: number): void {
+    // On the last step the quiz button replaces Next.
+    startBlocking();
+    setCurrentIndex(index);
+  }
+
+  const moveStep = useLatestCallback((offset: number) =>
+    selectStep(currentIndex + offset),
+  );
+  const toggleCue = useLatestCallback((name: keyof Cues) =>
+    dispatch(settingsChanged({[name]: !cues[name]})),
+  );
+  // `popTo` replaces this screen when no quiz is below it.
+  const openQuiz = useLatestCallback(() =>
+    runGuarded(() => navigation.popTo('Quiz', {testId})),
+  );
+
   return {
-    test,
+    arenaSize,
+    allSteps,
     steps,
     stepNumbers,
     currentIndex,
     cues,
     driveCount,
     driveStep,
-    selectStep: index => {
-      // On the last step the quiz button replaces Next.
-      startBlocking();
-      setCurrentIndex(index);
-    },
-    toggleCue: name => dispatch(settingsChanged({[name]: !cues[name]})),
-    // `popTo` replaces this screen when no quiz is below it.
-    openQuiz: () => runGuarded(() => navigation.popTo('Quiz', {testId})),
+    selectStep,
+    moveStep,
+    toggleCue,
+    openQuiz,
   };
 }

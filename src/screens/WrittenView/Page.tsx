@@ -9,12 +9,14 @@ import {useScreenClass} from 'theme';
 import {StepRow} from './StepRow';
 import {styles} from './styles';
 
+/** The screen's header and margins, and the page's heading. */
+const MIN_HEADER_HEIGHT = 164;
 const MIN_ROW_HEIGHTS = {phone: 67, tablet: 47};
 
 export function Page({test}: {test: DressageTest}): ReactElement {
   const {isTablet} = useScreenClass();
-  const visibleRowCount = Math.floor(
-    useWindowDimensions().height /
+  const visibleRowCount = Math.ceil(
+    (useWindowDimensions().height - MIN_HEADER_HEIGHT) /
       MIN_ROW_HEIGHTS[isTablet ? 'tablet' : 'phone'],
   );
 

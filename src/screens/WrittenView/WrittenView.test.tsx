@@ -31,7 +31,7 @@ it('shows each step in order with its markers, text, gait and notes', async () =
   const rows = screen.getAllByLabelText(/^Step \d+, /);
   expect(rows).toHaveLength(2);
   expect(rows[0]).toHaveTextContent(
-    ['1', 'A X', 'Enter and halt', 'Salute', 'Halt'].join(''),
+    ['1', 'A X', 'Enter and halt', 'Halt', 'Salute'].join(''),
   );
   expect(rows[1]).toHaveTextContent(
     ['2', 'K X M', 'Change rein', 'Walk'].join(''),

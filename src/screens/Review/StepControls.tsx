@@ -1,0 +1,61 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import {memo, type ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Button} from 'components/Button';
+import {IconButton} from 'components/IconButton';
+import {translate} from 'i18n';
+import {layoutStyles} from 'theme';
+
+interface Props {
+  isFirstStep: boolean;
+  isLastStep: boolean;
+  canDrive: boolean;
+  /** The label of the button that replaces Next on the last step. */
+  quizLabel: string;
+  onMove(offset: -1 | 1): void;
+  onDrive(): void;
+  onOpenQuiz(): void;
+}
+
+export const StepControls = memo(
+  ({
+    isFirstStep,
+    isLastStep,
+    canDrive,
+    quizLabel,
+    onMove,
+    onDrive,
+    onOpenQuiz,
+  }: Props): ReactElement => {
+    const nextAction = isLastStep
+      ? {label: quizLabel, onPress: onOpenQuiz}
+      : {
+          label: translate('common.next'),
+          trailingIcon: ChevronRight,
+          onPress: () => onMove(1),
+        };
+    return (
+      <View style={layoutStyles.buttonRow}>
+        <Button
+          label={translate('common.previous')}
+          icon={ChevronLeft}
+          isDisabled={isFirstStep}
+          onPress={() => onMove(-1)}
+          style={layoutStyles.fill}
+        />
+        {canDrive && (
+          <IconButton
+            variant="outlined"
+            label={translate('steps.drive')}
+            icon={CirclePlay}
+            onPress={onDrive}
+          />
+        )}
+        <Button variant="primary" {...nextAction} style={layoutStyles.fill} />
+      </View>
+    );
+  },
+);
