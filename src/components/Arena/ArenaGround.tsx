@@ -12,16 +12,15 @@ import type {Viewport} from 'domain/arena/viewport.worklet';
 import {isOnTrack} from 'domain/figures/track';
 import type {Point} from 'domain/geometry/point.worklet';
 import {formatArena} from 'i18n/format';
-import {colors, layoutStyles} from 'theme';
+import {colors, layoutStyles, textVariants} from 'theme';
 
-import {ArenaPin} from './ArenaPin';
+import {getPinStyle} from './ArenaPin';
 import {ArenaSvg} from './ArenaSvg';
 import {useViewport} from './viewportContext';
 
 /** The surface extends this many points beyond the track, so that a line along the track lies on it. */
 const SURFACE_PADDING = 5;
 const BORDER_WIDTH = 2;
-const LETTER_SIZE = 20;
 const TRACK_LETTER_OFFSET = 17;
 const CENTER_LETTER_OFFSET = 10;
 
@@ -84,16 +83,18 @@ export const ArenaGround = memo(
         </ArenaSvg>
         {!hidesLetters &&
           layout.markers.map(marker => (
-            <ArenaPin
+            <Text
               key={marker.letter}
-              point={getLetterPoint(marker, viewport)}
-              size={LETTER_SIZE}>
-              <Text
-                variant="symbol"
-                color={isOnTrack(marker, layout) ? 'text' : 'arenaLetter'}>
-                {marker.letter}
-              </Text>
-            </ArenaPin>
+              variant="symbol"
+              color={isOnTrack(marker, layout) ? 'text' : 'arenaLetter'}
+              isCentered
+              style={getPinStyle(
+                getLetterPoint(marker, viewport),
+                textVariants.symbol.lineHeight,
+                viewport,
+              )}>
+              {marker.letter}
+            </Text>
           ))}
       </View>
     );

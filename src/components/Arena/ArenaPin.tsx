@@ -1,37 +1,42 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View, type ViewProps} from 'react-native';
+import {StyleSheet, View, type FlexStyle, type ViewProps} from 'react-native';
 
-import {toScreenPosition} from 'domain/arena/viewport.worklet';
+import {toScreenPosition, type Viewport} from 'domain/arena/viewport.worklet';
 import type {Point} from 'domain/geometry/point.worklet';
 
 import {useViewport} from './viewportContext';
 
-interface Props extends ViewProps {
-  point: Point;
-  /** In screen points, at any zoom. */
-  size: number;
+/** Returns the style of a square of `size` screen points that is centred on an arena point. */
+export function getPinStyle(
+  point: Point,
+  size: number,
+  viewport: Viewport,
+): FlexStyle {
+  const {x, y} = toScreenPosition(point, viewport);
+  return {
+    position: 'absolute',
+    left: x - size / 2,
+    top: y - size / 2,
+    width: size,
+    height: size,
+  };
 }
 
-/** A square view centred on an arena point. */
 export function ArenaPin({
   point,
   size,
   style,
   ...viewProps
-}: Props): ReactElement {
-  const {x, y} = toScreenPosition(point, useViewport());
+}: ViewProps & {point: Point; size: number}): ReactElement {
+  const viewport = useViewport();
   return (
     <View
       {...viewProps}
-      style={[
-        styles.pin,
-        {left: x - size / 2, top: y - size / 2, width: size, height: size},
-        style,
-      ]}
+      style={[styles.pin, getPinStyle(point, size, viewport), style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  pin: {position: 'absolute', alignItems: 'center', justifyContent: 'center'},
+  pin: {alignItems: 'center', justifyContent: 'center'},
 });

@@ -6,6 +6,7 @@ import {
   type ComposedGesture,
   type PanGestureConfig,
 } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 
 import type {StrokeRecorder} from './createStrokeRecorder';
 import type {PinchTracker} from './useZoom';
@@ -58,13 +59,18 @@ export function useCanvasGesture({
     [strokeRecorder, pinchTracker, canDraw],
   );
 
-  return useSimultaneousGestures(
-    usePanGesture(panConfig),
-    useTapGesture({
-      testID: 'canvas-tap',
+  const handleTap = useLatestCallback(() => onTap?.());
+  const tapConfig = useMemo(
+    () => ({
       maxDistance: MAX_TAP_DISTANCE,
       runOnJS: true,
-      onActivate: () => onTap?.(),
+      onActivate: handleTap,
     }),
+    [handleTap],
+  );
+
+  return useSimultaneousGestures(
+    usePanGesture(panConfig),
+    useTapGesture(tapConfig),
   );
 }

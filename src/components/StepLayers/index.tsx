@@ -29,7 +29,7 @@ export function StepLayers(props: Props): ReactElement {
         variant="history"
       />
       <LineLayer lines={[getStepLine(steps[stepIndex])]} variant="current" />
-      <StepCarriage key={stepIndex} {...props} />
+      <StepCarriage {...props} />
     </>
   );
 }

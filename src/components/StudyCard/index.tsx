@@ -39,6 +39,7 @@ export function StudyCard({
   const [height, setHeight] = useState(MIN_HEIGHT);
 
   useEffect(() => {
+    scrollViewRef.current?.scrollTo({y: 0, animated: false});
     scrollViewRef.current?.flashScrollIndicators();
   }, [contentKey]);
 
@@ -49,7 +50,6 @@ export function StudyCard({
   return (
     <Panel style={[styles.card, {height, borderColor: colors[borderColor]}]}>
       <ScrollView
-        key={contentKey}
         ref={scrollViewRef}
         persistentScrollbar
         indicatorStyle="white"

@@ -1,5 +1,5 @@
 import {NavigationContext} from '@react-navigation/native';
-import {useContext, type ReactElement} from 'react';
+import {memo, useContext, type ReactElement} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import {opacities} from 'theme';
 
@@ -15,35 +16,32 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
 }
 
-/**
- * The base of every control. It ignores a press once its screen has lost focus,
- * so the second tap of a double tap cannot save or navigate again.
- */
-export function Touchable({
-  style,
-  onPress,
-  ...pressableProps
-}: Props): ReactElement {
-  const navigation = useContext(NavigationContext);
-
-  function handlePress(): void {
-    if (!navigation || navigation.isFocused()) {
-      onPress();
-    }
-  }
-
-  return (
+const StyledPressable = memo(
+  ({style, ...pressableProps}: Props): ReactElement => (
     <Pressable
       role="button"
       {...pressableProps}
-      onPress={handlePress}
       style={({pressed}) => [
         style,
         pressed && styles.pressed,
         pressableProps.disabled && styles.disabled,
       ]}
     />
-  );
+  ),
+);
+
+/**
+ * The base of every control. It ignores a press once its screen has lost focus,
+ * so the second tap of a double tap cannot save or navigate again.
+ */
+export function Touchable({onPress, ...pressableProps}: Props): ReactElement {
+  const navigation = useContext(NavigationContext);
+  const handlePress = useLatestCallback(() => {
+    if (!navigation || navigation.isFocused()) {
+      onPress();
+    }
+  });
+  return <StyledPressable {...pressableProps} onPress={handlePress} />;
 }
 
 const styles = StyleSheet.create({

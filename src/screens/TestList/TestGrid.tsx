@@ -24,6 +24,8 @@ export const TestGrid = memo(({tests, ...handlers}: Props): ReactElement => {
       // FlatList cannot change its number of columns.
       key={columnCount}
       data={tests}
+      // Cards hold no state, so a search updates them instead of mounting new ones.
+      keyExtractor={(_test, index) => String(index)}
       numColumns={columnCount}
       initialNumToRender={Math.floor(height / MIN_CARD_HEIGHT)}
       maxToRenderPerBatch={3}
