@@ -4,6 +4,7 @@ import {useDerivedValue} from 'react-native-reanimated';
 import {AnimatedLine} from 'components/Arena/AnimatedLine';
 import {LineLayer} from 'components/Arena/LineLayer';
 import {Carriage} from 'components/Carriage';
+import {findIntervalIndex} from 'domain/geometry/polyline.worklet';
 import {formatPathData} from 'domain/path/pathData.worklet';
 import type {Line} from 'domain/path/types';
 import {getTrail} from 'domain/playback/timeline.worklet';
@@ -23,9 +24,13 @@ export function PlaybackLayers({
   lines,
 }: Props): ReactElement {
   const currentLine = lines.at(legIndex);
+  // The trail is redrawn once per keyframe, not per frame: the horse covers its end.
+  const keyframeIndex = useDerivedValue(() =>
+    timeline ? findIntervalIndex(timeline.timesS, timeS.get()) : 0,
+  );
   const trailData = useDerivedValue(() =>
     timeline && legIndex < timeline.pathStartsS.length
-      ? formatPathData(getTrail(timeline, legIndex, timeS.get()))
+      ? formatPathData(getTrail(timeline, legIndex, keyframeIndex.get()))
       : '',
   );
   return (

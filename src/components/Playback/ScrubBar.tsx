@@ -15,7 +15,7 @@ import {colors, layoutStyles, sizes} from 'theme';
 import type {Playback} from './usePlayback';
 
 /** In playback time. The slider re-renders on every change. */
-const UPDATE_INTERVAL_S = 0.5;
+const UPDATE_INTERVAL_S = 1;
 const THUMB_RADIUS = 10;
 const TICK_HEIGHT = 10;
 

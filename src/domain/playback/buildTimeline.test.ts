@@ -112,10 +112,10 @@ describe.each([
 });
 
 it('returns the driven part of the current leg as the trail', () => {
-  const trail = getTrail(buildTestTimeline(buildSteps(['AL', 'LP'])), 1, 12.5);
+  const trail = getTrail(buildTestTimeline(buildSteps(['AL', 'LP'])), 1, 37);
 
   expect([trail[0], trail.at(-1)]).toEqual([
     {x: 20, y: 30},
-    {x: 27.5, y: 30},
+    {x: 27, y: 30},
   ]);
 });

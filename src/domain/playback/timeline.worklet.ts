@@ -2,7 +2,7 @@ import {clampNumber, roundPoint, type Point} from '../geometry/point.worklet';
 import {findIntervalIndex} from '../geometry/polyline.worklet';
 import type {Timeline} from './types';
 
-/** Bounds the work per frame. The longest figure, a serpentine of 5 loops, has about 260 keyframes. */
+/** Bounds the work per update. The longest figure, a serpentine of 5 loops, has about 260 keyframes. */
 const MAX_TRAIL_POINT_COUNT = 400;
 
 interface CarriagePose extends Point {
@@ -28,28 +28,25 @@ export function getPoseAtTime(timeline: Timeline, timeS: number): CarriagePose {
   };
 }
 
-/** Returns the part of the leg at `legIndex` that the carriage has driven by `timeS`. */
+/** Returns the path of the leg at `legIndex` as far as the keyframe at `keyframeIndex`. */
 export function getTrail(
   timeline: Timeline,
   legIndex: number,
-  timeS: number,
+  keyframeIndex: number,
 ): Point[] {
   'worklet';
-  const startS = timeline.pathStartsS[legIndex];
-  const endS = clampNumber(
-    timeS,
-    startS,
-    timeline.legStartsS[legIndex + 1] ?? timeline.durationS,
+  const {timesS, pathStartsS, legStartsS, durationS} = timeline;
+  const endIndex = Math.min(
+    keyframeIndex,
+    findIntervalIndex(timesS, legStartsS[legIndex + 1] ?? durationS),
   );
-  const endIndex = findIntervalIndex(timeline.timesS, endS);
   const startIndex = Math.max(
-    findIntervalIndex(timeline.timesS, startS),
+    findIntervalIndex(timesS, pathStartsS[legIndex]),
     endIndex - MAX_TRAIL_POINT_COUNT,
   );
   const points: Point[] = [];
   for (let index = startIndex; index <= endIndex; index++) {
     points.push(roundPoint({x: timeline.xs[index], y: timeline.ys[index]}));
   }
-  points.push(roundPoint(getPoseAtTime(timeline, endS)));
   return points;
 }
