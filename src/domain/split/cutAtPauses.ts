@@ -13,7 +13,7 @@ const SHORT_SEGMENT_RADIUS_M = 3;
 const MAX_JOIN_GAP_M = 4;
 
 /** The part of a drawing between two pauses or lifts. */
-interface Segment extends LineStyle {
+export interface Segment extends LineStyle {
   points: Point[];
   /** A short segment that follows. It extends the last step without affecting its recognition. */
   trailingPoints: Point[];

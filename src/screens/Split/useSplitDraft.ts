@@ -1,10 +1,10 @@
 import {useState} from 'react';
 
-import {splitDrawing} from 'domain/split/splitDrawing';
 import {EMPTY_DRAFT, reconcileDraft} from 'domain/splitDraft/reconcileDraft';
 import type {DraftContext, DraftStep} from 'domain/splitDraft/types';
 import {suggestStepText} from 'i18n/suggestStepText';
 import {useAppDispatch, useAppStore} from 'store/hooks';
+import {selectStepProposals} from 'store/selectStepProposals';
 import {selectTest, selectTestBody} from 'store/testSelectors';
 import {saveDrawing} from 'store/testThunks';
 
@@ -32,11 +32,8 @@ export function useSplitDraft(testId: string): SplitDraftState {
   // Read once, because Save empties the drawing while the screen is still closing.
   const [{context, proposals, initialDraft}] = useState(() => {
     const {arenaSize} = selectTest(store.getState(), testId);
-    const {steps, strokes, splitDraft} = selectTestBody(
-      store.getState(),
-      testId,
-    );
-    const stepProposals = splitDrawing(strokes, arenaSize);
+    const {steps, splitDraft} = selectTestBody(store.getState(), testId);
+    const stepProposals = selectStepProposals(store.getState(), testId);
     return {
       context: {arenaSize, previousSteps: steps, suggestText: suggestStepText},
       proposals: stepProposals,

@@ -1,3 +1,5 @@
+import {useEffect} from 'react';
+
 import type {SketchboardOptions} from 'components/Sketchboard/useSketchboard';
 import {useToast} from 'components/Toast';
 import type {DressageTest} from 'domain/dressageTest/types';
@@ -5,9 +7,18 @@ import {EMPTY_DRAFT} from 'domain/splitDraft/reconcileDraft';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 import type {RecordProblem} from 'repositories/recordFormat';
-import {useAppDispatch, useAppSelector, useTest} from 'store/hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useAppStore,
+  useTest,
+} from 'store/hooks';
+import {selectStepProposals} from 'store/selectStepProposals';
 import {selectTestBody} from 'store/testSelectors';
 import {saveDrawing} from 'store/testThunks';
+
+/** Lets a new stroke render before it is split. */
+const SPLIT_DELAY_MS = 100;
 
 interface TestSketchboardViewModel {
   test: DressageTest;
@@ -23,12 +34,22 @@ export function useTestSketchboardViewModel({
 }: ScreenProps<'TestSketchboard'>): TestSketchboardViewModel {
   const {testId, savedStepIndex} = route.params;
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const showToast = useToast();
   const test = useTest(testId);
   const {strokes, drawingProblem} = useAppSelector(state =>
     selectTestBody(state, testId),
   );
   const initialSpeed = useAppSelector(state => state.settings.playbackSpeed);
+
+  // Fills the selector's cache while the user draws, so that Split into steps opens at once.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => selectStepProposals(store.getState(), testId),
+      SPLIT_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [store, testId, strokes]);
 
   return {
     test,
