@@ -6,19 +6,21 @@ import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {Button} from 'components/Button';
+import {DiagramPanel} from 'components/DiagramPanel';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {Panel} from 'components/Panel';
 import {Screen} from 'components/Screen';
+import {StageIndicator} from 'components/StageIndicator';
 import {TestMenu} from 'components/TestMenu';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {TwoPane} from 'components/TwoPane';
 import {translate} from 'i18n';
+import {formatTestSize} from 'i18n/format';
 import type {ScreenProps} from 'navigation/types';
 import {cardStyles, colors, layoutStyles, sizes, useScreenClass} from 'theme';
 
-import {Overview} from './Overview';
 import {StudyStages} from './StudyStages';
 import {styles} from './styles';
 import {useTestDetailViewModel} from './useTestDetailViewModel';
@@ -45,12 +47,15 @@ export function TestDetailScreen(
     useTestDetailViewModel(props);
 
   const overview = (
-    <Overview
-      test={test}
-      strokes={strokes}
-      lengthM={lengthM}
-      fillsParent={isTablet}
-    />
+    <DiagramPanel test={test} strokes={strokes} fillsParent={isTablet}>
+      <Text variant="caption" color="secondaryText" isCentered>
+        {formatTestSize(test.arenaSize, test.steps.length)}
+        {lengthM > 0 && ` · ${translate('tests.detail.length', {lengthM})}`}
+      </Text>
+      <View style={styles.stageIndicator}>
+        <StageIndicator stage={test.stage} />
+      </View>
+    </DiagramPanel>
   );
   const actions = (
     <>

@@ -3,15 +3,9 @@ import {StyleSheet} from 'react-native';
 import {sizes, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
-  overview: {paddingHorizontal: spacing.xs, paddingTop: spacing.xs},
-  overviewText: {
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-  },
+  stageIndicator: {alignItems: 'center'},
   tile: {
     flexGrow: 1,
-
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,

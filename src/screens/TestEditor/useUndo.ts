@@ -28,7 +28,7 @@ interface Replacement {
 /** `removals` are in the order that they were made. */
 type UndoableEdit = {removals: Removal[]} | Replacement;
 
-export interface Undo {
+interface Undo {
   /** Undefined while there is nothing to undo. */
   message: string | undefined;
   recordRemoval(removal: Removal): void;
