@@ -20,7 +20,7 @@ const LAYOUT_DELAY_MS = 400;
 const MAX_KEYBOARD_HEIGHT = 400;
 const KEYBOARD_HEIGHT_FRACTION = 0.4;
 
-export interface Variant {
+interface Variant {
   size: Size;
   /** Text at 130%, and every text at its maximum length. */
   isEnlarged: boolean;

@@ -16,7 +16,7 @@ interface PreviewOptions {
   backendUrl?: string;
 }
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   close(): Promise<void>;
 }

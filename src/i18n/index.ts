@@ -10,7 +10,7 @@ type KeyPaths<Catalog> = {
     : `${Key}.${KeyPaths<Catalog[Key]>}`;
 }[keyof Catalog & string];
 
-export type TextKey = KeyPaths<typeof en>;
+type TextKey = KeyPaths<typeof en>;
 
 const i18n = new I18n({en});
 

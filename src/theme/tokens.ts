@@ -24,7 +24,7 @@ export const opacities = {pressed: 0.65, disabled: 0.35};
 export const accentShadow = `0 4px 14px ${colors.accentGlow}`;
 
 /** Android ignores a custom font that has a `fontWeight`, so each weight is a family. */
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'Nunito-Regular',
   bold: 'Nunito-Bold',
   extraBold: 'Nunito-ExtraBold',

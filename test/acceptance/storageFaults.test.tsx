@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {buildDressageTest, buildSamples} from '../support/builders';
 import {drawStroke} from '../support/canvasTouches';
+import {chooseStepOption} from '../support/editorActions';
 import {readStoredTest} from '../support/readStoredTest';
 import {
   openTest,
@@ -83,6 +84,18 @@ it('keeps a test whole after a restart in the middle of its deletion', async () 
   await restartApp(services);
 
   expect((await readStoredTest(services)).steps).toEqual(otherTest.steps);
+});
+
+it('keeps the other steps after a restart during the undo time', async () => {
+  await openTest('Other');
+  await pressControl(/^Edit steps/);
+  await chooseStepOption(1, 'Delete');
+
+  await restartApp(services);
+
+  expect((await readStoredTest(services)).steps).toEqual(
+    otherTest.steps.slice(1),
+  );
 });
 
 it('completes a failed deletion on retry', async () => {

@@ -3,7 +3,6 @@ import type {Sample, Stroke} from 'domain/drawing/types';
 import {createTest} from 'domain/dressageTest/createTest';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {roundPoint} from 'domain/geometry/point.worklet';
-import {resamplePolyline} from 'domain/geometry/polyline';
 import {strokeColors} from 'theme/colors';
 
 import {
@@ -11,13 +10,12 @@ import {
   SAMPLE_TESTS,
   type StepOutline,
 } from '../../dev/sampleTests';
+import {traceLines} from './traceLines';
 
 export {buildSteps};
 
 const CREATED_AT = '2027-01-01T09:00:00.000Z';
-const SAMPLE_SPACING_M = 1.5;
-const SAMPLE_INTERVAL_MS = 33;
-const PAUSE_MS = 500;
+const SAMPLING = {spacingM: 1.5, intervalMs: 33};
 
 type TestOverrides = Partial<Omit<DressageTest, 'steps'>> & {
   steps?: StepOutline[];
@@ -62,17 +60,13 @@ export function buildSamples(
   outlines: StepOutline[],
   arenaSize: ArenaSize = 'large',
 ): Sample[] {
-  return buildSteps(outlines, arenaSize)
-    .flatMap(({path}, stepIndex) =>
-      resamplePolyline(path?.points ?? [], SAMPLE_SPACING_M).map(point => ({
-        point,
-        stepIndex,
-      })),
-    )
-    .map(({point, stepIndex}, index) => ({
-      ...roundPoint(point),
-      timeMs: index * SAMPLE_INTERVAL_MS + stepIndex * PAUSE_MS,
-    }));
+  const lines = buildSteps(outlines, arenaSize).map(
+    ({path}) => path?.points ?? [],
+  );
+  return traceLines(lines, SAMPLING).map(sample => ({
+    ...sample,
+    ...roundPoint(sample),
+  }));
 }
 
 export function buildStroke(

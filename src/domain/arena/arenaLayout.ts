@@ -15,7 +15,7 @@ export interface ArenaLayout {
   markers: Marker[];
 }
 
-export const ARENA_WIDTH_M = 40;
+const ARENA_WIDTH_M = 40;
 export const CENTER_LINE_X = ARENA_WIDTH_M / 2;
 
 /** Each key of `rows` holds the left, centre-line and right letter at that y. */

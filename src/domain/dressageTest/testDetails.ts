@@ -3,7 +3,7 @@ import type {TestDetails} from './types';
 
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
-export interface DetailsProblems {
+interface DetailsProblems {
   name?: 'required' | 'tooLong';
   notes?: 'tooLong';
 }

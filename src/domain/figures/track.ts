@@ -14,7 +14,7 @@ export function isOnTrack(point: Point, layout: ArenaLayout): boolean {
   return getDistanceToTrack(point, layout) === 0;
 }
 
-export function listArenaCorners({widthM, lengthM}: ArenaLayout): Point[] {
+function listArenaCorners({widthM, lengthM}: ArenaLayout): Point[] {
   return [
     {x: 0, y: 0},
     {x: 0, y: lengthM},

@@ -26,7 +26,7 @@ const MAX_HITCH_ANGLE = Math.PI / 4;
 const MIN_STEERED_GAP_M = 6;
 
 /** A step or a part of a stroke. A leg without points holds where the carriage is. */
-export interface Leg {
+interface Leg {
   points: Point[];
   gait?: Gait;
 }

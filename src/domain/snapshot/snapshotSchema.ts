@@ -59,7 +59,7 @@ export const lineStyleSchema = z.object({
   dash: z.enum(DASHES),
 });
 
-export const figureSchema: z.ZodType<Figure> = z.discriminatedUnion('kind', [
+const figureSchema: z.ZodType<Figure> = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('line')}),
   z.object({kind: z.literal('track')}),
   z.object({
@@ -85,7 +85,7 @@ export const figureSchema: z.ZodType<Figure> = z.discriminatedUnion('kind', [
 ]);
 
 /** Validates in a plain loop, which is several times faster than a zod object per point. */
-export const pointsSchema = z.unknown().transform((input, context): Point[] => {
+const pointsSchema = z.unknown().transform((input, context): Point[] => {
   if (
     !Array.isArray(input) ||
     input.length === 0 ||

@@ -7,7 +7,7 @@ import type {StepContext, StepRoute} from './types';
 
 const DEFAULT_GAIT: Gait = 'workingTrot';
 
-export interface Pose {
+interface Pose {
   point: Point;
   /** The direction that the horse faces. */
   heading: number;

@@ -14,7 +14,7 @@ export const account = {
     message: 'We sent a code to %{email}.\nIt works for %{minutes} minutes.',
     label: '6-digit code',
     invalid: 'Enter the 6 digits from the email',
-    refused: 'That code is wrong or has expired',
+    refused: 'That code is wrong or has expired. Check it, or tap Resend code.',
     resend: 'Resend code',
     resent: 'New code sent',
     changeEmail: 'Change email',
