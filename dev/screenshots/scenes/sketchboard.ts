@@ -60,7 +60,7 @@ export const captureScene: Scene = async ({
   for (let stepIndex = 0; stepIndex < CIRCLE_STEP_INDEX; stepIndex++) {
     await preview.tapControl('Next');
   }
-  await captureScreen('step');
+  await captureScreen('sketchboard-step');
   await preview.tapControl('Animate', 'radio');
   for (let stepIndex = 0; stepIndex < CIRCLE_STEP_INDEX; stepIndex++) {
     await preview.tapControl('Next step');
