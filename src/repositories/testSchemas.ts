@@ -61,20 +61,29 @@ const samplesSchema = z.custom<Sample[]>(
 );
 
 export const drawingSchema: z.ZodType<{strokes: Stroke[]}> = z.object({
-  strokes: z.array(lineStyleSchema.extend({points: samplesSchema})),
+  strokes: z.array(
+    lineStyleSchema.extend({
+      points: samplesSchema,
+      zoomScale: z.number().positive().optional(),
+    }),
+  ),
+});
+
+const draftRouteSchema = z.object({
+  markers: stepRecordSchema.shape.markers,
+  path: pathRecordSchema
+    .pick({points: true, source: true, figure: true})
+    .optional(),
+  chosenGait: z.enum(GAITS).optional(),
 });
 
 export const splitDraftSchema: z.ZodType<SplitDraft> = z.object({
   proposalKeys: z.array(z.string()),
   steps: z.array(
     lineStyleSchema.extend({
-      markers: stepRecordSchema.shape.markers,
-      path: pathRecordSchema
-        .pick({points: true, source: true, figure: true})
-        .optional(),
+      ...draftRouteSchema.shape,
       typedText: z.string().optional(),
-      joinedText: z.string().optional(),
-      chosenGait: z.enum(GAITS).optional(),
+      parts: z.array(draftRouteSchema).min(2).optional(),
       firstProposalIndex: z.int(),
       lastProposalIndex: z.int(),
     }),

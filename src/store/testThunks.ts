@@ -1,4 +1,3 @@
-import {mapStrokesToArena} from 'domain/drawing/strokes';
 import type {Stroke} from 'domain/drawing/types';
 import {changeArenaSize} from 'domain/dressageTest/changeArenaSize';
 import {createTest, type TestContent} from 'domain/dressageTest/createTest';
@@ -14,6 +13,7 @@ import type {
   StepContent,
   TestDetails,
 } from 'domain/dressageTest/types';
+import {mapDrawingToArena} from 'domain/splitDraft/mapDrawingToArena';
 import {EMPTY_DRAFT} from 'domain/splitDraft/reconcileDraft';
 import type {QuizAttempt} from 'domain/study/types';
 import type {TestChange} from 'repositories/testRepository';
@@ -128,11 +128,12 @@ export function saveDetails(testId: string, details: TestDetails): AppThunk {
     ) {
       return;
     }
-    const {strokes} = selectTestBody(getState(), testId);
-    const mapsStrokes = strokes.length > 0 && arenaSize !== test.arenaSize;
-    const drawingChange = mapsStrokes
-      ? {strokes: mapStrokesToArena(strokes, test.arenaSize, arenaSize)}
-      : undefined;
+    const body = selectTestBody(getState(), testId);
+    // An unreadable drawing record is left untouched.
+    const drawingChange =
+      arenaSize !== test.arenaSize && !body.drawingProblem
+        ? mapDrawingToArena(body, test.arenaSize, arenaSize)
+        : undefined;
     dispatch(
       editTest(
         testId,

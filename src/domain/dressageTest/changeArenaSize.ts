@@ -35,6 +35,20 @@ export function hasMissingLetters(blockingSteps: BlockingStep[]): boolean {
   return blockingSteps.some(({missingLetters}) => missingLetters.length > 0);
 }
 
+/** Scales `path` to the arena of `context`, and keeps its figure where that fits `markers`. */
+export function mapPathToArena(
+  path: Path,
+  markers: string[],
+  fromSize: ArenaSize,
+  context: StepContext,
+): Path {
+  return {
+    points: mapToArena(path.points, fromSize, context.arenaSize),
+    source: 'drawn',
+    figure: adaptFigure(path.figure, markers, context),
+  };
+}
+
 function convertPath(
   {markers, gait, path}: Step,
   fromSize: ArenaSize,
@@ -43,11 +57,7 @@ function convertPath(
   const figure = adaptFigure(path?.figure, markers, context);
   const isFigureLost = path?.figure !== undefined && figure === undefined;
   return path && (path.source === 'drawn' || isFigureLost)
-    ? {
-        points: mapToArena(path.points, fromSize, context.arenaSize),
-        source: 'drawn',
-        figure,
-      }
+    ? mapPathToArena(path, markers, fromSize, context)
     : buildStepPath({markers, gait, figure}, context);
 }
 

@@ -1,10 +1,15 @@
+import type {Gait} from '../dressageTest/types';
 import type {Figure} from '../figures/types';
+import {getPolylineLength, slicePolyline} from '../geometry/polyline';
+import {simplifyPath} from '../path/simplifyPath';
+import type {Path} from '../path/types';
 import {adaptFigure} from '../steps/chooseFigure';
 import {joinSteps} from '../steps/joinSteps';
 import {splitStep} from '../steps/splitStep';
-import type {StepContext} from '../steps/types';
+import {isCarriedGait} from '../steps/stepContext';
+import type {StepContext, StepRoute} from '../steps/types';
 import {resolveDraftSteps} from './resolveDraftSteps';
-import type {DraftContext, DraftStep} from './types';
+import type {DraftContext, DraftRoute, DraftStep} from './types';
 
 function replaceRange(
   steps: DraftStep[],
@@ -27,11 +32,32 @@ export function updateDraftStep(
   return replaceRange(steps, index, 1, [{...steps[index], ...changes}]);
 }
 
+/** Keeps `gait` for the steps from `startIndex` on, after the step that chose it is removed or joined. */
+function carryGait(
+  steps: DraftStep[],
+  startIndex: number,
+  gait: Gait | undefined,
+): DraftStep[] {
+  const nextIndex = steps.findIndex(
+    ({chosenGait}, index) =>
+      index >= startIndex && (!chosenGait || isCarriedGait(chosenGait)),
+  );
+  return isCarriedGait(gait) && nextIndex >= 0
+    ? updateDraftStep(steps, nextIndex, {
+        chosenGait: steps[nextIndex].chosenGait ?? gait,
+      })
+    : steps;
+}
+
 export function removeDraftStep(
   steps: DraftStep[],
   index: number,
 ): DraftStep[] {
-  return replaceRange(steps, index, 1, []);
+  return carryGait(
+    replaceRange(steps, index, 1, []),
+    index,
+    steps[index].chosenGait,
+  );
 }
 
 /** The drawn line stays; Tidy replaces it with the new figure. */
@@ -43,7 +69,7 @@ export function setDraftFigure(
   const {path} = steps[index];
   return updateDraftStep(steps, index, {
     path: path && {...path, figure},
-    joinedText: undefined,
+    parts: undefined,
   });
 }
 
@@ -80,6 +106,16 @@ export function addDraftStepAfter(
   ]);
 }
 
+/** A drawn part takes the gait of the joined step. An added halt or rein back keeps its own. */
+function listParts({
+  parts,
+  markers,
+  path,
+  chosenGait,
+}: DraftStep): DraftRoute[] {
+  return parts ?? [path ? {markers, path} : {markers, chosenGait}];
+}
+
 export function joinDraftStepWithPrevious(
   steps: DraftStep[],
   index: number,
@@ -93,45 +129,68 @@ export function joinDraftStepWithPrevious(
     context.arenaSize,
   );
   const hasTypedText = [first, second].some(step => step.typedText?.trim());
-  return replaceRange(steps, index - 1, 2, [
-    {
-      ...first,
-      markers,
-      path,
-      lastProposalIndex: second.lastProposalIndex,
-      ...(hasTypedText ? {typedText: text} : {joinedText: text}),
-    },
-  ]);
+  const joinedStep = {
+    ...first,
+    markers,
+    path,
+    parts: [...listParts(first), ...listParts(second)],
+    typedText: hasTypedText ? text : undefined,
+    lastProposalIndex: second.lastProposalIndex,
+  };
+  return carryGait(
+    replaceRange(steps, index - 1, 2, [joinedStep]),
+    index,
+    second.chosenGait,
+  );
 }
 
+/** Cuts a drawn path in the proportion of `halves`, which may be those of its Tidy line. */
+function divideDrawnPath({points}: Path, halves: StepRoute[]): Path[] {
+  const [firstM, secondM] = halves.map(({path}) =>
+    getPolylineLength(path?.points ?? []),
+  );
+  const cutM = (getPolylineLength(points) * firstM) / (firstM + secondM);
+  return [
+    slicePolyline(points, 0, cutM),
+    slicePolyline(points, cutM, Infinity),
+  ].map((halfPoints, index) => ({
+    points: simplifyPath(halfPoints),
+    source: 'drawn',
+    figure: halves[index].path?.figure,
+  }));
+}
+
+/** `passIndex` counts along the line that is shown, which depends on `snapsToFigures`. */
 export function splitDraftStep(
   steps: DraftStep[],
   index: number,
   passIndex: number,
   context: DraftContext,
+  snapsToFigures: boolean,
 ): DraftStep[] {
-  const step = {...steps[index], joinedText: undefined};
+  const step = {...steps[index], parts: undefined};
   const [first, second] = splitStep(
-    resolveDraftSteps(steps, context)[index],
+    resolveDraftSteps(steps, context, snapsToFigures)[index],
     passIndex,
     context,
     context.suggestText,
   );
-  const isHalt = step.chosenGait === 'halt';
-  const isGaitCarried = !isHalt && step.chosenGait !== 'reinBack';
+  const [firstPath, secondPath] = step.path
+    ? divideDrawnPath(step.path, [first, second])
+    : [];
   return replaceRange(steps, index, 1, [
     {
       ...step,
       markers: first.markers,
-      path: first.path,
-      chosenGait: isHalt ? undefined : step.chosenGait,
+      path: firstPath,
+      chosenGait: step.chosenGait === 'halt' ? undefined : step.chosenGait,
     },
     {
       ...step,
       markers: second.markers,
-      path: second.path,
+      path: secondPath,
       typedText: undefined,
-      chosenGait: isGaitCarried ? undefined : step.chosenGait,
+      chosenGait: isCarriedGait(step.chosenGait) ? undefined : step.chosenGait,
     },
   ]);
 }

@@ -5,6 +5,7 @@ import {
   addDraftStepAfter,
   joinDraftStepWithPrevious,
   removeDraftStep,
+  splitDraftStep,
   updateDraftStep,
 } from './corrections';
 import {EMPTY_DRAFT, reconcileDraft} from './reconcileDraft';
@@ -75,14 +76,18 @@ it('drops a halt that was added after a part that is undone', () => {
   ).toEqual(['AX', 'XC']);
 });
 
-it('keeps typed text when the drawing is mapped to the other arena', () => {
-  const steps = updateDraftStep(draft.steps, 1, {typedText: 'Proceed'});
+it('keeps the typed text of a split part that is redrawn', () => {
+  const steps = updateDraftStep(
+    splitDraftStep(draft.steps, 0, 0, CONTEXT, false),
+    1,
+    {typedText: 'Proceed'},
+  );
   const proposals = splitDrawing(
-    [buildStroke(['AX', 'XC', 'CM'], 'small')],
-    'small',
+    [{...buildStroke(['AX']), dash: 'dashed'}],
+    'large',
   );
 
-  expect(reconcileDraft({...draft, steps}, proposals).steps[1].typedText).toBe(
+  expect(reconcileDraft({...draft, steps}, proposals).steps[0].typedText).toBe(
     'Proceed',
   );
 });

@@ -1,11 +1,17 @@
 import isEqual from 'fast-deep-equal';
 
 import type {StepProposal} from '../split/types';
+import {joinTexts} from '../steps/joinSteps';
 import type {DraftStep, SplitDraft} from './types';
 
 export const EMPTY_DRAFT: SplitDraft = {proposalKeys: [], steps: []};
 
-function getProposalKey({markers, points, color, dash}: StepProposal): string {
+export function getProposalKey({
+  markers,
+  points,
+  color,
+  dash,
+}: StepProposal): string {
   const coordinateSum = points.reduce((sum, {x, y}) => sum + x + y, 0);
   return [
     markers.join(''),
@@ -30,6 +36,20 @@ function countKeptProposals(draft: SplitDraft, proposalKeys: string[]): number {
   );
 }
 
+/** Returns whether `markers` repeat `drawnSteps`, which are several if the user split a proposal. */
+function isSameRoute(drawnSteps: DraftStep[], markers: string[]): boolean {
+  const oldMarkers = drawnSteps.flatMap(step => step.markers);
+  if (drawnSteps.length !== 1) {
+    return oldMarkers[0] === markers[0] && oldMarkers.at(-1) === markers.at(-1);
+  }
+  const wasJoined =
+    drawnSteps[0].lastProposalIndex > drawnSteps[0].firstProposalIndex;
+  return isEqual(
+    wasJoined ? oldMarkers.slice(0, markers.length) : oldMarkers,
+    markers,
+  );
+}
+
 /**
  * A part that is redrawn between the same markers, or is what remains of a join, keeps its text, its
  * gait and the halts added after it.
@@ -47,20 +67,23 @@ function buildDraftSteps(
     firstProposalIndex: proposalIndex,
     lastProposalIndex: proposalIndex,
   };
-  const [replacedStep, ...followingSteps] = draft.steps.filter(
+  const replacedSteps = draft.steps.filter(
     ({firstProposalIndex}) => firstProposalIndex === proposalIndex,
   );
-  const wasJoined = replacedStep?.lastProposalIndex > proposalIndex;
-  const replacedMarkers = wasJoined
-    ? replacedStep.markers.slice(0, markers.length)
-    : replacedStep?.markers;
-  if (!isEqual(replacedMarkers, markers)) {
+  const drawnSteps = replacedSteps.filter(({path}) => path);
+  if (!isSameRoute(drawnSteps, markers)) {
     return [step];
   }
-  const {typedText, chosenGait} = replacedStep;
   return [
-    {...step, typedText, chosenGait},
-    ...followingSteps.filter(({path}) => !path),
+    {
+      ...step,
+      typedText:
+        drawnSteps.map(({typedText}) => typedText).reduce(joinTexts) ||
+        undefined,
+      chosenGait: drawnSteps.filter(({chosenGait}) => chosenGait).at(-1)
+        ?.chosenGait,
+    },
+    ...replacedSteps.filter(({path}) => !path),
   ];
 }
 

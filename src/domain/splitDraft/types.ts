@@ -2,15 +2,18 @@ import type {Gait} from '../dressageTest/types';
 import type {LineStyle, Path} from '../path/types';
 import type {StepContext, SuggestText} from '../steps/types';
 
-/** A proposed step with the user's corrections. What the user has not set is derived on display. */
-export interface DraftStep extends LineStyle {
+export interface DraftRoute {
   markers: string[];
   /** The drawn line. Absent for an added halt or rein back. */
   path?: Path;
-  typedText?: string;
-  /** The suggestions of two joined steps. */
-  joinedText?: string;
   chosenGait?: Gait;
+}
+
+/** A proposed step with the user's corrections. What the user has not set is derived on display. */
+export interface DraftStep extends DraftRoute, LineStyle {
+  typedText?: string;
+  /** The steps that were joined into this one. Its suggested text and its Tidy line come from them. */
+  parts?: DraftRoute[];
   /** The range of proposals that this step came from. */
   firstProposalIndex: number;
   lastProposalIndex: number;

@@ -9,11 +9,15 @@ import {classifyRoute} from '../figures/classifyRoute';
 import {getTrackOffset} from '../figures/track';
 import type {Figure, TurnDirection} from '../figures/types';
 import {getHeading, getTurnAngle} from '../geometry/point.worklet';
+import {getPolylineLength} from '../geometry/polyline';
 import {buildMarkerPath} from '../path/buildMarkerPath';
 import type {StepContext, StepRoute} from './types';
 
 /** Separates a turn onto the track from a diagonal that merges into it. */
 const MIN_TRACK_TURN_ANGLE = Math.PI / 3;
+
+/** Separates the smallest loop from a short line that stays near one marker. */
+const MIN_LOOP_LENGTH_M = 15;
 
 type Movement =
   | Exclude<Figure, {kind: 'line' | 'track'}>
@@ -106,7 +110,12 @@ function getPlainKind({markers, gait, path}: StepRoute): PlainKind {
   if (markers.length > 2) {
     return 'throughMarkers';
   }
-  return markers[0] === markers.at(-1) ? 'loop' : 'betweenMarkers';
+  if (markers[0] !== markers.at(-1)) {
+    return 'betweenMarkers';
+  }
+  return getPolylineLength(path.points) < MIN_LOOP_LENGTH_M
+    ? 'atMarker'
+    : 'loop';
 }
 
 /** Names what `step`, which has at least one marker, does after the steps before it. */

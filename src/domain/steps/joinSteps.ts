@@ -7,12 +7,16 @@ import {isCurvedFigure} from './chooseFigure';
 
 const ENDS_WITH_PUNCTUATION = /[.,;:!?]$/;
 
-/** Joins two texts as sentences. A blank or repeated text is omitted. */
-function joinTexts(firstText = '', secondText = ''): string {
-  const texts = [...new Set([firstText.trim(), secondText.trim()])].filter(
-    text => text !== '',
-  );
-  return texts.join(ENDS_WITH_PUNCTUATION.test(firstText.trim()) ? ' ' : '. ');
+/** Joins two texts as sentences. A blank text is omitted, and so is a repeat of the last sentence. */
+export function joinTexts(firstText = '', secondText = ''): string {
+  const [first, second] = [firstText.trim(), secondText.trim()];
+  if (first === '' || second === '') {
+    return first + second;
+  }
+  if (first === second || first.endsWith(`. ${second}`)) {
+    return first;
+  }
+  return first + (ENDS_WITH_PUNCTUATION.test(first) ? ' ' : '. ') + second;
 }
 
 function joinPaths(

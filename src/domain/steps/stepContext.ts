@@ -46,10 +46,14 @@ export function getPoseAtMarker(
       };
 }
 
-/** Returns the gait that carries on after `steps`. A halt or a rein back does not carry on. */
+/** A halt or a rein back does not carry on to the following steps. */
+export function isCarriedGait(gait: Gait | undefined): boolean {
+  return gait !== undefined && gait !== 'halt' && gait !== 'reinBack';
+}
+
+/** Returns the gait that carries on after `steps`. */
 export function getCarriedGait(steps: StepRoute[]): Gait {
   return (
-    steps.filter(({gait}) => gait !== 'halt' && gait !== 'reinBack').at(-1)
-      ?.gait ?? DEFAULT_GAIT
+    steps.filter(({gait}) => isCarriedGait(gait)).at(-1)?.gait ?? DEFAULT_GAIT
   );
 }

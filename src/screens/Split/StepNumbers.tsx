@@ -69,6 +69,7 @@ export function StepNumbers({
     paths,
     BADGE_SPACING / pointsPerMeter,
     selectedIndex,
+    layout,
   );
 
   function selectNearest(point: Point): void {

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import type {ComponentProps, ReactElement} from 'react';
+import {useState, type ComponentProps, type ReactElement} from 'react';
 import {Keyboard, View} from 'react-native';
 
 import {ArenaTapArea} from 'components/Arena/ArenaTapArea';
@@ -37,7 +37,9 @@ export function StepView(
   const {steps, selectedIndex, firstNumber, snapsToFigures, selectStep} =
     viewModel;
   const [size, handleLayout] = useLayoutSize();
-  const hasFullHeight = size === undefined || size.height >= MIN_FULL_HEIGHT;
+  const [isTyping, setIsTyping] = useState(false);
+  const hasFullHeight =
+    !isTyping || size === undefined || size.height >= MIN_FULL_HEIGHT;
   const step = steps[selectedIndex];
   const isLastStep = selectedIndex === steps.length - 1;
   const textProblem = findStepProblems(step).text;
@@ -84,6 +86,8 @@ export function StepView(
           error={textProblem && formatStepProblem(textProblem)}
           lengthLimit={MAX_STEP_TEXT_LENGTH}
           returnKeyType="done"
+          onFocus={() => setIsTyping(true)}
+          onBlur={() => setIsTyping(false)}
           onChangeText={viewModel.setText}
         />
         {hasFullHeight && (

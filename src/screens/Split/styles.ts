@@ -25,7 +25,7 @@ export const styles = StyleSheet.create({
   },
   markersButton: {
     flex: 1,
-    minWidth: 80,
+    minWidth: 68,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -149,6 +149,7 @@ export function useSplitViewModel({
           selectedIndex,
           passIndex,
           context,
+          snapsToFigures,
         ),
       }),
     addStepAfter: gait =>
