@@ -130,7 +130,7 @@ function ParameterPickers({
         />
       )}
       {value.side && (
-        <SegmentedControl
+        <ChipGroup
           label={translate('steps.figure.side')}
           options={sides}
           value={value.side}

@@ -22,6 +22,13 @@ const DEFAULT_CIRCLE_SIDES: Record<TurnDirection, CircleSide> = {
   right: 'B',
 };
 
+const SIDE_HEADINGS: Record<CircleSide, number> = {
+  C: 0,
+  B: QUARTER_TURN,
+  A: Math.PI,
+  E: -QUARTER_TURN,
+};
+
 type FigureOfKind<Kind extends Figure['kind']> = Extract<Figure, {kind: Kind}>;
 
 /** Returns the heading into the arena from a marker on the track, and toward `side` from any other. */
@@ -31,13 +38,15 @@ function getInwardHeading(
   side?: CircleSide,
 ): number {
   if (marker.y === 0) {
-    return 0;
+    return SIDE_HEADINGS.C;
   }
   if (marker.y === layout.lengthM) {
-    return Math.PI;
+    return SIDE_HEADINGS.A;
   }
-  const isTowardB = marker.x === CENTER_LINE_X ? side === 'B' : marker.x === 0;
-  return isTowardB ? QUARTER_TURN : -QUARTER_TURN;
+  if (marker.x === CENTER_LINE_X && side) {
+    return SIDE_HEADINGS[side];
+  }
+  return marker.x === 0 ? SIDE_HEADINGS.B : SIDE_HEADINGS.E;
 }
 
 function buildCircle(

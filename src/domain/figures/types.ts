@@ -1,8 +1,8 @@
 export const TURN_DIRECTIONS = ['left', 'right'] as const;
 export type TurnDirection = (typeof TURN_DIRECTIONS)[number];
 
-/** The long side toward which a circle on the centre line lies. */
-export const CIRCLE_SIDES = ['E', 'B'] as const;
+/** The letter toward which a circle on the centre line lies. */
+export const CIRCLE_SIDES = ['E', 'B', 'A', 'C'] as const;
 export type CircleSide = (typeof CIRCLE_SIDES)[number];
 
 export const CIRCLE_DIAMETERS_M = [10, 15, 20, 25, 30, 35, 40];

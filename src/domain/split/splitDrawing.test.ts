@@ -263,3 +263,26 @@ describe('fixtures', () => {
     },
   );
 });
+
+it('reads a figure of eight at X that is entered from E', () => {
+  const points = [
+    ...buildRoute('EX'),
+    ...buildRoute('X', {
+      kind: 'circle',
+      direction: 'left',
+      diameterM: 20,
+      side: 'C',
+    }),
+    ...buildRoute('X', {
+      kind: 'circle',
+      direction: 'right',
+      diameterM: 20,
+      side: 'A',
+    }),
+    ...buildRoute('XB'),
+  ];
+
+  expect(
+    splitStrokes(buildStroke(points)).map(({figure}) => figure.side),
+  ).toEqual([undefined, 'C', 'A', undefined]);
+});
