@@ -9,6 +9,10 @@ import {layoutStyles, useScreenClass} from 'theme';
 /** Room for the letters around the arena. */
 export const LETTER_MARGIN = 26;
 
+/** A large view also has room for the carriage behind a horse that stands on the track. */
+const CARRIAGE_MARGIN = 52;
+const MIN_LARGE_VIEW_SIZE = 460;
+
 /** On an upright screen, the arena turns only in a view that is this much wider than tall. */
 const MIN_LANDSCAPE_ASPECT_RATIO = 1.5;
 
@@ -35,7 +39,9 @@ export function ArenaFrame({
         size,
         ARENA_LAYOUTS[arenaSize],
         size.width > size.height * minAspectRatio,
-        LETTER_MARGIN,
+        Math.min(size.width, size.height) < MIN_LARGE_VIEW_SIZE
+          ? LETTER_MARGIN
+          : CARRIAGE_MARGIN,
       ),
     [size, arenaSize, minAspectRatio],
   );

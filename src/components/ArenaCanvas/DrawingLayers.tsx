@@ -1,7 +1,7 @@
 import {useMemo, type ReactElement} from 'react';
 
 import {LineLayer} from 'components/Arena/LineLayer';
-import {listStrokeParts} from 'domain/drawing/strokes';
+import {listFadingLines, listStrokeParts} from 'domain/drawing/strokes';
 import type {Stroke} from 'domain/drawing/types';
 import type {Point} from 'domain/geometry/point.worklet';
 import type {LineStyle} from 'domain/path/types';
@@ -32,17 +32,21 @@ export function DrawingLayers({
   drawing: {strokes, lineStyle, startPoint},
   openStroke,
 }: Props): ReactElement {
-  const openParts = useMemo(
+  const allStrokes = useMemo(
     () =>
       openStroke
-        ? listStrokeParts({...lineStyle, points: openStroke.samples})
-        : [],
-    [openStroke, lineStyle],
+        ? [
+            ...strokes,
+            {
+              ...lineStyle,
+              points: openStroke.samples,
+              zoomScale: openStroke.zoomScale,
+            },
+          ]
+        : strokes,
+    [strokes, openStroke, lineStyle],
   );
-  const parts = [
-    ...strokes.flatMap(stroke => listStrokeParts(stroke)),
-    ...openParts,
-  ];
+  const parts = allStrokes.flatMap(stroke => listStrokeParts(stroke));
   const partEnds = parts.map(({points}) => points[points.length - 1]);
   const pathEnd = partEnds.at(-1) ?? startPoint;
   const isPaused = openStroke?.status === 'paused';
@@ -50,7 +54,10 @@ export function DrawingLayers({
 
   return (
     <>
-      <LineLayer lines={parts} variant="drawing" />
+      <LineLayer
+        lines={allStrokes.flatMap(stroke => listFadingLines(stroke))}
+        variant="drawing"
+      />
       {pausePoints
         .map((point, index) => (
           <LetterDot key={index} point={point} kind="pause" />

@@ -70,13 +70,19 @@ export function createStrokeRecorder({
     scheduleOnRN(onBatch, {
       startMs: stroke.startMs,
       samples: takeUnsentSamples(stroke),
+      zoomScale: stroke.zoomScale,
       status,
     });
   }
 
   function start(touch: TouchData): void {
     'worklet';
-    const stroke = startLiveStroke(touch.id, getTouchPoint(touch), Date.now());
+    const stroke = startLiveStroke(
+      touch.id,
+      getTouchPoint(touch),
+      Date.now(),
+      liveZoom.get().scale,
+    );
     liveStroke.set(stroke);
     sendBatch(stroke, 'moving');
   }

@@ -50,8 +50,8 @@ function Canvas({
   const {liveZoom, renderedZoom, pinchTracker, resetZoom} =
     useZoom(fittedViewport);
   const liveStroke = useSharedValue<LiveStroke | undefined>(undefined);
-  const [activeStroke, onBatch] = useActiveStroke(points =>
-    drawing?.onStroke({...drawing.lineStyle, points}),
+  const [activeStroke, onBatch] = useActiveStroke(({samples, zoomScale}) =>
+    drawing?.onStroke({...drawing.lineStyle, points: samples, zoomScale}),
   );
   const strokeRecorder = useMemo(
     () => createStrokeRecorder({liveStroke, liveZoom, fittedViewport, onBatch}),

@@ -10,12 +10,13 @@ export type StrokeStatus = 'moving' | 'paused' | 'ended' | 'discarded';
 export interface ActiveStroke {
   startMs: number;
   samples: Sample[];
+  zoomScale: number;
   status: StrokeStatus;
 }
 
 /** Collects the batches of samples that the UI thread sends, and passes each whole stroke to `onEnd`. */
 export function useActiveStroke(
-  onEnd: (samples: Sample[]) => void,
+  onEnd: (stroke: ActiveStroke) => void,
 ): [ActiveStroke | undefined, (batch: ActiveStroke) => void] {
   const {haptics} = useServices();
   const [activeStroke, setActiveStroke] = useState<ActiveStroke>();
@@ -33,7 +34,7 @@ export function useActiveStroke(
     if (stroke.status === 'paused') {
       haptics.playTick();
     } else if (stroke.status === 'ended') {
-      onEnd(stroke.samples);
+      onEnd(stroke);
     }
   });
 

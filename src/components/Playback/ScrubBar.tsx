@@ -14,8 +14,8 @@ import {colors, layoutStyles, sizes} from 'theme';
 
 import type {Playback} from './usePlayback';
 
-/** In playback time. The slider re-renders on every change. */
-const UPDATE_INTERVAL_S = 1;
+/** In real time. The slider re-renders on every change. */
+const UPDATE_INTERVAL_S = 0.5;
 const THUMB_RADIUS = 10;
 const TICK_HEIGHT = 10;
 
@@ -44,7 +44,7 @@ const StepTicks = memo(({timeline}: {timeline: Timeline}): ReactElement => {
 
 /** The only component that re-renders with the playback time. */
 export function ScrubBar({
-  playback: {timeline, timeS, seekToTime, setIsScrubbing},
+  playback: {timeline, timeS, speed, seekToTime, setIsScrubbing},
 }: {
   playback: Playback;
 }): ReactElement {
@@ -54,7 +54,7 @@ export function ScrubBar({
   useAnimatedReaction(
     () =>
       timeS.get() < durationS
-        ? Math.floor(timeS.get() / UPDATE_INTERVAL_S)
+        ? Math.floor(timeS.get() / (UPDATE_INTERVAL_S * speed))
         : Infinity,
     (intervalIndex, previousIndex) => {
       if (intervalIndex !== previousIndex) {

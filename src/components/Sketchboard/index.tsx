@@ -46,7 +46,7 @@ export function Sketchboard({
   ...options
 }: Props): ReactElement {
   const {isTablet} = useScreenClass();
-  const board = useSketchboard(options);
+  const board = useSketchboard(options, arenaSize);
   const {steps, strokes} = options;
   const {mode, lineStyle, lines, playback, stepIndex} = board;
 

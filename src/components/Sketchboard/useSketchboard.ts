@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 
 import {usePlayback, type Playback} from 'components/Playback/usePlayback';
+import type {ArenaSize} from 'domain/arena/arenaLayout';
 import {listStrokeParts} from 'domain/drawing/strokes';
 import type {Stroke} from 'domain/drawing/types';
 import type {StepContent} from 'domain/dressageTest/types';
@@ -38,14 +39,17 @@ interface SketchboardState {
   driveStep(): void;
 }
 
-export function useSketchboard({
-  steps,
-  strokes,
-  initialMode,
-  initialStepIndex = 0,
-  initialSpeed,
-  onStrokesChange,
-}: SketchboardOptions): SketchboardState {
+export function useSketchboard(
+  {
+    steps,
+    strokes,
+    initialMode,
+    initialStepIndex = 0,
+    initialSpeed,
+    onStrokesChange,
+  }: SketchboardOptions,
+  arenaSize: ArenaSize,
+): SketchboardState {
   const [view, setView] = useState({
     mode: initialMode,
     stepIndex: initialStepIndex,
@@ -55,7 +59,7 @@ export function useSketchboard({
     const {color, dash} = strokes.at(-1) ?? steps.at(-1) ?? defaultLineStyle;
     return {color, dash};
   });
-  const history = useStrokeHistory(strokes, onStrokesChange);
+  const history = useStrokeHistory(strokes, arenaSize, onStrokesChange);
   const legs = useMemo(
     () => [
       ...steps.map(step => ({...getStepLine(step), gait: step.gait})),

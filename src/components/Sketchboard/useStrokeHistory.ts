@@ -1,13 +1,21 @@
 import {useState} from 'react';
 
 import {useToast} from 'components/Toast';
-import {countSamples, isTap, removeLastPart} from 'domain/drawing/strokes';
+import type {ArenaSize} from 'domain/arena/arenaLayout';
+import {
+  countSamples,
+  isTap,
+  mapStrokesToArena,
+  removeLastPart,
+} from 'domain/drawing/strokes';
 import type {Stroke} from 'domain/drawing/types';
 import {MAX_SAMPLES_PER_DRAWING} from 'domain/limits';
 import {translate} from 'i18n';
 
 interface Revision {
   strokes: Stroke[];
+  /** The arena that `strokes` were in. A quick sketch can change it after a Clear. */
+  arenaSize: ArenaSize;
   /** The revision that the last Clear replaced. */
   beforeClear?: Revision;
 }
@@ -29,21 +37,34 @@ export interface StrokeHistory {
 /** Undo works on the strokes themselves, so it also reaches those drawn before a restart. */
 export function useStrokeHistory(
   strokes: Stroke[],
+  arenaSize: ArenaSize,
   onChange: (strokes: Stroke[]) => void,
 ): StrokeHistory {
   const showToast = useToast();
   const [lastHistory, setLastHistory] = useState<History>();
   // Saving the strokes as steps, or mapping them to another arena, starts a new history.
   const {redoStack, ...revision}: History =
-    lastHistory?.strokes === strokes ? lastHistory : {strokes, redoStack: []};
+    lastHistory?.strokes === strokes
+      ? {...lastHistory, arenaSize}
+      : {strokes, arenaSize, redoStack: []};
 
   function commitRevision(
     nextRevision: Revision | undefined,
     nextRedoStack: Revision[],
   ): void {
     if (nextRevision) {
-      setLastHistory({...nextRevision, redoStack: nextRedoStack});
-      onChange(nextRevision.strokes);
+      const nextStrokes = mapStrokesToArena(
+        nextRevision.strokes,
+        nextRevision.arenaSize,
+        arenaSize,
+      );
+      setLastHistory({
+        ...nextRevision,
+        strokes: nextStrokes,
+        arenaSize,
+        redoStack: nextRedoStack,
+      });
+      onChange(nextStrokes);
     }
   }
 
@@ -79,7 +100,7 @@ export function useStrokeHistory(
       ),
     redo: () => commitRevision(redoStack.at(-1), redoStack.slice(0, -1)),
     clear: () => {
-      commitRevision({strokes: [], beforeClear: revision}, []);
+      commitRevision({strokes: [], arenaSize, beforeClear: revision}, []);
       showToast(translate('sketchboard.cleared'));
     },
   };

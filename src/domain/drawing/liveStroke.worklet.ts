@@ -1,5 +1,5 @@
 import {getDistance, type Point} from '../geometry/point.worklet';
-import {isPausedAt, RESUME_DISTANCE_M} from './pauses.worklet';
+import {hasResumed, isPausedAt} from './pauses.worklet';
 import type {Sample} from './types';
 
 /** Separates movement from the sensor noise of a resting finger. */
@@ -14,6 +14,7 @@ export interface LiveStroke {
   /** Also identifies the stroke. Each sample's `timeMs` is relative to it. */
   startMs: number;
   samples: Sample[];
+  zoomScale: number;
   /** How many samples the JavaScript thread has been sent. */
   sentCount: number;
   /** The sample at which the finger rests, until it moves on. A stroke starts at rest. */
@@ -25,12 +26,14 @@ export function startLiveStroke(
   touchId: number,
   point: Point,
   nowMs: number,
+  zoomScale: number,
 ): LiveStroke {
   'worklet';
   return {
     touchId,
     startMs: nowMs,
     samples: [{x: point.x, y: point.y, timeMs: 0}],
+    zoomScale,
     sentCount: 0,
     restIndex: 0,
     isEnded: false,
@@ -43,14 +46,15 @@ export function appendSample(
   nowMs: number,
 ): void {
   'worklet';
-  const {samples, restIndex} = stroke;
+  const {samples, restIndex, zoomScale} = stroke;
   if (getDistance(samples[samples.length - 1], point) < MIN_SAMPLE_SPACING_M) {
     return;
   }
-  samples.push({x: point.x, y: point.y, timeMs: nowMs - stroke.startMs});
+  const sample = {x: point.x, y: point.y, timeMs: nowMs - stroke.startMs};
+  samples.push(sample);
   if (
     restIndex !== undefined &&
-    getDistance(samples[restIndex], point) > RESUME_DISTANCE_M
+    hasResumed(samples[restIndex], sample, zoomScale)
   ) {
     stroke.restIndex = undefined;
   }
@@ -61,7 +65,7 @@ export function detectPause(stroke: LiveStroke, nowMs: number): boolean {
   'worklet';
   const isNewPause =
     stroke.restIndex === undefined &&
-    isPausedAt(stroke.samples, nowMs - stroke.startMs);
+    isPausedAt(stroke.samples, nowMs - stroke.startMs, stroke.zoomScale);
   if (isNewPause) {
     stroke.restIndex = stroke.samples.length - 1;
   }

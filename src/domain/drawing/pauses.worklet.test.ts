@@ -25,6 +25,12 @@ describe('isPausedAt', () => {
     );
   });
 
+  it('is false for a finger that moves at 2 m/s at 3× zoom', () => {
+    expect(
+      isPausedAt(buildSamples([0, 0], [0.4, 200], [0.8, 400]), 400, 3),
+    ).toBe(false);
+  });
+
   it('is false without samples', () => {
     expect(isPausedAt([], 1000)).toBe(false);
   });

@@ -1,5 +1,10 @@
 import {buildStroke} from '../../../test/support/builders';
-import {listStrokeParts, mapStrokesToArena, removeLastPart} from './strokes';
+import {
+  listFadingLines,
+  listStrokeParts,
+  mapStrokesToArena,
+  removeLastPart,
+} from './strokes';
 
 const getEndPoint = stroke => stroke.points.at(-1);
 
@@ -10,6 +15,10 @@ it('cuts a stroke into parts at its pauses', () => {
     {x: 20, y: 50},
     {x: 40, y: 50},
   ]);
+});
+
+it('fades a long stroke without pauses in several lines', () => {
+  expect(listFadingLines(buildStroke(['AKHCMFA']))).toHaveLength(2);
 });
 
 it('removes back to the last pause', () => {

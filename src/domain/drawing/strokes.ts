@@ -1,6 +1,8 @@
 import type {ArenaSize} from '../arena/arenaLayout';
 import {mapToArena} from '../arena/mapToArena';
 import {getDistance} from '../geometry/point.worklet';
+import {getCumulativeDistances} from '../geometry/polyline';
+import {findIntervalIndex} from '../geometry/polyline.worklet';
 import type {Line} from '../path/types';
 import {memoizeByReference} from '../memoizeByReference';
 import {findPauseIndices} from './pauses.worklet';
@@ -8,6 +10,9 @@ import type {Stroke} from './types';
 
 /** Separates a tap or a long press from a line. */
 const TAP_RADIUS_M = 1;
+
+/** Longer than a 40 m circle, so that most movements fade as a whole. */
+const FADING_LENGTH_M = 140;
 
 /** Measures from the first point, since the jitter of a resting finger adds length without travel. */
 export function isWithinRadius({points}: Line, radiusM: number): boolean {
@@ -22,25 +27,44 @@ export function countSamples(strokes: Stroke[]): number {
   return strokes.reduce((count, stroke) => count + stroke.points.length, 0);
 }
 
-/** Returns the parts of `stroke` between its pauses. Consecutive parts share a sample. */
-export const listStrokeParts = memoizeByReference(
-  (stroke: Stroke): Stroke[] => {
-    const cutIndices = [
-      0,
-      ...findPauseIndices(stroke.points),
-      stroke.points.length - 1,
-    ];
-    return cutIndices.slice(1).map((endIndex, partIndex) => ({
-      ...stroke,
-      points: stroke.points.slice(cutIndices[partIndex], endIndex + 1),
-    }));
-  },
+/** Consecutive results share the sample at which they were cut. */
+function cutAtIndices(stroke: Stroke, indices: number[]): Stroke[] {
+  return [0, ...indices].map((startIndex, partIndex) => ({
+    ...stroke,
+    points: stroke.points.slice(
+      startIndex,
+      (indices[partIndex] ?? Infinity) + 1,
+    ),
+  }));
+}
+
+/** Returns the parts of `stroke` between its pauses. */
+export const listStrokeParts = memoizeByReference((stroke: Stroke): Stroke[] =>
+  cutAtIndices(stroke, findPauseIndices(stroke.points, stroke.zoomScale)),
+);
+
+function cutAtFadingLength(part: Stroke): Stroke[] {
+  const distancesM = getCumulativeDistances(part.points);
+  const cutCount = Math.floor(
+    distancesM[distancesM.length - 1] / FADING_LENGTH_M,
+  );
+  const indices = Array.from({length: cutCount}, (_, cutIndex) =>
+    findIntervalIndex(distancesM, (cutIndex + 1) * FADING_LENGTH_M),
+  );
+  return cutAtIndices(part, indices);
+}
+
+/** Returns the lines of `stroke` that fade one by one, so that a stroke without pauses fades too. */
+export const listFadingLines = memoizeByReference((stroke: Stroke): Line[] =>
+  listStrokeParts(stroke).flatMap(cutAtFadingLength),
 );
 
 /** Removes what was drawn since the last pause or lift. */
 export function removeLastPart(strokes: Stroke[]): Stroke[] {
   const lastStroke = strokes.at(-1);
-  const pauseIndex = lastStroke && findPauseIndices(lastStroke.points).at(-1);
+  const pauseIndex =
+    lastStroke &&
+    findPauseIndices(lastStroke.points, lastStroke.zoomScale).at(-1);
   const earlierStrokes = strokes.slice(0, -1);
   return lastStroke && pauseIndex !== undefined
     ? [
@@ -50,11 +74,15 @@ export function removeLastPart(strokes: Stroke[]): Stroke[] {
     : earlierStrokes;
 }
 
+/** Returns `strokes` itself when there is nothing to map. */
 export function mapStrokesToArena(
   strokes: Stroke[],
   fromSize: ArenaSize,
   toSize: ArenaSize,
 ): Stroke[] {
+  if (strokes.length === 0 || fromSize === toSize) {
+    return strokes;
+  }
   return strokes.map(stroke => ({
     ...stroke,
     points: mapToArena(stroke.points, fromSize, toSize),

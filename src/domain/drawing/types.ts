@@ -8,4 +8,6 @@ export interface Sample extends Point {
 /** The samples from one touch-down to the next lift. */
 export interface Stroke extends LineStyle {
   points: Sample[];
+  /** The zoom at which it was drawn, which scales the distances of a pause. 1 when absent. */
+  zoomScale?: number;
 }

@@ -30,13 +30,17 @@ function areAdjacent({points}: Segment, next: Segment): boolean {
 }
 
 function cutStroke(
-  {points, color, dash}: Stroke,
+  {points, color, dash, zoomScale}: Stroke,
   layout: ArenaLayout,
 ): Segment[] {
   const samples = points.filter(
     ({x, y}) => Number.isFinite(x) && Number.isFinite(y),
   );
-  const cutIndices = [0, ...findRestIndices(samples), samples.length - 1];
+  const cutIndices = [
+    0,
+    ...findRestIndices(samples, zoomScale),
+    samples.length - 1,
+  ];
   return cutIndices.slice(1).map((endIndex, segmentIndex) => ({
     points: samples
       .slice(cutIndices[segmentIndex], endIndex + 1)

@@ -25,6 +25,15 @@ it('keeps the sketch on its markers when the arena size changes', async () => {
   expect(screen.getByLabelText('The path ends at G')).toBeOnTheScreen();
 });
 
+it('undoes a clear after the arena size changes', async () => {
+  await pressControl('Clear');
+  await pressControl('Small', 'radio');
+
+  await pressControl('Undo');
+
+  expect(screen.getByLabelText('The path ends at G')).toBeOnTheScreen();
+});
+
 it('keeps the sketch through a change of mode', async () => {
   await pressControl('Animate', 'radio');
   await pressControl('Draw', 'radio');

@@ -38,7 +38,7 @@ export function RedrawView({form, onClose}: Props): ReactElement {
   const {color, dash} = draft;
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [isAsking, setIsAsking] = useState(false);
-  const history = useStrokeHistory(strokes, setStrokes);
+  const history = useStrokeHistory(strokes, context.arenaSize, setStrokes);
   const lineStyle = useMemo(() => ({color, dash}), [color, dash]);
   const points = useMemo(
     () => simplifyPath(strokes.flatMap(stroke => stroke.points)),
