@@ -23,6 +23,8 @@ it('names every missing variable', () => {
 
 it.each([
   ['SMTP_URL', 'smtp.example.com'],
+  ['DATABASE_URL', 'wheeltrack'],
+  ['MAIL_FROM', 'Wheeltrack'],
   ['PORT', 'http'],
   ['PORT', '65536'],
   ['TRUST_PROXY_HOPS', 'true'],

@@ -7,11 +7,14 @@ const wholeNumberSchema = z
   .transform(Number);
 
 const configSchema = z.object({
-  DATABASE_URL: requiredSchema,
+  DATABASE_URL: requiredSchema.regex(
+    /^postgres(ql)?:\/\//,
+    'must be a postgres:// URL',
+  ),
   SMTP_URL: requiredSchema.pipe(
     z.url({protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL'}),
   ),
-  MAIL_FROM: requiredSchema,
+  MAIL_FROM: requiredSchema.includes('@', 'must be an email address'),
   PORT: requiredSchema
     .pipe(wholeNumberSchema)
     .pipe(z.number().max(65535, 'must be at most 65535')),

@@ -17,11 +17,11 @@ export interface BackendProcess {
   stop(): Promise<number | null>;
 }
 
-/** Runs the backend's entry point on a free loopback port. Rejects with its logs if it exits first. */
+/** Runs `npm start` on a free loopback port. Rejects with its logs if it exits first. */
 export async function startBackendProcess(
   environment: Environment,
 ): Promise<BackendProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  const child = spawn('npm', ['start', '--silent'], {
     cwd: BACKEND_DIRECTORY,
     // Every optional variable is set, so that backend/.env has no effect.
     env: {
