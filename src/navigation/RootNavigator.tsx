@@ -9,6 +9,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {Linking} from 'react-native';
 
 import {translate} from 'i18n';
 import {EditDetailsScreen} from 'screens/EditDetails';
@@ -41,6 +42,8 @@ const THEME = {
 
 const LINKING: LinkingOptions<RootStackParamList> = {
   prefixes: ['wheeltrack://'],
+  // The default gives up after 150 ms, which a cold start can exceed.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'TestList',
     screens: {TestList: '', Import: 'import/:code?'},
@@ -52,6 +55,11 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
   // iOS 26 swipes back from anywhere on the screen, which would take over swiping a step or a row of chips.
   fullScreenGestureEnabled: false,
+};
+
+/** Not a native modal: on iOS every screen above one, such as a linked Import, would be a modal too. */
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
 };
 
 const DRAWING_OPTIONS: NativeStackNavigationOptions = {gestureEnabled: false};
@@ -80,7 +88,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="NewTest"
           component={NewTestScreen}
-          options={{presentation: 'modal'}}
+          options={SHEET_OPTIONS}
         />
         <Stack.Screen
           name="FreeSketchboard"
