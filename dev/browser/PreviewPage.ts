@@ -1,9 +1,11 @@
 import type {Browser, CDPSession, Locator, Page} from 'playwright-core';
 
+import {DOUBLE_TAP_RADIUS} from 'components/Touchable/acceptTap';
 import type {Size} from 'domain/arena/viewport.worklet';
 import type {Sample} from 'domain/drawing/types';
 import type {DressageTest} from 'domain/dressageTest/types';
-import type {Point} from 'domain/geometry/point.worklet';
+import {getDistance, type Point} from 'domain/geometry/point.worklet';
+import {DOUBLE_TAP_TIMEOUT_MS} from 'hooks/useDoubleTapGuard';
 
 import {FakeKeyValueStore} from '../../test/FakeKeyValueStore';
 import {storeTests} from '../storeTests';
@@ -38,6 +40,7 @@ export class PreviewPage {
   readonly touchscreen: Touchscreen;
   /** Uncaught errors, and errors and warnings on the console. */
   readonly consoleProblems: string[] = [];
+  private lastTapCenter?: Point;
 
   private constructor(page: Page, session: CDPSession) {
     this.page = page;
@@ -101,13 +104,26 @@ export class PreviewPage {
     return {x: x + width / 2, y: y + height / 2};
   }
 
+  /** Waits first if the app would take the tap for the second of a double tap. */
+  async tapElement(locator: Locator): Promise<void> {
+    const center = await this.getCenter(locator);
+    if (
+      this.lastTapCenter &&
+      getDistance(center, this.lastTapCenter) < DOUBLE_TAP_RADIUS
+    ) {
+      await this.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+    }
+    this.lastTapCenter = center;
+    await locator.tap();
+  }
+
   tapControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
-    return this.getControl(name, role).tap();
+    return this.tapElement(this.getControl(name, role));
   }
 
   /** Opens the detail screen of the test called `name` from the Test List. */
   openTest(name: string): Promise<void> {
-    return this.getText(name).tap();
+    return this.tapElement(this.getText(name));
   }
 
   fillField(label: string, text: string): Promise<void> {

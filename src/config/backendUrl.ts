@@ -1,4 +1,4 @@
-/** The backend of `npm run dev`. Android reaches it after `adb reverse tcp:3000 tcp:3000`. */
+/** The backend that `npm run dev` starts when `DATABASE_URL` is set. */
 const DEBUG_BACKEND_URL = 'http://localhost:3000';
 
 /**

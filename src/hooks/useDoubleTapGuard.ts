@@ -10,7 +10,7 @@ interface DoubleTapGuard {
   runGuarded(action: () => void): void;
 }
 
-/** For a control that stays on screen, or that another replaces, between the taps of a double tap. */
+/** For an action that must not repeat when its own control or key is pressed twice. See also `acceptTap`. */
 export function useDoubleTapGuard(): DoubleTapGuard {
   const blockedAtMs = useRef(-Infinity);
 

@@ -15,7 +15,5 @@ it.each([
   ['2027-03-17T12:00', 'Studied 3 days ago'],
   ['2027-01-02T12:00', 'Studied 2 Jan 2027'],
 ])('formats the study date %s as %j', (lastStudiedAt, expectedText) => {
-  jest.setSystemTime(new Date('2027-03-20T00:10'));
-
-  expect(formatLastStudied(lastStudiedAt)).toBe(expectedText);
+  expect(formatLastStudied(lastStudiedAt, '2027-03-20')).toBe(expectedText);
 });

@@ -46,12 +46,15 @@ export function formatDuration(durationS: number): string {
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }
 
-export function formatLastStudied(lastStudiedAt: string | undefined): string {
+export function formatLastStudied(
+  lastStudiedAt: string | undefined,
+  today: string,
+): string {
   if (!lastStudiedAt) {
     return translate('tests.studied.never');
   }
   const studyDay = dayjs(lastStudiedAt).startOf('day');
-  const dayCount = dayjs().startOf('day').diff(studyDay, 'day');
+  const dayCount = dayjs(today).diff(studyDay, 'day');
   if (dayCount <= 0) {
     return translate('tests.studied.today');
   }

@@ -1,4 +1,4 @@
-import {describeMovement} from 'domain/steps/describeMovement';
+import {listMovements} from 'domain/steps/listMovements';
 import type {StepContext, StepRoute} from 'domain/steps/types';
 
 import {formatMarkers} from './format';
@@ -10,15 +10,19 @@ export function suggestStepText(step: StepRoute, context: StepContext): string {
   if (markers.length === 0) {
     return '';
   }
-  const {kind, ...parameters} = describeMovement(step, context);
+  const movements = listMovements(step, context);
+  const movement = movements
+    .map(({kind, markers: letters, ...parameters}) =>
+      translate(`movement.${kind}`, {
+        ...parameters,
+        first: letters[0],
+        middle: formatMarkers(letters.slice(1, -1)),
+        last: letters[letters.length - 1],
+      }),
+    )
+    .join('. ');
   const last = markers[markers.length - 1];
-  const movement = translate(`movement.${kind}`, {
-    ...parameters,
-    first: markers[0],
-    middle: formatMarkers(markers.slice(1, -1)),
-    last,
-  });
-  return step.gait === 'halt' && kind !== 'halt'
+  return step.gait === 'halt' && movements[0].kind !== 'halt'
     ? translate('movement.thenHalt', {movement, last})
     : movement;
 }

@@ -46,7 +46,7 @@ describe('requestPermission', () => {
 });
 
 describe('ScannerView', () => {
-  it('calls onScan with the first decoded value', () => {
+  it('calls onScan with each decoded value', () => {
     const {onScan} = renderScannerView();
 
     getCameraProps().codeScanner.onCodeScanned([
@@ -55,7 +55,10 @@ describe('ScannerView', () => {
       {type: 'qr', value: 'wheeltrack://import/XYZ789'},
     ]);
 
-    expect(onScan.mock.calls).toEqual([['wheeltrack://import/ABC234']]);
+    expect(onScan.mock.calls).toEqual([
+      ['wheeltrack://import/ABC234'],
+      ['wheeltrack://import/XYZ789'],
+    ]);
   });
 
   it('ignores a code without a decoded value', () => {

@@ -19,9 +19,10 @@ function ScannerView({
   const codeScanner = useCodeScanner({
     codeTypes: ['qr'],
     onCodeScanned(codes) {
-      const text = codes.find(code => code.value)?.value;
-      if (text) {
-        onScan(text);
+      for (const {value} of codes) {
+        if (value) {
+          onScan(value);
+        }
       }
     },
   });

@@ -6,6 +6,8 @@ interface AccountState {
   isLoaded: boolean;
   /** Undefined while signed out. */
   email?: string;
+  /** The last sign-in code that was sent, so that Sign-in can reopen without replacing it. */
+  sentCode?: {email: string; expiresAtMs: number};
 }
 
 const initialState: AccountState = {isLoaded: false};
@@ -14,16 +16,19 @@ export const accountSlice = createSlice({
   name: 'account',
   initialState,
   reducers: {
+    signInCodeSent(state, {payload}: PayloadAction<AccountState['sentCode']>) {
+      state.sentCode = payload;
+    },
     signedIn: (_state, {payload}: PayloadAction<Account>) => ({
       isLoaded: true,
       email: payload.email,
     }),
-    signedOut: () => ({isLoaded: true}),
+    signedOut: ({sentCode}) => ({isLoaded: true, sentCode}),
   },
   selectors: {
     selectIsSignedIn: state => state.email !== undefined,
   },
 });
 
-export const {signedIn, signedOut} = accountSlice.actions;
+export const {signInCodeSent, signedIn, signedOut} = accountSlice.actions;
 export const {selectIsSignedIn} = accountSlice.selectors;

@@ -53,7 +53,7 @@ const EDITS = {
     const arenaSize = test.arenaSize === 'large' ? 'small' : 'large';
     return hasMissingLetters(findBlockingSteps(test, arenaSize))
       ? test
-      : changeArenaSize(test, arenaSize);
+      : changeArenaSize(test, arenaSize, suggestStepText);
   },
   join: (test, {index}) => {
     const joinedStep =

@@ -14,6 +14,7 @@ import type {
   TestDetails,
 } from 'domain/dressageTest/types';
 import {mapDrawingToArena} from 'domain/splitDraft/mapDrawingToArena';
+import type {SuggestText} from 'domain/steps/types';
 import {EMPTY_DRAFT} from 'domain/splitDraft/reconcileDraft';
 import type {QuizAttempt} from 'domain/study/types';
 import type {TestChange} from 'repositories/testRepository';
@@ -117,7 +118,11 @@ export function duplicateTest(
 }
 
 /** Every marker of the test must exist in `details.arenaSize`: see `findBlockingSteps`. */
-export function saveDetails(testId: string, details: TestDetails): AppThunk {
+export function saveDetails(
+  testId: string,
+  details: TestDetails,
+  suggestText: SuggestText,
+): AppThunk {
   return (dispatch, getState) => {
     const test = selectTest(getState(), testId);
     const {name, notes, arenaSize} = normalizeDetails(details);
@@ -137,7 +142,7 @@ export function saveDetails(testId: string, details: TestDetails): AppThunk {
     dispatch(
       editTest(
         testId,
-        () => ({...changeArenaSize(test, arenaSize), name, notes}),
+        () => ({...changeArenaSize(test, arenaSize, suggestText), name, notes}),
         drawingChange,
       ),
     );

@@ -8,6 +8,8 @@ import {createFakeServices} from './createFakeServices';
 
 export const ARENA_VIEW_SIZE = {width: 300, height: 552};
 
+let pressTimeMs = 0;
+
 /** Resolves pending promises, advances the fake clock and lays out any new arena. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -32,8 +34,24 @@ export async function restartApp(services) {
   await renderApp({services});
 }
 
+/** Every press is at one position, `delayMs` after the one before. */
+export function pressElement(element, delayMs = 1000) {
+  pressTimeMs += delayMs;
+  fireEvent.press(element, {
+    timeStamp: pressTimeMs,
+    nativeEvent: {pageX: 0, pageY: 0},
+  });
+}
+
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, {name}).at(-1));
+  pressElement(screen.getAllByRole(role, {name}).at(-1));
+  await advanceTime();
+}
+
+/** A double tap whose second tap lands on the button that appears after the first. */
+export async function pressInDoubleTap(firstName, secondName) {
+  await pressControl(firstName);
+  pressElement(screen.getAllByRole('button', {name: secondName}).at(-1), 150);
   await advanceTime();
 }
 

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {createSnapshot} from 'domain/snapshot/convertSnapshot';
@@ -7,7 +7,13 @@ import {createStore} from 'store/createStore';
 
 import {TEST_LOGIN} from '../../dev/testLogin';
 import {createFakeServices} from './createFakeServices';
-import {advanceTime, pressControl, renderApp, typeText} from './renderApp';
+import {
+  advanceTime,
+  pressControl,
+  pressElement,
+  renderApp,
+  typeText,
+} from './renderApp';
 
 export {TEST_LOGIN};
 
@@ -65,8 +71,8 @@ export async function submitShareCode(text) {
 export async function pressTwice(name) {
   const button = screen.getByRole('button', {name});
   act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
+    pressElement(button);
+    pressElement(button);
   });
   await advanceTime();
 }

@@ -1,3 +1,5 @@
+import {buildShareLink} from 'domain/sharing/shareCode';
+
 import {buildDressageTest} from '../../../test/support/builders';
 import type {PreviewPage} from '../../browser/PreviewPage';
 import {routeApiRequests} from '../../browser/routeApiRequests';
@@ -75,7 +77,7 @@ const captureShareAndImport: ScenePart = async (
   await captureScreen('import-error');
   await preview.tapControl('Scan QR code');
   await captureScreen('import-scan');
-  await preview.fillField('Text of the QR code', code);
+  await preview.fillField('Text of the QR code', buildShareLink(code));
   await preview.page.keyboard.press('Enter');
   await captureScreen('import-preview');
   await preview.tapControl('Back');

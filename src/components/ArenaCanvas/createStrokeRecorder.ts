@@ -34,11 +34,11 @@ interface Options {
 
 /** Worklets. */
 export interface StrokeRecorder {
-  start(touch: TouchData): void;
-  move(touches: TouchData[]): void;
+  startStroke(touch: TouchData): void;
+  extendStroke(touches: TouchData[]): void;
   /** Ends the stroke if its finger is among `touches`. */
-  lift(touches: TouchData[]): void;
-  end(): void;
+  liftTouches(touches: TouchData[]): void;
+  endStroke(): void;
   /** Discards a stroke that was the start of a pinch. Returns false when a stroke is under way. */
   yieldToPinch(): boolean;
   checkForPause(): void;
@@ -75,7 +75,7 @@ export function createStrokeRecorder({
     });
   }
 
-  function start(touch: TouchData): void {
+  function startStroke(touch: TouchData): void {
     'worklet';
     const stroke = startLiveStroke(
       touch.id,
@@ -87,7 +87,7 @@ export function createStrokeRecorder({
     sendBatch(stroke, 'moving');
   }
 
-  function move(touches: TouchData[]): void {
+  function extendStroke(touches: TouchData[]): void {
     'worklet';
     const stroke = getOpenStroke();
     const touch = touches.find(({id}) => id === stroke?.touchId);
@@ -102,7 +102,7 @@ export function createStrokeRecorder({
     }
   }
 
-  function end(): void {
+  function endStroke(): void {
     'worklet';
     const stroke = getOpenStroke();
     if (stroke) {
@@ -111,11 +111,11 @@ export function createStrokeRecorder({
     }
   }
 
-  function lift(touches: TouchData[]): void {
+  function liftTouches(touches: TouchData[]): void {
     'worklet';
     if (touches.some(({id}) => id === getOpenStroke()?.touchId)) {
-      move(touches);
-      end();
+      extendStroke(touches);
+      endStroke();
     }
   }
 
@@ -137,5 +137,12 @@ export function createStrokeRecorder({
     }
   }
 
-  return {start, move, lift, end, yieldToPinch, checkForPause};
+  return {
+    startStroke,
+    extendStroke,
+    liftTouches,
+    endStroke,
+    yieldToPinch,
+    checkForPause,
+  };
 }

@@ -8,10 +8,10 @@ import {
 } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 
+import {MAX_TAP_DISTANCE} from 'components/Arena/ArenaTapArea';
+
 import type {StrokeRecorder} from './createStrokeRecorder';
 import type {PinchTracker} from './useZoom';
-
-const MAX_TAP_DISTANCE = 12;
 
 interface Options {
   strokeRecorder: StrokeRecorder;
@@ -34,26 +34,26 @@ export function useCanvasGesture({
       onTouchesDown: ({allTouches}) => {
         'worklet';
         if (allTouches.length === 1 && canDraw) {
-          strokeRecorder.start(allTouches[0]);
+          strokeRecorder.startStroke(allTouches[0]);
         } else if (allTouches.length === 2 && strokeRecorder.yieldToPinch()) {
-          pinchTracker.start(allTouches[0], allTouches[1]);
+          pinchTracker.startPinch(allTouches[0], allTouches[1]);
         }
       },
       onTouchesMove: ({allTouches}) => {
         'worklet';
-        strokeRecorder.move(allTouches);
-        pinchTracker.move(allTouches);
+        strokeRecorder.extendStroke(allTouches);
+        pinchTracker.updatePinch(allTouches);
       },
       onTouchesUp: ({changedTouches}) => {
         'worklet';
-        strokeRecorder.lift(changedTouches);
-        pinchTracker.end();
+        strokeRecorder.liftTouches(changedTouches);
+        pinchTracker.endPinch();
       },
       // Also runs when the system cancels the touches, which keeps the stroke.
       onFinalize: () => {
         'worklet';
-        strokeRecorder.end();
-        pinchTracker.end();
+        strokeRecorder.endStroke();
+        pinchTracker.endPinch();
       },
     }),
     [strokeRecorder, pinchTracker, canDraw],

@@ -26,9 +26,9 @@ interface Pinch {
 
 /** Worklets. */
 export interface PinchTracker {
-  start(first: TouchData, second: TouchData): void;
-  move(touches: TouchData[]): void;
-  end(): void;
+  startPinch(first: TouchData, second: TouchData): void;
+  updatePinch(touches: TouchData[]): void;
+  endPinch(): void;
 }
 
 interface ZoomState {
@@ -47,7 +47,7 @@ export function useZoom(fittedViewport: Viewport): ZoomState {
 
   const pinchTracker = useMemo(
     (): PinchTracker => ({
-      start: (first, second) => {
+      startPinch: (first, second) => {
         'worklet';
         livePinch.set({
           touchIds: [first.id, second.id],
@@ -59,7 +59,7 @@ export function useZoom(fittedViewport: Viewport): ZoomState {
             liveZoom.get().scale / Math.max(getDistance(first, second), 1),
         });
       },
-      move: touches => {
+      updatePinch: touches => {
         'worklet';
         const pinch = livePinch.get();
         const [first, second] = touches.filter(touch =>
@@ -77,7 +77,7 @@ export function useZoom(fittedViewport: Viewport): ZoomState {
           );
         }
       },
-      end: () => {
+      endPinch: () => {
         'worklet';
         if (livePinch.get()) {
           livePinch.set(undefined);

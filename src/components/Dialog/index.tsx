@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button, type ButtonVariant} from 'components/Button';
 import {Panel} from 'components/Panel';
 import {Text} from 'components/Text';
+import {acceptTap} from 'components/Touchable/acceptTap';
 import {translate} from 'i18n';
 import {colors, layoutStyles, spacing, useScreenClass} from 'theme';
 
@@ -25,7 +26,7 @@ export interface DialogContent {
   body?: ReactNode;
   /** Each action closes the dialog before its `onPress` runs. */
   actions?: DialogAction[];
-  /** On a phone a dialog is at the bottom. A centred confirmation is out of reach of a double tap on a menu. */
+  /** On a phone a dialog is otherwise at the bottom. */
   isCentered?: boolean;
   /** Defaults to "Cancel". */
   closeLabel?: string;
@@ -61,7 +62,7 @@ export function Dialog({content, onClose}: Props): ReactElement | null {
         accessible={false}
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={event => acceptTap(event, 'backdrop') && onClose()}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.container}>

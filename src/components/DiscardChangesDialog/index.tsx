@@ -6,20 +6,22 @@ import {translate} from 'i18n';
 
 export function DiscardChangesDialog({
   leaveGuard,
+  textKey = 'common.unsavedChanges',
 }: {
+  textKey?: 'common.unsavedChanges' | 'study.quiz.leave';
   leaveGuard: Omit<LeaveGuard, 'allowLeave'>;
 }): ReactElement {
   const content: DialogContent = {
-    title: translate('common.unsavedChanges.title'),
-    message: translate('common.unsavedChanges.message'),
+    title: translate(`${textKey}.title`),
+    message: translate(`${textKey}.message`),
     actions: [
       {
-        label: translate('common.discard'),
+        label: translate(`${textKey}.confirm`),
         variant: 'destructive',
         onPress: leaveGuard.confirmLeave,
       },
     ],
-    closeLabel: translate('common.unsavedChanges.keep'),
+    closeLabel: translate(`${textKey}.cancel`),
   };
   return (
     <Dialog

@@ -1,6 +1,7 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
 
+import {pressElement} from '../../../test/support/renderApp';
 import {ErrorBoundary} from './index';
 
 it('renders its children again after Try again', () => {
@@ -15,7 +16,7 @@ it('renders its children again after Try again', () => {
   );
   Child.mockReturnValue(<Text>Recovered</Text>);
 
-  fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
+  pressElement(screen.getByRole('button', {name: 'Try again'}));
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });

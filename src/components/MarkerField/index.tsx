@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {ErrorText} from 'components/ErrorText';
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';
 import {fieldStyles, spacing} from 'theme';
@@ -19,6 +20,7 @@ interface Props {
 export function MarkerField({markers, error, onChange}: Props): ReactElement {
   const isEmpty = markers.length === 0;
   const text = isEmpty ? translate('steps.tapLetters') : formatMarkers(markers);
+  useAnnouncement(text);
   return (
     <View style={fieldStyles.field}>
       <View

@@ -8,6 +8,7 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {findNearestMarker} from 'domain/arena/arenaPosition.worklet';
 import {clampNumber} from 'domain/geometry/point.worklet';
+import {useDoubleTapGuard} from 'hooks/useDoubleTapGuard';
 import {translate} from 'i18n';
 import {colors, radius, sizes} from 'theme';
 
@@ -28,16 +29,29 @@ export function MarkerPicker({selectedLetters, onPick}: Props): ReactElement {
     MIN_BUTTON_SIZE,
     sizes.touchTarget,
   );
+  const {startBlocking, runGuarded} = useDoubleTapGuard();
+
+  /** A double tap picks its letter once. */
+  function pickLetter(letter: string): void {
+    if (letter === selectedLetters.at(-1)) {
+      runGuarded(() => onPick(letter));
+    } else {
+      startBlocking();
+      onPick(letter);
+    }
+  }
+
   return (
     <>
       <ArenaTapArea
-        onTap={point => onPick(findNearestMarker(point, layout).letter)}
+        onTap={point => pickLetter(findNearestMarker(point, layout).letter)}
       />
       {layout.markers.map(marker => (
         <ArenaPin key={marker.letter} point={marker} size={size}>
           <Touchable
             aria-label={translate('arena.marker', {letter: marker.letter})}
-            onPress={() => onPick(marker.letter)}
+            aria-selected={selectedLetters.includes(marker.letter)}
+            onPress={() => pickLetter(marker.letter)}
             style={[
               styles.button,
               selectedLetters.includes(marker.letter) && styles.selected,

@@ -7,11 +7,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Text} from 'components/Text';
-import {useAnnouncement} from 'hooks/useAnnouncement';
 import {colors, layoutStyles, radius, sizes, spacing} from 'theme';
 
 const TOAST_DURATION_MS = 3500;
@@ -34,10 +33,10 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   // An object, so that repeating a message restarts the timer.
   const [toast, setToast] = useState<{message: string}>();
   const showToast = useCallback((message: string) => setToast({message}), []);
-  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (toast) {
+      AccessibilityInfo.announceForAccessibility(toast.message);
       const timer = setTimeout(() => setToast(undefined), TOAST_DURATION_MS);
       return () => clearTimeout(timer);
     }

@@ -1,8 +1,9 @@
 import {NavigationContext} from '@react-navigation/native';
-import {memo, useContext, type ReactElement} from 'react';
+import {memo, useContext, useId, type ReactElement} from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -11,13 +12,18 @@ import useLatestCallback from 'use-latest-callback';
 
 import {opacities} from 'theme';
 
-interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+import {acceptTap} from './acceptTap';
+
+interface StyledProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+}
+
+interface Props extends StyledProps {
   onPress(): void;
 }
 
 const StyledPressable = memo(
-  ({style, ...pressableProps}: Props): ReactElement => (
+  ({style, ...pressableProps}: StyledProps): ReactElement => (
     <Pressable
       role="button"
       {...pressableProps}
@@ -31,13 +37,18 @@ const StyledPressable = memo(
 );
 
 /**
- * The base of every control. It ignores a press once its screen has lost focus,
- * so the second tap of a double tap cannot save or navigate again.
+ * The base of every control. It ignores a press once its screen has lost focus, and one that was
+ * meant for the control that it replaced, so a double tap cannot save or navigate twice.
  */
 export function Touchable({onPress, ...pressableProps}: Props): ReactElement {
   const navigation = useContext(NavigationContext);
-  const handlePress = useLatestCallback(() => {
-    if (!navigation || navigation.isFocused()) {
+  // A button whose label changes counts as another control.
+  const controlId = useId() + pressableProps['aria-label'];
+  const handlePress = useLatestCallback((event: GestureResponderEvent) => {
+    if (
+      (!navigation || navigation.isFocused()) &&
+      acceptTap(event, controlId)
+    ) {
       onPress();
     }
   });

@@ -2,6 +2,7 @@ import {
   buildDressageTest,
   markPathsAsDrawn,
 } from '../../../test/support/builders';
+import {suggestStepText} from '../../i18n/suggestStepText';
 import {changeArenaSize, findBlockingSteps} from './changeArenaSize';
 
 function buildDrawnTest(steps) {
@@ -37,7 +38,11 @@ it('rebuilds a generated circle as a circle', () => {
     {letters: 'B', figure: {kind: 'circle', direction: 'right', diameterM: 30}},
   ];
 
-  const test = changeArenaSize(buildDressageTest({steps}), 'small');
+  const test = changeArenaSize(
+    buildDressageTest({steps}),
+    'small',
+    suggestStepText,
+  );
 
   expect(test.steps[0].path).toEqual(
     buildDressageTest({steps, arenaSize: 'small'}).steps[0].path,
@@ -46,7 +51,8 @@ it('rebuilds a generated circle as a circle', () => {
 
 it('maps a drawn path onto the same markers', () => {
   expect(
-    changeArenaSize(buildDrawnTest(['KX']), 'small').steps[0].path.points,
+    changeArenaSize(buildDrawnTest(['KX']), 'small', suggestStepText).steps[0]
+      .path.points,
   ).toEqual([
     {x: 0, y: 10},
     {x: 20, y: 40},
@@ -55,6 +61,20 @@ it('maps a drawn path onto the same markers', () => {
 
 it('keeps the stage', () => {
   expect(
-    changeArenaSize(buildDressageTest({stage: 'learned'}), 'small').stage,
+    changeArenaSize(
+      buildDressageTest({stage: 'learned'}),
+      'small',
+      suggestStepText,
+    ).stage,
   ).toBe('learned');
+});
+
+it('updates the suggested text of a figure that shrinks', () => {
+  const test = buildDressageTest({
+    steps: [{letters: 'HE', figure: {kind: 'deviation', depthM: 20}}],
+  });
+
+  expect(changeArenaSize(test, 'small', suggestStepText).steps[0].text).toBe(
+    '15 m deviation',
+  );
 });

@@ -3,7 +3,8 @@ import {mapToArena} from '../arena/mapToArena';
 import type {Path} from '../path/types';
 import {adaptFigure} from '../steps/chooseFigure';
 import {buildStepPath} from '../steps/stepPath';
-import type {StepContext} from '../steps/types';
+import type {StepContext, SuggestText} from '../steps/types';
+import {getStepContext} from './getStepContext';
 import type {DressageTest, Step} from './types';
 
 export interface BlockingStep {
@@ -61,10 +62,14 @@ function convertPath(
     : buildStepPath({markers, gait, figure}, context);
 }
 
-/** Rebuilds generated paths and maps drawn ones. Every marker of `test` must exist in the new arena. */
+/**
+ * Rebuilds generated paths and suggested texts, since a figure may change size, and maps drawn paths.
+ * Every marker of `test` must exist in the new arena.
+ */
 export function changeArenaSize(
   test: DressageTest,
   arenaSize: ArenaSize,
+  suggestText: SuggestText,
 ): DressageTest {
   if (arenaSize === test.arenaSize) {
     return test;
@@ -75,14 +80,14 @@ export function changeArenaSize(
     );
   }
   const steps: Step[] = [];
-  for (const step of test.steps) {
-    steps.push({
-      ...step,
-      path: convertPath(step, test.arenaSize, {
-        arenaSize,
-        previousSteps: steps,
-      }),
-    });
-  }
+  test.steps.forEach((step, index) => {
+    const context = {arenaSize, previousSteps: steps};
+    const newStep = {...step, path: convertPath(step, test.arenaSize, context)};
+    const isSuggested =
+      step.text === suggestText(step, getStepContext(test, index));
+    steps.push(
+      isSuggested ? {...newStep, text: suggestText(newStep, context)} : newStep,
+    );
+  });
   return {...test, arenaSize, steps};
 }

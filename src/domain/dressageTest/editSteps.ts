@@ -48,6 +48,7 @@ function setSteps(test: DressageTest, steps: Step[]): DressageTest {
     ...test,
     steps: alignReinBacks(steps, test.arenaSize),
     reviewedStepIds: [],
+    lastScorePct: undefined,
   };
   return {...editedTest, stage: getNextStage(editedTest, 'stepsEdited')};
 }
@@ -108,8 +109,8 @@ export function revertSteps(
   test: DressageTest,
   earlierTest: DressageTest,
 ): DressageTest {
-  const {steps, stage, reviewedStepIds, updatedAt} = earlierTest;
-  return {...test, steps, stage, reviewedStepIds, updatedAt};
+  const {steps, stage, reviewedStepIds, lastScorePct, updatedAt} = earlierTest;
+  return {...test, steps, stage, reviewedStepIds, lastScorePct, updatedAt};
 }
 
 /** Undoes `removeStep(testBeforeRemoval, stepId)`. The stage returns too, unless another edit came between. */

@@ -3,6 +3,8 @@ import {parseEmail} from './email';
 it.each([
   ' driver@example.com\n',
   'Driver@Example.COM',
+  'Driver <driver@example.com>',
+  'mailto:driver@example.com',
   'driver＠example.com',
   '\u200bdriver@example.com',
 ])('normalises %j', text => {
@@ -27,7 +29,7 @@ it.each([
   'driver.@example.com',
   'dri ver@example.com',
   'driver,coach@example.com',
-  'Driver <driver@example.com>',
+  'coach@example.com <driver@example.com>',
 ])('rejects %j', text => {
   expect(parseEmail(text)).toBeUndefined();
 });

@@ -11,6 +11,7 @@ describe('parseShareCode', () => {
     'k7m2qx',
     ' K7M 2QX\n',
     'k7m-2qx',
+    'K7M2QX,',
     'K7M – 2QX',
     'K7M\u00a02QX',
     '\u200eK7M2QX\u200b',

@@ -1,10 +1,11 @@
+import type {ArenaSize} from '../arena/arenaLayout';
 import {classifyRoute} from '../figures/classifyRoute';
 import {listFigures} from '../figures/listFigures';
 import type {CircleSide, Figure, TurnDirection} from '../figures/types';
 import {getHeading, getTurnAngle} from '../geometry/point.worklet';
 import {buildMarkerPath} from '../path/buildMarkerPath';
 import {findEndPose} from './stepContext';
-import type {StepContext} from './types';
+import type {StepContext, StepRoute} from './types';
 
 /** The parameters of any figure under the same names. */
 export interface FigureParameters {
@@ -31,6 +32,14 @@ export function isCurvedFigure(
   return (
     figure !== undefined && figure.kind !== 'line' && figure.kind !== 'track'
   );
+}
+
+/** Returns whether a step can be a circle, half circle, serpentine or deviation. */
+export function allowsCurvedFigure(
+  {markers, gait}: StepRoute,
+  arenaSize: ArenaSize,
+): boolean {
+  return gait !== 'reinBack' && listFigures(markers, arenaSize).length > 0;
 }
 
 export function getFigureParameters(figure: Figure): FigureParameters {

@@ -19,7 +19,7 @@ const MIN_TRACK_TURN_ANGLE = Math.PI / 3;
 /** Separates the smallest loop from a short line that stays near one marker. */
 const MIN_LOOP_LENGTH_M = 15;
 
-type Movement =
+export type Movement =
   | Exclude<Figure, {kind: 'line' | 'track'}>
   | {kind: 'joinTrack'; direction: TurnDirection}
   | {kind: LineKind | PlainKind | 'followTrack' | 'reinBack'};
@@ -53,15 +53,22 @@ function getEndMarkers(
   ];
 }
 
+function isOnShortSide({letter}: Marker): boolean {
+  return letter === 'A' || letter === 'C';
+}
+
 function getLineKind(
   step: StepRoute,
   {arenaSize, previousSteps}: StepContext,
-): LineKind {
+): LineKind | 'betweenMarkers' {
   const [start, end] = getEndMarkers(step, arenaSize);
   if (start.x === end.x) {
     return start.letter === 'A' && previousSteps.every(({path}) => !path)
       ? 'enter'
       : 'centerLine';
+  }
+  if (isOnShortSide(start) || isOnShortSide(end)) {
+    return 'betweenMarkers';
   }
   if (start.x === CENTER_LINE_X) {
     return 'returnToTrack';

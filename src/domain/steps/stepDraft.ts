@@ -62,7 +62,14 @@ export function resolveStepDraft(
   const path =
     drawnPath ??
     buildStepPath(
-      {markers, gait, figure: adaptFigure(figure, markers, context)},
+      {
+        markers,
+        gait,
+        figure:
+          gait === 'reinBack'
+            ? undefined
+            : adaptFigure(figure, markers, context),
+      },
       context,
     );
   const text = typedText ?? suggestText({markers, gait, path}, context);

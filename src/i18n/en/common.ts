@@ -16,7 +16,8 @@ export const common = {
   unsavedChanges: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
-    keep: 'Keep editing',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
   },
   crash: {
     title: 'Something went wrong',

@@ -7,7 +7,7 @@ export const settings = {
     signedOut: 'Not signed in',
     signedOutMessage:
       'You’re asked to sign in when you share or import a test. Nothing else needs an account.',
-    expired: 'Your sign-in has expired, so nothing was changed.',
+    expired: 'Your sign-in has expired. Your account and shares are unchanged.',
     signOut: 'Sign out',
     delete: 'Delete account',
     deleteTitle: 'Delete your account?',

@@ -10,7 +10,7 @@ export const sharing = {
       'This test is over the 2 MB limit for sharing. Remove some drawn steps, then try again.',
     shareLimitReached:
       'You can share up to %{limit} tests at a time. Stop sharing one in Settings, then try again.',
-    rateLimited: 'Too many attempts. Wait a while, then try again.',
+    rateLimited: 'Too many attempts. Wait up to an hour, then try again.',
     unexpected: 'Something went wrong on this device. Try again.',
   },
   share: {

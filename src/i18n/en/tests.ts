@@ -39,6 +39,7 @@ export const tests = {
     editTitle: 'Edit details',
     name: 'Name',
     namePlaceholder: 'For example, Level 1 Test A',
+    invalid: 'Check the name and the notes',
     nameRequired: 'Give the test a name',
     notes: 'Level or notes (optional)',
     stepByStep: 'Step by step',

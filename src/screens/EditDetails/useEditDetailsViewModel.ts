@@ -7,6 +7,9 @@ import {
 } from 'domain/dressageTest/changeArenaSize';
 import {useDetailsForm, type DetailsForm} from 'hooks/useDetailsForm';
 import {useLeaveGuard, type LeaveGuard} from 'hooks/useLeaveGuard';
+import {useToast} from 'components/Toast';
+import {translate} from 'i18n';
+import {suggestStepText} from 'i18n/suggestStepText';
 import type {ScreenProps} from 'navigation/types';
 import {useAppDispatch, useTest} from 'store/hooks';
 import {saveDetails} from 'store/testThunks';
@@ -27,6 +30,7 @@ export function useEditDetailsViewModel({
 }: ScreenProps<'EditDetails'>): EditDetailsViewModel {
   const {testId} = route.params;
   const dispatch = useAppDispatch();
+  const showToast = useToast();
   const test = useTest(testId);
   const form = useDetailsForm(test);
   const leaveGuard = useLeaveGuard(form.hasChanges);
@@ -44,9 +48,12 @@ export function useEditDetailsViewModel({
     openStep: stepId => navigation.navigate('StepEditor', {testId, stepId}),
     saveAndClose: () => {
       if (form.validate()) {
-        dispatch(saveDetails(testId, form.details));
+        dispatch(saveDetails(testId, form.details, suggestStepText));
         leaveGuard.allowLeave();
         navigation.goBack();
+      } else {
+        // A long list of blocking steps can push the invalid field out of view.
+        showToast(translate('tests.form.invalid'));
       }
     },
   };

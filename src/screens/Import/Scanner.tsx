@@ -6,7 +6,7 @@ import {Button} from 'components/Button';
 import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
-import {parseShareCode} from 'domain/sharing/shareCode';
+import {isShareLink, parseShareCode} from 'domain/sharing/shareCode';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useServices} from 'hooks/useServices';
 import {translate} from 'i18n';
@@ -40,7 +40,7 @@ export function Scanner({onCode, onError, onClose}: Props): ReactElement {
   }, []);
 
   function handleScan(text: string): void {
-    const code = parseShareCode(text);
+    const code = isShareLink(text) && parseShareCode(text);
     if (!code) {
       setHasForeignCode(true);
     } else if (!hasAcceptedCode.current) {

@@ -33,6 +33,7 @@ export function useShareLookup(): ShareLookup {
   const dispatch = useAppDispatch();
   const request = useSignedInRequest(useAppSelector(selectIsSignedIn));
   const [codeText, setCodeText] = useState('');
+  const [sentCode, setSentCode] = useState<string>();
   const [problem, setProblem] = useState<keyof typeof PROBLEM_TEXT_KEYS>();
   const [sharedTest, setSharedTest] = useState<TestContent>();
 
@@ -53,6 +54,7 @@ export function useShareLookup(): ShareLookup {
       return;
     }
     request.runTask(async () => {
+      setSentCode(code);
       const {snapshot, schemaVersion} = await dispatch(fetchShare(code));
       const result = parseSnapshot(snapshot, schemaVersion);
       setProblem(result.problem);
@@ -62,11 +64,12 @@ export function useShareLookup(): ShareLookup {
     });
   }
 
+  // The user can correct the code while its look-up is pending.
+  const requestError = codeText === sentCode ? request.errorMessage : undefined;
+
   return {
     codeText,
-    error: problem
-      ? translate(PROBLEM_TEXT_KEYS[problem])
-      : request.errorMessage,
+    error: problem ? translate(PROBLEM_TEXT_KEYS[problem]) : requestError,
     isPending: request.isPending,
     sharedTest,
     changeCodeText,

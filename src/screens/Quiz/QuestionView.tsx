@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'components/Button';
+import {DiscardChangesDialog} from 'components/DiscardChangesDialog';
 import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
 import {StepProgress} from 'components/StepProgress';
@@ -13,7 +14,6 @@ import {layoutStyles, useScreenClass, type ColorName} from 'theme';
 
 import {AnswerField} from './AnswerField';
 import {AnswerHistory} from './AnswerHistory';
-import {LeaveQuizDialog} from './LeaveQuizDialog';
 import {Question} from './Question';
 import {QuestionArena} from './QuestionArena';
 import {getResultColor} from './ResultIcon';
@@ -75,7 +75,10 @@ export function QuestionView({quiz, answers}: Props): ReactElement {
           />
         </View>
       </TwoPane>
-      <LeaveQuizDialog {...quiz.leaveGuard} />
+      <DiscardChangesDialog
+        textKey="study.quiz.leave"
+        leaveGuard={quiz.leaveGuard}
+      />
     </Screen>
   );
 }

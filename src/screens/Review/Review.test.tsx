@@ -3,11 +3,11 @@ import {AccessibilityInfo} from 'react-native';
 
 import {getCarriagePoint} from '../../../test/support/arenaQueries';
 import {buildDressageTest} from '../../../test/support/builders';
-import {pressGuardedControl} from '../../../test/support/quizActions';
 import {
   advanceTime,
   openTest,
   pressControl,
+  pressInDoubleTap,
   renderTestScreen,
   restartApp,
 } from '../../../test/support/renderApp';
@@ -138,6 +138,15 @@ it('moves the test to reviewed when two visits cover every step', async () => {
   expect(screen.getByText('Reviewed')).toBeOnTheScreen();
 });
 
+it('does not open the quiz on the second tap of a double tap on Next', async () => {
+  await renderReview();
+  await pressControl('Next');
+
+  await pressInDoubleTap('Next', 'Go to quiz');
+
+  expect(screen.getByText('Step 3 of 3')).toBeOnTheScreen();
+});
+
 describe('on the last step', () => {
   beforeEach(async () => {
     await renderReview();
@@ -146,15 +155,9 @@ describe('on the last step', () => {
   });
 
   it('opens the quiz', async () => {
-    await pressGuardedControl('Go to quiz');
-
-    expect(screen.getByText('How to answer')).toBeOnTheScreen();
-  });
-
-  it('does not open the quiz on the second tap of a double tap on Next', async () => {
     await pressControl('Go to quiz');
 
-    expect(screen.getByText('Step 3 of 3')).toBeOnTheScreen();
+    expect(screen.getByText('How to answer')).toBeOnTheScreen();
   });
 
   it('returns to the first step', async () => {

@@ -5,7 +5,6 @@ import type {ArenaSize} from 'domain/arena/arenaLayout';
 import type {Step} from 'domain/dressageTest/types';
 import {getResumeIndex} from 'domain/study/getResumeIndex';
 import {useAnnouncement} from 'hooks/useAnnouncement';
-import {useDoubleTapGuard} from 'hooks/useDoubleTapGuard';
 import {translate} from 'i18n';
 import {formatStepWithNotes} from 'i18n/formatStudy';
 import type {ScreenProps} from 'navigation/types';
@@ -52,7 +51,6 @@ export function useReviewViewModel({
     state => selectTest(state, testId).arenaSize,
   );
   const cues: Cues = useAppSelector(state => state.settings);
-  const {startBlocking, runGuarded} = useDoubleTapGuard();
   const steps = useMemo(
     () => allSteps.filter(({id}) => !stepIds || stepIds.includes(id)),
     [allSteps, stepIds],
@@ -61,7 +59,7 @@ export function useReviewViewModel({
     () => steps.map(step => allSteps.indexOf(step) + 1),
     [steps, allSteps],
   );
-  const [currentIndex, setCurrentIndex] = useState(() =>
+  const [currentIndex, selectStep] = useState(() =>
     stepIds ? 0 : getResumeIndex(selectTest(store.getState(), testId)),
   );
   const [driveCount, driveStep] = useReducer((count: number) => count + 1, 1);
@@ -85,12 +83,6 @@ export function useReviewViewModel({
         : translate('steps.number', {number})),
   );
 
-  function selectStep(index: number): void {
-    // On the last step the quiz button replaces Next.
-    startBlocking();
-    setCurrentIndex(index);
-  }
-
   const moveStep = useLatestCallback((offset: number) =>
     selectStep(currentIndex + offset),
   );
@@ -98,9 +90,7 @@ export function useReviewViewModel({
     dispatch(settingsChanged({[name]: !cues[name]})),
   );
   // `popTo` replaces this screen when no quiz is below it.
-  const openQuiz = useLatestCallback(() =>
-    runGuarded(() => navigation.popTo('Quiz', {testId})),
-  );
+  const openQuiz = useLatestCallback(() => navigation.popTo('Quiz', {testId}));
 
   return {
     arenaSize,

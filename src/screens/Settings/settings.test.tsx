@@ -140,7 +140,7 @@ describe('deleting the account', () => {
 
     await deleteAccount();
 
-    expect(screen.getByText(/nothing was changed/)).toBeOnTheScreen();
+    expect(screen.getByText(/shares are unchanged/)).toBeOnTheScreen();
   });
 });
 

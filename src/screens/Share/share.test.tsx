@@ -152,6 +152,14 @@ describe('a shared test', () => {
     expect(await listLiveCodes(services)).toEqual([code]);
   });
 
+  it('also revokes a code that was published after the screen loaded', async () => {
+    insertShare(services, CURRENT_TEST);
+
+    await stopSharing();
+
+    expect(await listLiveCodes(services)).toEqual([]);
+  });
+
   it('completes a revoke whose response was lost', async () => {
     dropNextResponse('revokeShare');
     await stopSharing();

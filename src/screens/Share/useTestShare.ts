@@ -69,6 +69,8 @@ export function useTestShare(test: DressageTest): TestShare {
 
   async function stopSharing(): Promise<void> {
     await revokeShares(shares ?? []);
+    // A publish that the user did not wait for may have added a code since the screen loaded.
+    await revokeShares(await fetchTestShares());
     setShares([]);
     showToast(translate('sharing.stop.done'));
   }

@@ -44,7 +44,8 @@ export function CodeForm({email, onChangeEmail}: Props): ReactElement {
         value={form.codeText}
         error={form.error}
         autoFocus
-        autoComplete="one-time-code"
+        autoComplete="email-otp"
+        textContentType="oneTimeCode"
         inputMode="numeric"
         onChangeText={form.changeCodeText}
         onSubmitEditing={form.submitCode}

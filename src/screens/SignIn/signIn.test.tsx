@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {REQUEST_TIMEOUT_MS} from 'domain/sharing/protocol';
 import {MAX_SIGN_IN_CODE_ATTEMPTS} from 'domain/sharing/signInCode';
@@ -82,10 +82,27 @@ describe('the code', () => {
   );
 
   it('offers one-time-code autofill', () => {
-    expect(screen.getByLabelText('6-digit code')).toHaveProp(
-      'autoComplete',
-      'one-time-code',
-    );
+    expect(screen.getByLabelText('6-digit code').props).toMatchObject({
+      autoComplete: 'email-otp',
+      textContentType: 'oneTimeCode',
+    });
+  });
+
+  it('is sent when it is corrected during a verification', async () => {
+    fireEvent.changeText(screen.getByLabelText('6-digit code'), '000000');
+    await typeText('6-digit code', TEST_LOGIN.signInCode);
+    await advanceTime();
+
+    expect(screen.getByText('Create share code')).toBeOnTheScreen();
+  });
+
+  it('is still asked for when Sign-in is opened again', async () => {
+    await pressControl('Back');
+    await pressControl('Back');
+
+    await pressControl('Sign in');
+
+    expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
   });
 
   it('gets a message when it is incomplete', async () => {

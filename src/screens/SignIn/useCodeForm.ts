@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import {useToast} from 'components/Toast';
 import {parseSignInCode} from 'domain/sharing/signInCode';
@@ -27,6 +28,7 @@ export function useCodeForm(email: string): CodeFormState {
   const resendRequest = useRequest();
   const [codeText, setCodeText] = useState('');
   const [isMalformed, setIsMalformed] = useState(false);
+  const [sentCode, setSentCode] = useState<string>();
   const typedCode = parseSignInCode(codeText);
 
   function clearErrors(): void {
@@ -35,13 +37,24 @@ export function useCodeForm(email: string): CodeFormState {
     resendRequest.clearError();
   }
 
-  function verifyCode(code: string): void {
+  const verifyCode = useLatestCallback((code: string) => {
+    setSentCode(code);
     verifyRequest.runTask(() => dispatch(signIn(email, code)));
-  }
+  });
+
+  // A code that is corrected during a verification is sent when that one ends.
+  useEffect(() => {
+    if (typedCode && typedCode !== sentCode && !verifyRequest.isPending) {
+      verifyCode(typedCode);
+    }
+  }, [typedCode, sentCode, verifyRequest.isPending, verifyCode]);
 
   function getError(): string | undefined {
     if (isMalformed) {
       return translate('account.code.invalid');
+    }
+    if (!sentCode) {
+      return resendRequest.errorMessage;
     }
     return verifyRequest.errorKind === 'unauthorized'
       ? translate('account.code.refused')
@@ -56,9 +69,8 @@ export function useCodeForm(email: string): CodeFormState {
     changeCodeText: text => {
       setCodeText(text);
       clearErrors();
-      const code = parseSignInCode(text);
-      if (code && code !== typedCode) {
-        verifyCode(code);
+      if (parseSignInCode(text) !== sentCode) {
+        setSentCode(undefined);
       }
     },
     submitCode: () =>
@@ -68,6 +80,7 @@ export function useCodeForm(email: string): CodeFormState {
       resendRequest.runTask(async () => {
         await shareApi.requestSignInCode(email);
         setCodeText('');
+        setSentCode(undefined);
         showToast(translate('account.code.resent'));
       });
     },

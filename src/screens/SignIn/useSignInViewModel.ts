@@ -2,13 +2,14 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 
 import {parseEmail} from 'domain/sharing/email';
+import {SIGN_IN_CODE_LIFETIME_MINUTES} from 'domain/sharing/signInCode';
 import {useBackOverride} from 'hooks/useBackOverride';
 import {useRequest} from 'hooks/useRequest';
 import {useServices} from 'hooks/useServices';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
-import {selectIsSignedIn} from 'store/accountSlice';
-import {useAppSelector} from 'store/hooks';
+import {selectIsSignedIn, signInCodeSent} from 'store/accountSlice';
+import {useAppDispatch, useAppSelector} from 'store/hooks';
 
 interface SignInViewModel {
   emailText: string;
@@ -28,9 +29,13 @@ export function useSignInViewModel({
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const isFocused = useIsFocused();
   const request = useRequest();
-  const [emailText, setEmailText] = useState('');
+  const dispatch = useAppDispatch();
+  const sentCode = useAppSelector(state => state.account.sentCode);
+  const [emailText, setEmailText] = useState(sentCode?.email ?? '');
   const [isMalformed, setIsMalformed] = useState(false);
-  const [recipient, setRecipient] = useState<string>();
+  const [recipient, setRecipient] = useState(() =>
+    sentCode && Date.now() < sentCode.expiresAtMs ? sentCode.email : undefined,
+  );
   const editEmail = (): void => setRecipient(undefined);
 
   useBackOverride(recipient !== undefined && !isSignedIn, editEmail);
@@ -59,6 +64,9 @@ export function useSignInViewModel({
       if (email) {
         request.runTask(async () => {
           await shareApi.requestSignInCode(email);
+          const expiresAtMs =
+            Date.now() + SIGN_IN_CODE_LIFETIME_MINUTES * 60000;
+          dispatch(signInCodeSent({email, expiresAtMs}));
           setRecipient(email);
         });
       }

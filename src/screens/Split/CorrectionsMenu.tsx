@@ -8,7 +8,7 @@ import {useState, type ReactElement} from 'react';
 
 import {Dialog, type DialogAction, type DialogContent} from 'components/Dialog';
 import {IconButton} from 'components/IconButton';
-import {listFigures} from 'domain/figures/listFigures';
+import {allowsCurvedFigure} from 'domain/steps/chooseFigure';
 import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';
 
@@ -30,11 +30,10 @@ export function CorrectionsMenu({
   const {steps, selectedIndex, firstNumber, stepContext} = viewModel;
 
   function buildMenu(): DialogContent {
-    const {markers, path, gait} = steps[selectedIndex];
+    const step = steps[selectedIndex];
     const allowsFigure =
-      path !== undefined &&
-      gait !== 'reinBack' &&
-      listFigures(markers, stepContext.arenaSize).length > 0;
+      step.path !== undefined &&
+      allowsCurvedFigure(step, stepContext.arenaSize);
     const figureAction: DialogAction = {
       label: translate('split.changeFigure'),
       icon: CircleDashed,
@@ -42,7 +41,7 @@ export function CorrectionsMenu({
     };
     return {
       title: translate('steps.number', {number: firstNumber + selectedIndex}),
-      message: formatMarkers(markers),
+      message: formatMarkers(step.markers),
       actions: [
         {
           label: translate('split.correctMarkers'),

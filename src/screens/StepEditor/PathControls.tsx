@@ -22,8 +22,8 @@ export function PathControls({
   viewModel: {form, pathChanges},
   onRedraw,
 }: Props): ReactElement {
-  const {draft, stepIndex, previousStep, changeDraft} = form;
-  const endLetter = previousStep?.markers.at(-1);
+  const {draft, stepIndex, previousSteps, changeDraft} = form;
+  const endLetter = previousSteps.at(-1)?.markers.at(-1);
   return (
     <View style={styles.pathControls}>
       <FieldLabel text={translate('steps.markers')} />

@@ -4,7 +4,6 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import {useMemo, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {LineLayer} from 'components/Arena/LineLayer';
 import {ArenaCanvas} from 'components/ArenaCanvas';
 import {DiscardChangesDialog} from 'components/DiscardChangesDialog';
 import {Header} from 'components/Header';
@@ -18,12 +17,12 @@ import {simplifyPath} from 'domain/path/simplifyPath';
 import {findPathMarkers} from 'domain/split/findPathMarkers';
 import {findEndPose} from 'domain/steps/stepContext';
 import {setDrawnPath} from 'domain/steps/stepDraft';
-import {getStepLine} from 'domain/steps/stepPath';
 import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';
 import {layoutStyles} from 'theme';
 
 import {MarkerOffer} from './MarkerOffer';
+import {PreviousLine} from './PreviousLine';
 import {styles} from './styles';
 import type {StepForm} from './useStepForm';
 
@@ -34,7 +33,7 @@ interface Props {
 
 /** A full-screen arena on which the step's path is drawn, in one stroke or several. */
 export function RedrawView({form, onClose}: Props): ReactElement {
-  const {draft, previousStep, context} = form;
+  const {draft, previousSteps, context} = form;
   const {color, dash} = draft;
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [isAsking, setIsAsking] = useState(false);
@@ -68,9 +67,7 @@ export function RedrawView({form, onClose}: Props): ReactElement {
           hint: translate('editor.redraw.hint'),
           onStroke: history.addStroke,
         }}>
-        {previousStep && (
-          <LineLayer lines={[getStepLine(previousStep)]} variant="background" />
-        )}
+        <PreviousLine previousSteps={previousSteps} />
       </ArenaCanvas>
       <Panel style={styles.redrawPanel}>
         <View style={layoutStyles.row}>

@@ -9,6 +9,7 @@ import {ARENA_LAYOUTS, getMarker} from 'domain/arena/arenaLayout';
 import {getStepLine} from 'domain/steps/stepPath';
 import {useScreenClass} from 'theme';
 
+import {PreviousLine} from './PreviousLine';
 import {styles} from './styles';
 import type {StepForm} from './useStepForm';
 
@@ -23,17 +24,15 @@ interface Props {
 
 /** The letters to tap, over the step's path. The previous step is faded, with a ring at its last letter. */
 export function StepArena({
-  form: {step, previousStep, context},
+  form: {step, previousSteps, context},
   style,
   onPick,
 }: Props): ReactElement {
   const {isTablet} = useScreenClass();
-  const endLetter = previousStep?.markers.at(-1);
+  const endLetter = previousSteps.at(-1)?.markers.at(-1);
   return (
     <Arena arenaSize={context.arenaSize} hidesLetters style={style}>
-      {previousStep && (
-        <LineLayer lines={[getStepLine(previousStep)]} variant="background" />
-      )}
+      <PreviousLine previousSteps={previousSteps} />
       {endLetter && (
         <ArenaPin
           point={getMarker(endLetter, ARENA_LAYOUTS[context.arenaSize])}

@@ -48,7 +48,20 @@ describe('a new step', () => {
     expect(screen.getByRole('radio', {name: 'Working trot'})).toBeChecked();
   });
 
-  it('ignores a repeated tap on a letter', async () => {
+  it('drops its circle when it becomes a rein back', async () => {
+    await tapMarkers('X');
+    await pressControl('Circle', 'radio');
+    await pressControl('Rein back', 'radio');
+
+    await pressControl('Save');
+
+    expect((await readStoredTest(services)).steps[1].path.points).toEqual([
+      {x: 20, y: 50},
+      {x: 20, y: 47},
+    ]);
+  });
+
+  it('adds a letter once on a double tap', async () => {
     await tapMarkers('XXGX');
 
     expect(screen.getByLabelText('Markers: X G X')).toBeOnTheScreen();

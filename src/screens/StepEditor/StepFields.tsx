@@ -8,7 +8,7 @@ import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
 import {TextField} from 'components/TextField';
 import type {Gait} from 'domain/dressageTest/types';
-import {listFigures} from 'domain/figures/listFigures';
+import {allowsCurvedFigure} from 'domain/steps/chooseFigure';
 import {MAX_NOTES_LENGTH, MAX_STEP_TEXT_LENGTH} from 'domain/limits';
 import {translate} from 'i18n';
 
@@ -25,12 +25,13 @@ export function StepFields({
 }): ReactElement {
   const {draft, step, context, changeDraft} = form;
   const isTextSuggested = draft.typedText === undefined;
+  const {markers, gait} = step;
   const allowsFigure = useMemo(
-    () => listFigures(step.markers, context.arenaSize).length > 0,
-    [step.markers, context.arenaSize],
+    () => allowsCurvedFigure({markers, gait}, context.arenaSize),
+    [markers, gait, context.arenaSize],
   );
   const handleGaitChange = useCallback(
-    (gait: Gait) => changeDraft({gait}),
+    (newGait: Gait) => changeDraft({gait: newGait}),
     [changeDraft],
   );
   const restoreTextButton = (
@@ -68,7 +69,7 @@ export function StepFields({
           value={step.text}
           error={form.getError('text')}
           lengthLimit={MAX_STEP_TEXT_LENGTH}
-          accessory={draft.typedText === '' && restoreTextButton}
+          accessory={!isTextSuggested && restoreTextButton}
           onChangeText={typedText => changeDraft({typedText})}
         />
       </View>

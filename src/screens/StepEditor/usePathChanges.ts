@@ -68,12 +68,7 @@ export function usePathChanges({
   return {
     confirmation,
     closeConfirmation: () => setConfirmation(undefined),
-    addMarker: letter => {
-      // The same letter twice in a row is a double tap, which would change the quiz's answer.
-      if (letter !== draft.markers.at(-1)) {
-        setMarkers([...draft.markers, letter]);
-      }
-    },
+    addMarker: letter => setMarkers([...draft.markers, letter]),
     setMarkers,
     setFigure: figure =>
       drawnPoints ? confirmReplacement({figure}) : changeDraft({figure}),

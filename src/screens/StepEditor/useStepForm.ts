@@ -30,7 +30,7 @@ export interface StepForm {
   /** The step as Save would store it. */
   step: Step;
   stepIndex: number;
-  previousStep: Step | undefined;
+  previousSteps: Step[];
   context: StepContext;
   hasChanges: boolean;
   /** True for a step that `startNextStep` began. */
@@ -45,7 +45,7 @@ export interface StepForm {
 
 interface FormState extends Pick<
   StepForm,
-  'draft' | 'stepIndex' | 'previousStep' | 'context' | 'followsSave'
+  'draft' | 'stepIndex' | 'previousSteps' | 'context' | 'followsSave'
 > {
   initialStep: Step;
   isValidated: boolean;
@@ -66,7 +66,7 @@ function createFormState(
   return {
     draft,
     stepIndex,
-    previousStep: previousSteps.at(-1),
+    previousSteps,
     context,
     initialStep: savedStep
       ? {...content, id: savedStep.id}

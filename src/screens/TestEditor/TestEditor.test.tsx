@@ -126,11 +126,25 @@ describe('the step menu', () => {
     expect((await readStoredTest(services)).stage).toBe('learned');
   });
 
+  it('undoes a move and its effect on the stage', async () => {
+    const services = await renderTestEditor(
+      buildDressageTest({stage: 'learned'}),
+    );
+    await chooseStepOption(1, 'Move down');
+
+    await pressControl('Undo');
+
+    expect(listShownSteps()).toEqual(ALL_STEPS);
+    expect((await readStoredTest(services)).stage).toBe('learned');
+  });
+
   it('withdraws the Undo of a join after another edit', async () => {
     await renderTestEditor(buildDressageTest());
     await chooseStepOption(2, 'Join previous');
 
-    await chooseStepOption(1, 'Move down');
+    await pressControl(/^Step 1,/);
+    await pressControl('Walk', 'radio');
+    await pressControl('Save');
 
     expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
   });

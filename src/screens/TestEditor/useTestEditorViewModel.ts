@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
 
 import {useToast} from 'components/Toast';
 import {
@@ -61,11 +60,15 @@ export function useTestEditorViewModel({
     return hasRoom;
   }
 
-  function replaceSteps(editedTest: DressageTest, message: string): void {
+  function replaceSteps(
+    editedTest: DressageTest,
+    message: string,
+    testBefore = test,
+  ): void {
     dispatch(editTest(testId, () => editedTest));
     undo.recordReplacement({
       message,
-      testBefore: test,
+      testBefore,
       stepsAfter: editedTest.steps,
     });
   }
@@ -89,9 +92,10 @@ export function useTestEditorViewModel({
   function reorderStep(stepId: string, toIndex: number): void {
     const testBefore = findTestWithStep(stepId);
     if (testBefore) {
-      dispatch(editTest(testId, () => moveStep(testBefore, stepId, toIndex)));
-      AccessibilityInfo.announceForAccessibility(
+      replaceSteps(
+        moveStep(testBefore, stepId, toIndex),
         translate('editor.list.moved', {number: toIndex + 1}),
+        testBefore,
       );
     }
   }

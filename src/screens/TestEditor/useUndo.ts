@@ -18,7 +18,7 @@ interface Removal {
   stepId: string;
 }
 
-/** A join or a split. */
+/** A move, a join or a split. */
 interface Replacement {
   message: string;
   testBefore: DressageTest;
@@ -63,7 +63,7 @@ function formatEdit(edit: UndoableEdit): string {
   });
 }
 
-/** Keeps the last join or split, or the last run of deletes, until the timeout. */
+/** Keeps the last move, join or split, or the last run of deletes, until the timeout. */
 export function useUndo(test: DressageTest): Undo {
   const dispatch = useAppDispatch();
   const [lastEdit, setLastEdit] = useState<UndoableEdit>();

@@ -73,6 +73,7 @@ export function TestListScreen(props: ScreenProps<'TestList'>): ReactElement {
         {status === 'ready' && (
           <TestGrid
             tests={viewModel.matchingTests}
+            query={query}
             onOpen={viewModel.openTest}
             onOpenMenu={viewModel.openMenu}
           />

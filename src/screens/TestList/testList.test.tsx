@@ -1,10 +1,12 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import dayjs from 'dayjs';
 
 import {buildDressageTest} from '../../../test/support/builders';
 import {readStoredTest} from '../../../test/support/readStoredTest';
 import {
   advanceTime,
   pressControl,
+  pressElement,
   renderApp,
   restartApp,
   typeText,
@@ -34,6 +36,18 @@ beforeEach(async () => {
 
 it('lists the most recently used test first', () => {
   expect(listNames()).toEqual(['Trial', 'Épreuve']);
+});
+
+it('updates the study date on a later day', async () => {
+  await pressControl('Trial');
+  await pressControl('Start review');
+  await pressControl('Back');
+  await advanceTime(1000);
+
+  jest.setSystemTime(dayjs().add(3, 'day').valueOf());
+  await pressControl('Back');
+
+  expect(screen.getByText('Studied 3 days ago')).toBeOnTheScreen();
 });
 
 it('describes each test on its card', () => {
@@ -81,8 +95,8 @@ it('creates one test for a double tap on Draw path', async () => {
 
   // One act delivers both presses before the screen unmounts.
   act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
+    pressElement(button);
+    pressElement(button);
   });
   await advanceTime();
 
