@@ -20,6 +20,9 @@ const LAYOUT_DELAY_MS = 400;
 const MAX_KEYBOARD_HEIGHT = 400;
 const KEYBOARD_HEIGHT_FRACTION = 0.4;
 
+/** Android's status bar and three-button bar. A keyboard covers the second. */
+const SYSTEM_BAR_INSETS = {top: 24, bottom: 48};
+
 interface Variant {
   size: Size;
   /** Text at 130%, and every text at its maximum length. */
@@ -66,7 +69,13 @@ export async function runScene(
     name: string,
     viewportSize: Size,
   ): Promise<void> {
-    const {page} = previews[previews.length - 1];
+    const {page, session} = previews[previews.length - 1];
+    const hasKeyboard = viewportSize.height < size.height;
+    await session.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: hasKeyboard
+        ? {...SYSTEM_BAR_INSETS, bottom: 0}
+        : SYSTEM_BAR_INSETS,
+    });
     await page.setViewportSize(viewportSize);
     if (isEnlarged) {
       await enlargeText(page);

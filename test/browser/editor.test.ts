@@ -99,3 +99,21 @@ it('deletes a step that is swiped to the left', async () => {
     'Step 2, C M B',
   ]);
 });
+
+it('keeps a menu open that a double tap opened', async () => {
+  const preview = await openEditor(buildDressageTest());
+  const center = await preview.getCenter(
+    preview.getControl('Options for step 1'),
+  );
+  const startMs = Date.now();
+
+  for (const timeMs of [startMs, startMs + 150]) {
+    await preview.touchscreen.sendEvent('touchStart', [center], timeMs);
+    await preview.touchscreen.sendEvent('touchEnd', [], timeMs + 50);
+    await preview.getControl('Move down').waitFor();
+  }
+  await preview.tapControl('Move down');
+
+  await preview.getControl(/^Step 1, X C/).waitFor();
+  expect(await listStepLabels(preview)).toContain('Step 2, A X');
+});

@@ -12,7 +12,7 @@ import {Touchable} from 'components/Touchable';
 import {listSplitLetters} from 'domain/steps/splitStep';
 import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';
-import {layoutStyles} from 'theme';
+import {layoutStyles, useScreenClass} from 'theme';
 
 import {styles} from './styles';
 import type {SplitViewModel} from './useSplitViewModel';
@@ -25,6 +25,8 @@ export function CorrectionsRow({
   viewModel: SplitViewModel;
   onCorrectMarkers(): void;
 }): ReactElement {
+  // Without icons the row stays on one line, which leaves a short screen more arena.
+  const {isShort} = useScreenClass();
   const [isSplitting, setIsSplitting] = useState(false);
   const {steps, selectedIndex, firstNumber, stepContext} = viewModel;
   const step = steps[selectedIndex];
@@ -54,13 +56,13 @@ export function CorrectionsRow({
       <View style={layoutStyles.row}>
         <Chip
           label={translate('steps.join')}
-          icon={Merge}
+          icon={isShort ? undefined : Merge}
           isDisabled={selectedIndex === 0}
           onPress={viewModel.joinWithPrevious}
         />
         <Chip
           label={translate('steps.split')}
-          icon={Scissors}
+          icon={isShort ? undefined : Scissors}
           onPress={() => setIsSplitting(true)}
         />
       </View>
