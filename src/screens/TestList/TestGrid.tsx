@@ -25,11 +25,14 @@ export const TestGrid = memo(
     const columnCount = Math.max(1, Math.floor(width / MIN_CARD_WIDTH));
     const today = useToday();
     const listRef = useRef<FlatList>(null);
+    const scrollOffset = useRef(0);
     const firstTestId = tests[0].id;
 
     // New search results, and a test that has just been added or used, are at the top.
     useEffect(() => {
-      listRef.current?.scrollToOffset({offset: 0, animated: false});
+      if (scrollOffset.current > 0) {
+        listRef.current?.scrollToOffset({offset: 0, animated: false});
+      }
     }, [query, firstTestId]);
 
     return (
@@ -46,6 +49,9 @@ export const TestGrid = memo(
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        onScroll={({nativeEvent}) => {
+          scrollOffset.current = nativeEvent.contentOffset.y;
+        }}
         style={styles.grid}
         renderItem={({item}) => (
           <View style={[styles.cell, {width: `${100 / columnCount}%`}]}>

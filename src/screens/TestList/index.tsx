@@ -73,7 +73,7 @@ export function TestListScreen(props: ScreenProps<'TestList'>): ReactElement {
         {status === 'ready' && (
           <TestGrid
             tests={viewModel.matchingTests}
-            query={query}
+            query={viewModel.deferredQuery}
             onOpen={viewModel.openTest}
             onOpenMenu={viewModel.openMenu}
           />

@@ -20,6 +20,8 @@ import {duplicateTest} from 'store/testThunks';
 interface TestListViewModel {
   status: 'loading' | 'failed' | 'empty' | 'noMatch' | 'ready';
   query: string;
+  /** The query that `matchingTests` are for. It follows `query` after the field has rendered. */
+  deferredQuery: string;
   matchingTests: TestSummary[];
   /** One for each kind of stored test that cannot be shown. */
   notices: string[];
@@ -55,6 +57,7 @@ export function useTestListViewModel({
   return {
     status: getStatus(),
     query,
+    deferredQuery,
     matchingTests,
     notices: [...new Set(problems)].map(kind =>
       translate(`storage.listNotice.${kind}`, {
