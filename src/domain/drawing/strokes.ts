@@ -28,7 +28,7 @@ export function countSamples(strokes: Stroke[]): number {
 }
 
 /** Consecutive results share the sample at which they were cut. */
-function cutAtIndices(stroke: Stroke, indices: number[]): Stroke[] {
+export function cutAtIndices(stroke: Stroke, indices: number[]): Stroke[] {
   return [0, ...indices].map((startIndex, partIndex) => ({
     ...stroke,
     points: stroke.points.slice(

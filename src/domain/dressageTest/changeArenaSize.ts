@@ -55,9 +55,12 @@ function convertPath(
   fromSize: ArenaSize,
   context: StepContext,
 ): Path | undefined {
+  if (path?.source === 'drawn') {
+    return mapPathToArena(path, markers, fromSize, context);
+  }
   const figure = adaptFigure(path?.figure, markers, context);
   const isFigureLost = path?.figure !== undefined && figure === undefined;
-  return path && (path.source === 'drawn' || isFigureLost)
+  return isFigureLost
     ? mapPathToArena(path, markers, fromSize, context)
     : buildStepPath({markers, gait, figure}, context);
 }

@@ -1,7 +1,7 @@
 import type {ArenaLayout} from '../arena/arenaLayout';
 import {clampToArena} from '../arena/arenaPosition.worklet';
 import {findRestIndices} from '../drawing/pauses.worklet';
-import {isTap, isWithinRadius} from '../drawing/strokes';
+import {cutAtIndices, isTap, isWithinRadius} from '../drawing/strokes';
 import type {Stroke} from '../drawing/types';
 import {getDistance, type Point} from '../geometry/point.worklet';
 import type {LineStyle} from '../path/types';
@@ -36,15 +36,12 @@ function cutStroke(
   const samples = points.filter(
     ({x, y}) => Number.isFinite(x) && Number.isFinite(y),
   );
-  const cutIndices = [
-    0,
-    ...findRestIndices(samples, zoomScale),
-    samples.length - 1,
-  ];
-  return cutIndices.slice(1).map((endIndex, segmentIndex) => ({
-    points: samples
-      .slice(cutIndices[segmentIndex], endIndex + 1)
-      .map(sample => clampToArena(sample, layout)),
+  const parts = cutAtIndices(
+    {points: samples, color, dash},
+    findRestIndices(samples, zoomScale),
+  );
+  return parts.map(part => ({
+    points: part.points.map(sample => clampToArena(sample, layout)),
     trailingPoints: [],
     color,
     dash,
