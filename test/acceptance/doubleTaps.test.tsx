@@ -26,7 +26,7 @@ it('does not press a button of the screen that it returns to', async () => {
   expect(screen.getByText('Edit steps')).toBeOnTheScreen();
 });
 
-it('counts twice on a control that stays in place', async () => {
+it('counts twice on a control that is not replaced', async () => {
   await renderStepEditor(test, 3);
 
   await pressInDoubleTap('Remove the last marker', 'Remove the last marker');

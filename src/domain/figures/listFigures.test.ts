@@ -13,6 +13,16 @@ it('offers only the circles that fit the arena', () => {
   expect(listValues('K', 'diameterM')).toEqual([10, 15, 20]);
 });
 
+it('offers only the circles that fit between the centre line and a long side', () => {
+  const circles = listFigures(['X'], 'large').filter(
+    ({side}) => side === 'E' || side === 'B',
+  );
+
+  expect([...new Set(circles.map(({diameterM}) => diameterM))]).toEqual([
+    10, 15, 20,
+  ]);
+});
+
 it('offers four sides for a circle on the centre line', () => {
   expect(listValues('X', 'side')).toEqual(['E', 'B', 'A', 'C']);
 });

@@ -36,5 +36,8 @@ it('makes room for the required label', () => {
     ARENA_LAYOUTS.large,
   );
 
-  expect(labels.map(({index}) => index)).toContain(8);
+  const requiredLabel = labels.find(({index}) => index === 8);
+  expect(
+    labels.filter(({point}) => getDistance(point, requiredLabel.point) < 8),
+  ).toEqual([requiredLabel]);
 });
