@@ -1,3 +1,4 @@
+import type {ArenaSize} from 'domain/arena/arenaLayout';
 import type {Stroke} from 'domain/drawing/types';
 import {changeArenaSize} from 'domain/dressageTest/changeArenaSize';
 import {createTest, type TestContent} from 'domain/dressageTest/createTest';
@@ -17,7 +18,7 @@ import {mapDrawingToArena} from 'domain/splitDraft/mapDrawingToArena';
 import type {SuggestText} from 'domain/steps/types';
 import {EMPTY_DRAFT} from 'domain/splitDraft/reconcileDraft';
 import type {QuizAttempt} from 'domain/study/types';
-import type {TestChange} from 'repositories/testRepository';
+import type {TestBody, TestChange} from 'repositories/testRepository';
 
 import {openTest} from './loadThunks';
 import {selectSummaries, selectTest, selectTestBody} from './testSelectors';
@@ -117,6 +118,19 @@ export function duplicateTest(
   };
 }
 
+/** An unreadable record is empty in `body`, and is left untouched. */
+function mapReadableDrawing(
+  body: TestBody,
+  fromSize: ArenaSize,
+  toSize: ArenaSize,
+): DrawingChange {
+  const drawing = mapDrawingToArena(body, fromSize, toSize);
+  if (!body.drawingProblem) {
+    return drawing;
+  }
+  return drawing.strokes.length > 0 ? {strokes: drawing.strokes} : {};
+}
+
 /** Every marker of the test must exist in `details.arenaSize`: see `findBlockingSteps`. */
 export function saveDetails(
   testId: string,
@@ -134,11 +148,10 @@ export function saveDetails(
       return;
     }
     const body = selectTestBody(getState(), testId);
-    // An unreadable drawing record is left untouched.
     const drawingChange =
-      arenaSize !== test.arenaSize && !body.drawingProblem
-        ? mapDrawingToArena(body, test.arenaSize, arenaSize)
-        : undefined;
+      arenaSize === test.arenaSize
+        ? undefined
+        : mapReadableDrawing(body, test.arenaSize, arenaSize);
     dispatch(
       editTest(
         testId,

@@ -163,6 +163,29 @@ describe.each([
   });
 });
 
+describe('an arena change while the split record is unreadable', () => {
+  beforeEach(async () => {
+    await openTest('Other');
+    await pressControl('Sketchboard');
+    await drawStroke(buildSamples(['XC']));
+    await restartWithRecord('split', CORRUPT_JSON);
+    await pressControl('Options for Other');
+    await pressControl('Edit details');
+    await pressControl('Small', 'radio');
+    await pressControl('Save');
+  });
+
+  it('maps the strokes', () => {
+    const [{points}] = JSON.parse(readRecord('drawing')).strokes;
+
+    expect(points.at(-1).y).toBe(80);
+  });
+
+  it('leaves that record untouched', () => {
+    expect(readRecord('split')).toBe(CORRUPT_JSON);
+  });
+});
+
 it('replaces an unreadable drawing only on request', async () => {
   await restartWithRecord('drawing', CORRUPT_JSON);
   await openTest('Other');
