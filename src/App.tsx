@@ -8,8 +8,8 @@ import {
 } from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 
-import {ErrorBoundary} from 'components/ErrorBoundary';
-import {ToastProvider} from 'components/Toast';
+import {ErrorBoundary} from 'components/layout/ErrorBoundary';
+import {ToastProvider} from 'components/layout/Toast';
 import {ServicesContext} from 'hooks/useServices';
 import {RootNavigator} from 'navigation/RootNavigator';
 import {WriteFailureBar} from 'navigation/WriteFailureBar';

@@ -1,6 +1,6 @@
 import type {Browser, CDPSession, Locator, Page} from 'playwright-core';
 
-import {DOUBLE_TAP_RADIUS} from 'components/Touchable/acceptTap';
+import {DOUBLE_TAP_RADIUS} from 'components/controls/Touchable/acceptTap';
 import type {Size} from 'domain/arena/viewport.worklet';
 import type {Sample} from 'domain/drawing/types';
 import type {DressageTest} from 'domain/dressageTest/types';

@@ -1,11 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useCallback, useEffect, useState, type ReactElement} from 'react';
 
-import {Button} from 'components/Button';
-import {EmptyState} from 'components/EmptyState';
-import {Header} from 'components/Header';
-import {LoadingState} from 'components/LoadingState';
-import {Screen} from 'components/Screen';
+import {Button} from 'components/controls/Button';
+import {EmptyState} from 'components/layout/EmptyState';
+import {Header} from 'components/layout/Header';
+import {LoadingState} from 'components/layout/LoadingState';
+import {Screen} from 'components/layout/Screen';
 import {translate} from 'i18n';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
 import {openTest, type OpenProblem} from 'store/loadThunks';

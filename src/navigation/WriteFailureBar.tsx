@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
-import {Snackbar} from 'components/Snackbar';
+import {Snackbar} from 'components/layout/Snackbar';
 import {translate} from 'i18n';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
 import {retryWrites} from 'store/persistence';

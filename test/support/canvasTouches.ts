@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
-import {LETTER_MARGIN} from 'components/Arena/ArenaFrame';
+import {LETTER_MARGIN} from 'components/arena/Arena/ArenaFrame';
 import {ARENA_LAYOUTS} from 'domain/arena/arenaLayout';
 import {fitViewport, toScreenPosition} from 'domain/arena/viewport.worklet';
 

@@ -1,4 +1,4 @@
-import {normalizeTypedText, removeCodeSeparators} from '../sharing/typedInput';
+import {normalizeTypedText, removeCodeSeparators} from '../typedInput';
 
 /** Includes the bullets and the ideographic comma and full stop of phone keyboards. */
 const PUNCTUATION = /[,.;:/\\|_·•、。]/g;

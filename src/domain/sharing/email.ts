@@ -1,4 +1,4 @@
-import {normalizeTypedText} from './typedInput';
+import {normalizeTypedText} from '../typedInput';
 
 /** The longest address that SMTP carries (RFC 5321). */
 const MAX_EMAIL_LENGTH = 254;

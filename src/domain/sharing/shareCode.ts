@@ -1,4 +1,4 @@
-import {normalizeTypedText, removeCodeSeparators} from './typedInput';
+import {normalizeTypedText, removeCodeSeparators} from '../typedInput';
 
 /** Omits 0, O, 1 and I, which readers confuse. */
 export const SHARE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';

@@ -1,4 +1,4 @@
-import {normalizeTypedText, removeCodeSeparators} from './typedInput';
+import {normalizeTypedText, removeCodeSeparators} from '../typedInput';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;

@@ -2,10 +2,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {ErrorText} from 'components/ErrorText';
-import {StepSummary} from 'components/StepSummary';
-import {Text} from 'components/Text';
-import {Touchable} from 'components/Touchable';
+import {Touchable} from 'components/controls/Touchable';
+import {ErrorText} from 'components/layout/ErrorText';
+import {Text} from 'components/layout/Text';
+import {StepSummary} from 'components/steps/StepSummary';
 import type {BlockingStep} from 'domain/dressageTest/changeArenaSize';
 import {translate} from 'i18n';
 import {formatStepLabel} from 'i18n/format';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 
-import {Button} from 'components/Button';
-import {DiscardChangesDialog} from 'components/DiscardChangesDialog';
-import {FormScreen} from 'components/FormScreen';
-import {TestDetailsFields} from 'components/TestDetailsFields';
+import {Button} from 'components/controls/Button';
+import {TestDetailsFields} from 'components/controls/TestDetailsFields';
+import {DiscardChangesDialog} from 'components/layout/DiscardChangesDialog';
+import {FormScreen} from 'components/layout/FormScreen';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 

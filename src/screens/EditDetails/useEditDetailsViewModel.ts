@@ -7,7 +7,7 @@ import {
 } from 'domain/dressageTest/changeArenaSize';
 import {useDetailsForm, type DetailsForm} from 'hooks/useDetailsForm';
 import {useLeaveGuard, type LeaveGuard} from 'hooks/useLeaveGuard';
-import {useToast} from 'components/Toast';
+import {useToast} from 'components/layout/Toast';
 import {translate} from 'i18n';
 import {suggestStepText} from 'i18n/suggestStepText';
 import type {ScreenProps} from 'navigation/types';

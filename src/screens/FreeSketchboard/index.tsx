@@ -2,11 +2,11 @@ import Save from 'lucide-react-native/icons/save';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type {ReactElement} from 'react';
 
-import {ArenaSizePicker} from 'components/ArenaSizePicker';
-import {Button} from 'components/Button';
-import {Dialog, type DialogContent} from 'components/Dialog';
-import {Sketchboard} from 'components/Sketchboard';
-import {TestNameField} from 'components/TestDetailsFields';
+import {Sketchboard} from 'components/arena/Sketchboard';
+import {ArenaSizePicker} from 'components/controls/ArenaSizePicker';
+import {Button} from 'components/controls/Button';
+import {TestNameField} from 'components/controls/TestDetailsFields';
+import {Dialog, type DialogContent} from 'components/layout/Dialog';
 import {translate} from 'i18n';
 
 import {styles} from './styles';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
-import type {SketchboardOptions} from 'components/Sketchboard/useSketchboard';
-import {useToast} from 'components/Toast';
+import type {SketchboardOptions} from 'components/arena/Sketchboard/useSketchboard';
+import {useToast} from 'components/layout/Toast';
 import type {ArenaSize} from 'domain/arena/arenaLayout';
 import {mapStrokesToArena} from 'domain/drawing/strokes';
 import type {Stroke} from 'domain/drawing/types';

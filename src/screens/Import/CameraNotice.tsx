@@ -1,9 +1,9 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type {ReactElement} from 'react';
 
-import {Button} from 'components/Button';
-import {InfoRow} from 'components/InfoRow';
-import {Panel} from 'components/Panel';
+import {Button} from 'components/controls/Button';
+import {InfoRow} from 'components/layout/InfoRow';
+import {Panel} from 'components/layout/Panel';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useServices} from 'hooks/useServices';
 import {translate} from 'i18n';

@@ -2,10 +2,10 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {AppState, View} from 'react-native';
 
-import {Button} from 'components/Button';
-import {Header} from 'components/Header';
-import {Screen} from 'components/Screen';
-import {Text} from 'components/Text';
+import {Button} from 'components/controls/Button';
+import {Header} from 'components/layout/Header';
+import {Screen} from 'components/layout/Screen';
+import {Text} from 'components/layout/Text';
 import {isShareLink, parseShareCode} from 'domain/sharing/shareCode';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useServices} from 'hooks/useServices';

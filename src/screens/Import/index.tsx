@@ -2,10 +2,10 @@ import Download from 'lucide-react-native/icons/download';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type {ReactElement} from 'react';
 
-import {Button} from 'components/Button';
-import {CodeField} from 'components/CodeField';
-import {FormIntro} from 'components/FormIntro';
-import {FormScreen} from 'components/FormScreen';
+import {Button} from 'components/controls/Button';
+import {CodeField} from 'components/controls/CodeField';
+import {FormIntro} from 'components/layout/FormIntro';
+import {FormScreen} from 'components/layout/FormScreen';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 

@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import {useToast} from 'components/Toast';
+import {useToast} from 'components/layout/Toast';
 import type {TestContent} from 'domain/dressageTest/createTest';
 import {parseShareCode} from 'domain/sharing/shareCode';
 import {useBackOverride} from 'hooks/useBackOverride';

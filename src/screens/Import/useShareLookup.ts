@@ -2,7 +2,7 @@ import {useState} from 'react';
 
 import type {TestContent} from 'domain/dressageTest/createTest';
 import {parseShareCode, SHARE_CODE_LENGTH} from 'domain/sharing/shareCode';
-import {removeCodeSeparators} from 'domain/sharing/typedInput';
+import {removeCodeSeparators} from 'domain/typedInput';
 import {parseSnapshot} from 'domain/snapshot/convertSnapshot';
 import {useSignedInRequest} from 'hooks/useSignedInRequest';
 import {translate} from 'i18n';

@@ -3,11 +3,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Arena} from 'components/Arena';
-import {Button} from 'components/Button';
-import {DiscardChangesDialog} from 'components/DiscardChangesDialog';
-import {FormScreen} from 'components/FormScreen';
-import {TestDetailsFields} from 'components/TestDetailsFields';
+import {Arena} from 'components/arena/Arena';
+import {Button} from 'components/controls/Button';
+import {TestDetailsFields} from 'components/controls/TestDetailsFields';
+import {DiscardChangesDialog} from 'components/layout/DiscardChangesDialog';
+import {FormScreen} from 'components/layout/FormScreen';
 import {translate} from 'i18n';
 import {layoutStyles} from 'theme';
 

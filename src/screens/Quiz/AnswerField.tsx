@@ -1,7 +1,7 @@
 import {useEffect, useRef, type ReactElement} from 'react';
 import {View, type TextInput} from 'react-native';
 
-import {TextField} from 'components/TextField';
+import {TextField} from 'components/controls/TextField';
 import {translate} from 'i18n';
 import {layoutStyles} from 'theme';
 

@@ -1,7 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
 
-import {Text} from 'components/Text';
+import {Text} from 'components/layout/Text';
 import type {Step} from 'domain/dressageTest/types';
 import type {QuizAnswer} from 'domain/study/types';
 import {translate} from 'i18n';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Text} from 'components/Text';
+import {Text} from 'components/layout/Text';
 import {clampNumber} from 'domain/geometry/point.worklet';
 import {MAX_MARKERS_PER_STEP} from 'domain/limits';
 import {translate} from 'i18n';

@@ -1,9 +1,9 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {StepSummary} from 'components/StepSummary';
-import {Text} from 'components/Text';
-import {Touchable} from 'components/Touchable';
+import {Touchable} from 'components/controls/Touchable';
+import {Text} from 'components/layout/Text';
+import {StepSummary} from 'components/steps/StepSummary';
 import type {Step} from 'domain/dressageTest/types';
 import type {QuizAnswer} from 'domain/study/types';
 import {cardStyles, layoutStyles, sizes} from 'theme';

@@ -5,8 +5,8 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Text} from 'components/Text';
-import {Touchable} from 'components/Touchable';
+import {Touchable} from 'components/controls/Touchable';
+import {Text} from 'components/layout/Text';
 import type {QuizMode} from 'domain/study/types';
 import {translate} from 'i18n';
 import {cardStyles, colors, layoutStyles, sizes} from 'theme';

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 
-import {Arena} from 'components/Arena';
-import {Panel} from 'components/Panel';
+import {Arena} from 'components/arena/Arena';
+import {Panel} from 'components/layout/Panel';
 import type {ArenaSize} from 'domain/arena/arenaLayout';
 import {layoutStyles, useScreenClass} from 'theme';
 

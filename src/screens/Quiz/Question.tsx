@@ -2,10 +2,10 @@ import Delete from 'lucide-react-native/icons/delete';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {ErrorText} from 'components/ErrorText';
-import {IconButton} from 'components/IconButton';
-import {Text} from 'components/Text';
-import {Touchable} from 'components/Touchable';
+import {IconButton} from 'components/controls/IconButton';
+import {Touchable} from 'components/controls/Touchable';
+import {ErrorText} from 'components/layout/ErrorText';
+import {Text} from 'components/layout/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';

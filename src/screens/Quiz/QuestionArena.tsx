@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {Keyboard, View} from 'react-native';
 
-import {Arena} from 'components/Arena';
-import {ArenaTapArea} from 'components/Arena/ArenaTapArea';
-import {LineLayer} from 'components/Arena/LineLayer';
-import {MarkerPicker} from 'components/MarkerPicker';
+import {Arena} from 'components/arena/Arena';
+import {ArenaTapArea} from 'components/arena/Arena/ArenaTapArea';
+import {LineLayer} from 'components/arena/Arena/LineLayer';
+import {MarkerPicker} from 'components/arena/MarkerPicker';
 import {getStepLine} from 'domain/steps/stepPath';
 import {useLayoutSize} from 'hooks/useLayoutSize';
 import {layoutStyles} from 'theme';

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Button} from 'components/Button';
-import {DiscardChangesDialog} from 'components/DiscardChangesDialog';
-import {Header} from 'components/Header';
-import {Screen} from 'components/Screen';
-import {StepProgress} from 'components/StepProgress';
-import {StudyCard} from 'components/StudyCard';
-import {TwoPane} from 'components/TwoPane';
+import {Button} from 'components/controls/Button';
+import {DiscardChangesDialog} from 'components/layout/DiscardChangesDialog';
+import {Header} from 'components/layout/Header';
+import {Screen} from 'components/layout/Screen';
+import {TwoPane} from 'components/layout/TwoPane';
+import {StepProgress} from 'components/steps/StepProgress';
+import {StudyCard} from 'components/steps/StudyCard';
 import type {QuizAnswer} from 'domain/study/types';
 import {translate} from 'i18n';
 import {layoutStyles, useScreenClass, type ColorName} from 'theme';

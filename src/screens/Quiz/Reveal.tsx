@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Text} from 'components/Text';
+import {Text} from 'components/layout/Text';
 import type {StepContent} from 'domain/dressageTest/types';
 import type {QuizAnswer} from 'domain/study/types';
 import {useAnnouncement} from 'hooks/useAnnouncement';

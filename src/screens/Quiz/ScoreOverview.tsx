@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {LineLayer} from 'components/Arena/LineLayer';
-import {ProgressRing} from 'components/ProgressRing';
-import {StageIndicator} from 'components/StageIndicator';
-import {Text} from 'components/Text';
+import {LineLayer} from 'components/arena/Arena/LineLayer';
+import {ProgressRing} from 'components/layout/ProgressRing';
+import {StageIndicator} from 'components/layout/StageIndicator';
+import {Text} from 'components/layout/Text';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {getStepLine} from 'domain/steps/stepPath';
 import {getScorePct} from 'domain/study/getScorePct';

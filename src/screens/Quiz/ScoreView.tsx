@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {FlatList, View} from 'react-native';
 
-import {Button} from 'components/Button';
-import {Header} from 'components/Header';
-import {Screen} from 'components/Screen';
-import {Text} from 'components/Text';
-import {TwoPane} from 'components/TwoPane';
+import {Button} from 'components/controls/Button';
+import {Header} from 'components/layout/Header';
+import {Screen} from 'components/layout/Screen';
+import {Text} from 'components/layout/Text';
+import {TwoPane} from 'components/layout/TwoPane';
 import type {QuizAnswer} from 'domain/study/types';
 import {translate} from 'i18n';
 import {layoutStyles, useScreenClass} from 'theme';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {NoStepsScreen} from 'components/NoStepsScreen';
+import {NoStepsScreen} from 'components/steps/NoStepsScreen';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 

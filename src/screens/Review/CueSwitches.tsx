@@ -3,7 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Chip} from 'components/Chip';
+import {Chip} from 'components/controls/Chip';
 import {translate} from 'i18n';
 import {layoutStyles} from 'theme';
 

@@ -4,8 +4,8 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Button} from 'components/Button';
-import {IconButton} from 'components/IconButton';
+import {Button} from 'components/controls/Button';
+import {IconButton} from 'components/controls/IconButton';
 import {translate} from 'i18n';
 import {layoutStyles} from 'theme';
 

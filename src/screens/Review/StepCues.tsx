@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 
-import {Arena} from 'components/Arena';
-import {ArenaTapArea} from 'components/Arena/ArenaTapArea';
-import {Panel} from 'components/Panel';
-import {ProgressRing} from 'components/ProgressRing';
-import {StepLayers} from 'components/StepLayers';
-import {StudyCard} from 'components/StudyCard';
+import {Arena} from 'components/arena/Arena';
+import {ArenaTapArea} from 'components/arena/Arena/ArenaTapArea';
+import {StepLayers} from 'components/arena/StepLayers';
+import {Panel} from 'components/layout/Panel';
+import {ProgressRing} from 'components/layout/ProgressRing';
+import {StudyCard} from 'components/steps/StudyCard';
 import type {ArenaSize} from 'domain/arena/arenaLayout';
 import type {Step} from 'domain/dressageTest/types';
 import {layoutStyles} from 'theme';

@@ -1,14 +1,14 @@
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import type {ReactElement} from 'react';
 
-import {Header} from 'components/Header';
-import {IconButton} from 'components/IconButton';
-import {NoStepsScreen} from 'components/NoStepsScreen';
-import {Screen} from 'components/Screen';
-import {StepList} from 'components/StepList';
-import {StepProgress} from 'components/StepProgress';
-import {Text} from 'components/Text';
-import {TwoPane} from 'components/TwoPane';
+import {IconButton} from 'components/controls/IconButton';
+import {Header} from 'components/layout/Header';
+import {Screen} from 'components/layout/Screen';
+import {Text} from 'components/layout/Text';
+import {TwoPane} from 'components/layout/TwoPane';
+import {NoStepsScreen} from 'components/steps/NoStepsScreen';
+import {StepList} from 'components/steps/StepList';
+import {StepProgress} from 'components/steps/StepProgress';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 import {useScreenClass} from 'theme';

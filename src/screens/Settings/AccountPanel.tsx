@@ -2,11 +2,11 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Button} from 'components/Button';
-import {ErrorText} from 'components/ErrorText';
-import {InfoRow} from 'components/InfoRow';
-import {Panel} from 'components/Panel';
-import {Text} from 'components/Text';
+import {Button} from 'components/controls/Button';
+import {ErrorText} from 'components/layout/ErrorText';
+import {InfoRow} from 'components/layout/InfoRow';
+import {Panel} from 'components/layout/Panel';
+import {Text} from 'components/layout/Text';
 import type {RequestState} from 'hooks/useRequest';
 import {translate} from 'i18n';
 import {layoutStyles} from 'theme';

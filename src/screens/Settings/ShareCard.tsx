@@ -2,9 +2,9 @@ import dayjs from 'dayjs';
 import {memo, type ReactElement} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 
-import {ErrorText} from 'components/ErrorText';
-import {Text} from 'components/Text';
-import {Touchable} from 'components/Touchable';
+import {Touchable} from 'components/controls/Touchable';
+import {ErrorText} from 'components/layout/ErrorText';
+import {Text} from 'components/layout/Text';
 import {translate} from 'i18n';
 import {formatTestSize} from 'i18n/format';
 import type {ShareSummary} from 'services/shareApi/types';

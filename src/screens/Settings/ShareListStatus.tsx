@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 
-import {Button} from 'components/Button';
-import {LoadingState} from 'components/LoadingState';
-import {Panel} from 'components/Panel';
-import {Text} from 'components/Text';
+import {Button} from 'components/controls/Button';
+import {LoadingState} from 'components/layout/LoadingState';
+import {Panel} from 'components/layout/Panel';
+import {Text} from 'components/layout/Text';
 import {translate} from 'i18n';
 
 import {styles} from './styles';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {FlatList, View} from 'react-native';
 
-import {Text} from 'components/Text';
+import {Text} from 'components/layout/Text';
 import {translate} from 'i18n';
 import type {ShareSummary} from 'services/shareApi/types';
 import {layoutStyles} from 'theme';

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 
-import {Dialog} from 'components/Dialog';
-import {Header} from 'components/Header';
-import {Panel} from 'components/Panel';
-import {Screen} from 'components/Screen';
-import {SpeedPicker} from 'components/SpeedPicker';
-import {Text} from 'components/Text';
+import {SpeedPicker} from 'components/controls/SpeedPicker';
+import {Dialog} from 'components/layout/Dialog';
+import {Header} from 'components/layout/Header';
+import {Panel} from 'components/layout/Panel';
+import {Screen} from 'components/layout/Screen';
+import {Text} from 'components/layout/Text';
 import {translate} from 'i18n';
 import {layoutStyles, useScreenClass} from 'theme';
 

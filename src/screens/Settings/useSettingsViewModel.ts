@@ -1,9 +1,9 @@
 import {useState, type ComponentProps} from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import type {DialogContent} from 'components/Dialog';
-import {buildStopSharingDialog} from 'components/Dialog/buildStopSharingDialog';
-import {useToast} from 'components/Toast';
+import type {DialogContent} from 'components/layout/Dialog';
+import {buildStopSharingDialog} from 'components/layout/Dialog/buildStopSharingDialog';
+import {useToast} from 'components/layout/Toast';
 import type {PlaybackSpeed} from 'domain/playback/types';
 import {useRequest} from 'hooks/useRequest';
 import {translate} from 'i18n';

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 
-import {useToast} from 'components/Toast';
+import {useToast} from 'components/layout/Toast';
 import {useRequest, type RequestState} from 'hooks/useRequest';
 import {translate} from 'i18n';
 import type {ShareSummary} from 'services/shareApi/types';

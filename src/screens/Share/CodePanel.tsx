@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import {Panel} from 'components/Panel';
-import {Text} from 'components/Text';
+import {Panel} from 'components/layout/Panel';
+import {Text} from 'components/layout/Text';
 import {buildShareLink} from 'domain/sharing/shareCode';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {translate} from 'i18n';

@@ -3,9 +3,9 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Route from 'lucide-react-native/icons/route';
 import type {ReactElement} from 'react';
 
-import {InfoRow} from 'components/InfoRow';
-import {Panel} from 'components/Panel';
-import {Text} from 'components/Text';
+import {InfoRow} from 'components/layout/InfoRow';
+import {Panel} from 'components/layout/Panel';
+import {Text} from 'components/layout/Text';
 import {translate} from 'i18n';
 
 import {styles} from './styles';

@@ -3,9 +3,9 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement} from 'react';
 
-import {Button} from 'components/Button';
-import {EmptyState} from 'components/EmptyState';
-import {LoadingState} from 'components/LoadingState';
+import {Button} from 'components/controls/Button';
+import {EmptyState} from 'components/layout/EmptyState';
+import {LoadingState} from 'components/layout/LoadingState';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import type {RequestState} from 'hooks/useRequest';
 import {translate} from 'i18n';

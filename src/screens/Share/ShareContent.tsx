@@ -2,12 +2,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 
-import {Button} from 'components/Button';
-import {Dialog} from 'components/Dialog';
-import {ErrorText} from 'components/ErrorText';
-import {InfoRow} from 'components/InfoRow';
-import {TestPreview} from 'components/TestPreview';
-import {TwoPane} from 'components/TwoPane';
+import {TestPreview} from 'components/arena/TestPreview';
+import {Button} from 'components/controls/Button';
+import {Dialog} from 'components/layout/Dialog';
+import {ErrorText} from 'components/layout/ErrorText';
+import {InfoRow} from 'components/layout/InfoRow';
+import {TwoPane} from 'components/layout/TwoPane';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {translate} from 'i18n';
 import {cardStyles, useScreenClass} from 'theme';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 
-import {Header} from 'components/Header';
-import {NoStepsScreen} from 'components/NoStepsScreen';
-import {Screen} from 'components/Screen';
+import {Header} from 'components/layout/Header';
+import {Screen} from 'components/layout/Screen';
+import {NoStepsScreen} from 'components/steps/NoStepsScreen';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 import {useTest} from 'store/hooks';

@@ -3,10 +3,10 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import {useState, type ComponentProps} from 'react';
 
-import type {Button} from 'components/Button';
-import type {DialogContent} from 'components/Dialog';
-import {buildStopSharingDialog} from 'components/Dialog/buildStopSharingDialog';
-import {useToast} from 'components/Toast';
+import type {Button} from 'components/controls/Button';
+import type {DialogContent} from 'components/layout/Dialog';
+import {buildStopSharingDialog} from 'components/layout/Dialog/buildStopSharingDialog';
+import {useToast} from 'components/layout/Toast';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {buildShareLink} from 'domain/sharing/shareCode';
 import {useDoubleTapGuard} from 'hooks/useDoubleTapGuard';

@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
 
-import {useToast} from 'components/Toast';
+import {useToast} from 'components/layout/Toast';
 import type {DressageTest} from 'domain/dressageTest/types';
 import type {RequestState} from 'hooks/useRequest';
 import {useSignedInRequest} from 'hooks/useSignedInRequest';

@@ -2,10 +2,10 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Button} from 'components/Button';
-import {CodeField} from 'components/CodeField';
-import {FormIntro} from 'components/FormIntro';
-import {FormScreen} from 'components/FormScreen';
+import {Button} from 'components/controls/Button';
+import {CodeField} from 'components/controls/CodeField';
+import {FormIntro} from 'components/layout/FormIntro';
+import {FormScreen} from 'components/layout/FormScreen';
 import {SIGN_IN_CODE_LIFETIME_MINUTES} from 'domain/sharing/signInCode';
 import {translate} from 'i18n';
 import {layoutStyles} from 'theme';

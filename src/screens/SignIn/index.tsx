@@ -1,10 +1,10 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type {ReactElement} from 'react';
 
-import {Button} from 'components/Button';
-import {FormIntro} from 'components/FormIntro';
-import {FormScreen} from 'components/FormScreen';
-import {TextField} from 'components/TextField';
+import {Button} from 'components/controls/Button';
+import {TextField} from 'components/controls/TextField';
+import {FormIntro} from 'components/layout/FormIntro';
+import {FormScreen} from 'components/layout/FormScreen';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 

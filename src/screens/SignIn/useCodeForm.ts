@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import {useToast} from 'components/Toast';
+import {useToast} from 'components/layout/Toast';
 import {parseSignInCode} from 'domain/sharing/signInCode';
 import {useRequest} from 'hooks/useRequest';
 import {useServices} from 'hooks/useServices';

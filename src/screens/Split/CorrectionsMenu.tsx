@@ -6,8 +6,12 @@ import MoveDown from 'lucide-react-native/icons/move-down';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState, type ReactElement} from 'react';
 
-import {Dialog, type DialogAction, type DialogContent} from 'components/Dialog';
-import {IconButton} from 'components/IconButton';
+import {IconButton} from 'components/controls/IconButton';
+import {
+  Dialog,
+  type DialogAction,
+  type DialogContent,
+} from 'components/layout/Dialog';
 import {allowsCurvedFigure} from 'domain/steps/chooseFigure';
 import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';

@@ -3,12 +3,12 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Chip} from 'components/Chip';
-import {Dialog} from 'components/Dialog';
-import {buildSplitLetterDialog} from 'components/Dialog/buildSplitLetterDialog';
-import {StepBadge} from 'components/StepBadge';
-import {Text} from 'components/Text';
-import {Touchable} from 'components/Touchable';
+import {Chip} from 'components/controls/Chip';
+import {Touchable} from 'components/controls/Touchable';
+import {Dialog} from 'components/layout/Dialog';
+import {buildSplitLetterDialog} from 'components/layout/Dialog/buildSplitLetterDialog';
+import {Text} from 'components/layout/Text';
+import {StepBadge} from 'components/steps/StepBadge';
 import {listSplitLetters} from 'domain/steps/splitStep';
 import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';

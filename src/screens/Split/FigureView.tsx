@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 
-import {LineLayer} from 'components/Arena/LineLayer';
-import {Button} from 'components/Button';
-import {FigurePicker} from 'components/FigurePicker';
-import {Panel} from 'components/Panel';
+import {LineLayer} from 'components/arena/Arena/LineLayer';
+import {Button} from 'components/controls/Button';
+import {Panel} from 'components/layout/Panel';
+import {FigurePicker} from 'components/steps/FigurePicker';
 import {buildMarkerPath} from 'domain/path/buildMarkerPath';
 import {translate} from 'i18n';
 import {colors} from 'theme';

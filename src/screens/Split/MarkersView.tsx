@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Button} from 'components/Button';
-import {MarkerField} from 'components/MarkerField';
-import {MarkerPicker} from 'components/MarkerPicker';
-import {Panel} from 'components/Panel';
+import {MarkerPicker} from 'components/arena/MarkerPicker';
+import {Button} from 'components/controls/Button';
+import {Panel} from 'components/layout/Panel';
+import {MarkerField} from 'components/steps/MarkerField';
 import {findStepProblems} from 'domain/steps/findStepProblems';
 import {translate} from 'i18n';
 import {formatStepProblem} from 'i18n/format';

@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 
-import {Arena} from 'components/Arena';
-import {ArenaPin} from 'components/Arena/ArenaPin';
-import {LineLayer} from 'components/Arena/LineLayer';
+import {Arena} from 'components/arena/Arena';
+import {ArenaPin} from 'components/arena/Arena/ArenaPin';
+import {LineLayer} from 'components/arena/Arena/LineLayer';
 import {getStepLine} from 'domain/steps/stepPath';
 
 import {styles} from './styles';

@@ -1,11 +1,11 @@
 import {memo, type ReactElement} from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import {ArenaPin} from 'components/Arena/ArenaPin';
-import {ArenaTapArea} from 'components/Arena/ArenaTapArea';
-import {useViewport} from 'components/Arena/viewportContext';
-import {StepBadge} from 'components/StepBadge';
-import {Touchable} from 'components/Touchable';
+import {ArenaPin} from 'components/arena/Arena/ArenaPin';
+import {ArenaTapArea} from 'components/arena/Arena/ArenaTapArea';
+import {useViewport} from 'components/arena/Arena/viewportContext';
+import {Touchable} from 'components/controls/Touchable';
+import {StepBadge} from 'components/steps/StepBadge';
 import {getMarker} from 'domain/arena/arenaLayout';
 import type {StepContent} from 'domain/dressageTest/types';
 import {getDistance, type Point} from 'domain/geometry/point.worklet';

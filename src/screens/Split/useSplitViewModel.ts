@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 
-import {useToast} from 'components/Toast';
+import {useToast} from 'components/layout/Toast';
 import type {Gait, StepContent} from 'domain/dressageTest/types';
 import type {Figure} from 'domain/figures/types';
 import {MAX_STEPS_PER_TEST} from 'domain/limits';

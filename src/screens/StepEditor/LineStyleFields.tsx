@@ -1,8 +1,8 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {ColorPicker} from 'components/ColorPicker';
-import {DashPicker} from 'components/DashPicker';
+import {ColorPicker} from 'components/controls/ColorPicker';
+import {DashPicker} from 'components/controls/DashPicker';
 import type {LineStyle} from 'domain/path/types';
 import {translate} from 'i18n';
 import {useScreenClass} from 'theme';

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Button} from 'components/Button';
+import {Button} from 'components/controls/Button';
 import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';
 import {layoutStyles} from 'theme';

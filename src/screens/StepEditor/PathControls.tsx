@@ -2,9 +2,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Button} from 'components/Button';
-import {MarkerField} from 'components/MarkerField';
-import {Text} from 'components/Text';
+import {Button} from 'components/controls/Button';
+import {Text} from 'components/layout/Text';
+import {MarkerField} from 'components/steps/MarkerField';
 import {translate} from 'i18n';
 
 import {FieldLabel} from './FieldLabel';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {LineLayer} from 'components/Arena/LineLayer';
+import {LineLayer} from 'components/arena/Arena/LineLayer';
 import type {Step} from 'domain/dressageTest/types';
 import {getStepLine} from 'domain/steps/stepPath';
 

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 
-import {Arena} from 'components/Arena';
-import {ArenaPin} from 'components/Arena/ArenaPin';
-import {LineLayer} from 'components/Arena/LineLayer';
-import {MarkerPicker} from 'components/MarkerPicker';
+import {Arena} from 'components/arena/Arena';
+import {ArenaPin} from 'components/arena/Arena/ArenaPin';
+import {LineLayer} from 'components/arena/Arena/LineLayer';
+import {MarkerPicker} from 'components/arena/MarkerPicker';
 import {ARENA_LAYOUTS, getMarker} from 'domain/arena/arenaLayout';
 import {getStepLine} from 'domain/steps/stepPath';
 import {useScreenClass} from 'theme';

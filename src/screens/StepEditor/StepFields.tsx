@@ -2,11 +2,11 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import {memo, useCallback, useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {FigurePicker} from 'components/FigurePicker';
-import {GaitPicker} from 'components/GaitPicker';
-import {IconButton} from 'components/IconButton';
-import {Text} from 'components/Text';
-import {TextField} from 'components/TextField';
+import {IconButton} from 'components/controls/IconButton';
+import {TextField} from 'components/controls/TextField';
+import {Text} from 'components/layout/Text';
+import {FigurePicker} from 'components/steps/FigurePicker';
+import {GaitPicker} from 'components/steps/GaitPicker';
 import type {Gait} from 'domain/dressageTest/types';
 import {allowsCurvedFigure} from 'domain/steps/chooseFigure';
 import {MAX_NOTES_LENGTH, MAX_STEP_TEXT_LENGTH} from 'domain/limits';

@@ -1,10 +1,10 @@
 import {useDeferredValue, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Button} from 'components/Button';
-import {Dialog} from 'components/Dialog';
-import {DiscardChangesDialog} from 'components/DiscardChangesDialog';
-import {FormScreen} from 'components/FormScreen';
+import {Button} from 'components/controls/Button';
+import {Dialog} from 'components/layout/Dialog';
+import {DiscardChangesDialog} from 'components/layout/DiscardChangesDialog';
+import {FormScreen} from 'components/layout/FormScreen';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import type {DialogAction, DialogContent} from 'components/Dialog';
+import type {DialogAction, DialogContent} from 'components/layout/Dialog';
 import type {Figure} from 'domain/figures/types';
 import type {Point} from 'domain/geometry/point.worklet';
 import {setStepMarkers, type StepDraft} from 'domain/steps/stepDraft';

@@ -1,6 +1,6 @@
 import {Keyboard} from 'react-native';
 
-import {useToast} from 'components/Toast';
+import {useToast} from 'components/layout/Toast';
 import {
   canAddSteps,
   insertSteps,

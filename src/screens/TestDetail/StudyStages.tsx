@@ -4,9 +4,9 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Panel} from 'components/Panel';
-import {Text} from 'components/Text';
-import {Touchable} from 'components/Touchable';
+import {Touchable} from 'components/controls/Touchable';
+import {Panel} from 'components/layout/Panel';
+import {Text} from 'components/layout/Text';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {translate} from 'i18n';
 import {colors, layoutStyles, sizes} from 'theme';

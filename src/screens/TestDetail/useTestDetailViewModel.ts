@@ -1,6 +1,6 @@
 import {useMemo, useState, type ComponentProps} from 'react';
 
-import type {TestMenu} from 'components/TestMenu';
+import type {TestMenu} from 'components/controls/TestMenu';
 import type {Stroke} from 'domain/drawing/types';
 import type {DressageTest, Stage} from 'domain/dressageTest/types';
 import {getPolylineLength} from 'domain/geometry/polyline';

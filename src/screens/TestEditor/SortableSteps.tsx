@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable, {type SortableGridRenderItem} from 'react-native-sortables';
 
-import {Text} from 'components/Text';
+import {Text} from 'components/layout/Text';
 import type {Step} from 'domain/dressageTest/types';
 import {useLayoutSize} from 'hooks/useLayoutSize';
 import {useServices} from 'hooks/useServices';

@@ -4,8 +4,8 @@ import type {ReactElement} from 'react';
 import {View, type AccessibilityActionEvent} from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import {StepSummary} from 'components/StepSummary';
-import {Touchable} from 'components/Touchable';
+import {Touchable} from 'components/controls/Touchable';
+import {StepSummary} from 'components/steps/StepSummary';
 import type {Step} from 'domain/dressageTest/types';
 import {translate} from 'i18n';
 import {formatStepLabel} from 'i18n/format';

@@ -6,8 +6,8 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState, type ReactElement} from 'react';
 
-import {Dialog, type DialogContent} from 'components/Dialog';
-import {buildSplitLetterDialog} from 'components/Dialog/buildSplitLetterDialog';
+import {Dialog, type DialogContent} from 'components/layout/Dialog';
+import {buildSplitLetterDialog} from 'components/layout/Dialog/buildSplitLetterDialog';
 import {listSplitLetters} from 'domain/steps/splitStep';
 import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';

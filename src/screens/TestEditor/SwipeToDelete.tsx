@@ -12,7 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import {Text} from 'components/Text';
+import {Text} from 'components/layout/Text';
 import {translate} from 'i18n';
 import {layoutStyles, sizes} from 'theme';
 

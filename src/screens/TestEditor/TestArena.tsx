@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
-import {Arena} from 'components/Arena';
-import {LineLayer} from 'components/Arena/LineLayer';
+import {Arena} from 'components/arena/Arena';
+import {LineLayer} from 'components/arena/Arena/LineLayer';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {getStepLine} from 'domain/steps/stepPath';
 

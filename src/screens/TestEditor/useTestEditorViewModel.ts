@@ -1,6 +1,6 @@
 import {useState} from 'react';
 
-import {useToast} from 'components/Toast';
+import {useToast} from 'components/layout/Toast';
 import {
   canAddSteps,
   createStep,

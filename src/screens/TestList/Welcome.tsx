@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 
-import {ArenaThumbnail} from 'components/ArenaThumbnail';
-import {Carriage} from 'components/Carriage';
-import {Text} from 'components/Text';
+import {ArenaThumbnail} from 'components/arena/ArenaThumbnail';
+import {Carriage} from 'components/arena/Carriage';
+import {Text} from 'components/layout/Text';
 import {buildMarkerPath} from 'domain/path/buildMarkerPath';
 import {mergeLines} from 'domain/path/mergeLines';
 import type {Line} from 'domain/path/types';

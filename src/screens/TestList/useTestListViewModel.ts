@@ -6,7 +6,7 @@ import {
   type ComponentProps,
 } from 'react';
 
-import type {TestMenu} from 'components/TestMenu';
+import type {TestMenu} from 'components/controls/TestMenu';
 import {searchTests} from 'domain/dressageTest/searchTests';
 import type {TestSummary} from 'domain/dressageTest/testSummary';
 import {translate} from 'i18n';

@@ -2,11 +2,11 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
 
-import {Button} from 'components/Button';
-import {EmptyState} from 'components/EmptyState';
-import {Header} from 'components/Header';
-import {Screen} from 'components/Screen';
-import {Sketchboard} from 'components/Sketchboard';
+import {Sketchboard} from 'components/arena/Sketchboard';
+import {Button} from 'components/controls/Button';
+import {EmptyState} from 'components/layout/EmptyState';
+import {Header} from 'components/layout/Header';
+import {Screen} from 'components/layout/Screen';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 

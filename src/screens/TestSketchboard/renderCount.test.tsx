@@ -1,4 +1,4 @@
-import {ArenaSvg} from 'components/Arena/ArenaSvg';
+import {ArenaSvg} from 'components/arena/Arena/ArenaSvg';
 
 import {buildDressageTest, buildSamples} from '../../../test/support/builders';
 import {startStroke} from '../../../test/support/canvasTouches';
@@ -9,8 +9,10 @@ import {
 } from '../../../test/support/renderApp';
 
 // Every layer of the arena renders through ArenaSvg.
-jest.mock('components/Arena/ArenaSvg', () => ({
-  ArenaSvg: jest.fn(jest.requireActual('components/Arena/ArenaSvg').ArenaSvg),
+jest.mock('components/arena/Arena/ArenaSvg', () => ({
+  ArenaSvg: jest.fn(
+    jest.requireActual('components/arena/Arena/ArenaSvg').ArenaSvg,
+  ),
 }));
 
 const SAMPLE_COUNT = 200;

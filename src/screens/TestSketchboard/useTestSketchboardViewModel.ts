@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 
-import type {SketchboardOptions} from 'components/Sketchboard/useSketchboard';
-import {useToast} from 'components/Toast';
+import type {SketchboardOptions} from 'components/arena/Sketchboard/useSketchboard';
+import {useToast} from 'components/layout/Toast';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {EMPTY_DRAFT} from 'domain/splitDraft/reconcileDraft';
 import {translate} from 'i18n';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {FlatList, useWindowDimensions, View} from 'react-native';
 
-import {Text} from 'components/Text';
+import {Text} from 'components/layout/Text';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {formatArena} from 'i18n/format';
 import {useScreenClass} from 'theme';

@@ -1,7 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Text} from 'components/Text';
+import {Text} from 'components/layout/Text';
 import type {StepContent} from 'domain/dressageTest/types';
 import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';

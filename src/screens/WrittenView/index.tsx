@@ -1,14 +1,14 @@
 import Share from 'lucide-react-native/icons/share';
 import type {ReactElement} from 'react';
 
-import {Arena} from 'components/Arena';
-import {LineLayer} from 'components/Arena/LineLayer';
-import {Header} from 'components/Header';
-import {IconButton} from 'components/IconButton';
-import {NoStepsScreen} from 'components/NoStepsScreen';
-import {Panel} from 'components/Panel';
-import {Screen} from 'components/Screen';
-import {TwoPane} from 'components/TwoPane';
+import {Arena} from 'components/arena/Arena';
+import {LineLayer} from 'components/arena/Arena/LineLayer';
+import {IconButton} from 'components/controls/IconButton';
+import {Header} from 'components/layout/Header';
+import {Panel} from 'components/layout/Panel';
+import {Screen} from 'components/layout/Screen';
+import {TwoPane} from 'components/layout/TwoPane';
+import {NoStepsScreen} from 'components/steps/NoStepsScreen';
 import {getStepLine} from 'domain/steps/stepPath';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';

@@ -1,4 +1,4 @@
-import {useToast} from 'components/Toast';
+import {useToast} from 'components/layout/Toast';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {useDoubleTapGuard} from 'hooks/useDoubleTapGuard';
 import {useServices} from 'hooks/useServices';

@@ -1,0 +1,77 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {IconButton} from 'components/controls/IconButton';
+import {SpeedPicker} from 'components/controls/SpeedPicker';
+import {Panel} from 'components/layout/Panel';
+import {Text} from 'components/layout/Text';
+import {translate} from 'i18n';
+import {layoutStyles, sizes} from 'theme';
+
+import {ScrubBar} from './ScrubBar';
+import type {Playback} from './usePlayback';
+
+interface Props {
+  playback: Playback;
+  /** Describes the current leg. */
+  caption: ReactNode;
+}
+
+export function PlaybackPanel({playback, caption}: Props): ReactElement {
+  const {timeline, legIndex, isPlaying, seekToLeg} = playback;
+  const legCount = timeline?.legStartsS.length ?? 0;
+  return (
+    <Panel style={styles.panel}>
+      <View style={styles.row}>
+        {timeline ? (
+          caption
+        ) : (
+          <Text color="secondaryText" isCentered style={layoutStyles.fill}>
+            {translate('sketchboard.playback.empty')}
+          </Text>
+        )}
+      </View>
+      <ScrubBar playback={playback} />
+      <View style={styles.row}>
+        <IconButton
+          label={translate('steps.previous')}
+          icon={SkipBack}
+          isDisabled={!timeline}
+          onPress={() => seekToLeg(Math.max(0, legIndex - 1))}
+        />
+        <IconButton
+          variant="primary"
+          label={translate(
+            isPlaying
+              ? 'sketchboard.playback.pause'
+              : 'sketchboard.playback.play',
+          )}
+          icon={isPlaying ? Pause : Play}
+          isDisabled={!timeline}
+          onPress={playback.togglePlaying}
+        />
+        <IconButton
+          label={translate('steps.next')}
+          icon={SkipForward}
+          isDisabled={legIndex >= legCount - 1}
+          onPress={() => seekToLeg(legIndex + 1)}
+        />
+        <View style={layoutStyles.fill} />
+        <SpeedPicker value={playback.speed} onChange={playback.setSpeed} />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {gap: 0},
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+});

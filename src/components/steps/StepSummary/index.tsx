@@ -1,0 +1,59 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Text} from 'components/layout/Text';
+import {StepBadge} from 'components/steps/StepBadge';
+import type {StepContent} from 'domain/dressageTest/types';
+import {translate} from 'i18n';
+import {formatMarkers} from 'i18n/format';
+import {layoutStyles, spacing} from 'theme';
+
+interface Props {
+  step: StepContent;
+  number: number;
+  maxTextLines?: number;
+  maxMarkerLines?: number;
+}
+
+/** A step's number, markers, gait and text. It fills the rest of a row. */
+export function StepSummary({
+  step,
+  number,
+  maxTextLines = 2,
+  maxMarkerLines = maxTextLines,
+}: Props): ReactElement {
+  return (
+    <View style={styles.summary}>
+      <StepBadge number={number} color={step.color} />
+      <View style={layoutStyles.fill}>
+        <View style={layoutStyles.row}>
+          <Text
+            variant="markers"
+            color="highlight"
+            numberOfLines={maxMarkerLines}
+            style={styles.markers}>
+            {formatMarkers(step.markers)}
+          </Text>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            style={layoutStyles.fill}>
+            {translate(`steps.gait.${step.gait}`)}
+          </Text>
+        </View>
+        <Text numberOfLines={maxTextLines}>{step.text}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  markers: {flexShrink: 1},
+});
