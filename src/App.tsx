@@ -16,14 +16,14 @@ import {WriteFailureBar} from 'navigation/WriteFailureBar';
 import type {Services} from 'services/types';
 import {loadAccount} from 'store/accountThunks';
 import {createStore} from 'store/createStore';
-import {loadLibrary} from 'store/loadThunks';
+import {loadSettingsAndSummaries} from 'store/loadThunks';
 import {colors} from 'theme';
 
 export function App({services}: {services: Services}): ReactElement {
   const [store] = useState(() => createStore(services));
 
   useEffect(() => {
-    store.dispatch(loadLibrary());
+    store.dispatch(loadSettingsAndSummaries());
     store.dispatch(loadAccount());
   }, [store]);
 

@@ -1,16 +1,19 @@
 import type {Browser, CDPSession, Locator, Page} from 'playwright-core';
 
-import {DOUBLE_TAP_RADIUS} from 'components/controls/Touchable/acceptTap';
+import {
+  DOUBLE_TAP_RADIUS,
+  DOUBLE_TAP_TIMEOUT_MS,
+} from 'components/controls/Touchable/acceptTap';
 import type {Size} from 'domain/arena/viewport.worklet';
 import type {Sample} from 'domain/drawing/types';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {getDistance, type Point} from 'domain/geometry/point.worklet';
-import {DOUBLE_TAP_TIMEOUT_MS} from 'hooks/useDoubleTapGuard';
 
 import {FakeKeyValueStore} from '../../test/FakeKeyValueStore';
 import {storeTests} from '../storeTests';
 import {
   readFromIndexedDb,
+  recordTapTarget,
   setClockFromTouches,
   waitForFrames,
   writeToIndexedDb,
@@ -40,7 +43,7 @@ export class PreviewPage {
   readonly touchscreen: Touchscreen;
   /** Uncaught errors, and errors and warnings on the console. */
   readonly consoleProblems: string[] = [];
-  private lastTapCenter?: Point;
+  private previousTap = {x: 0, y: 0, timeMs: -Infinity};
 
   private constructor(page: Page, session: CDPSession) {
     this.page = page;
@@ -107,14 +110,18 @@ export class PreviewPage {
   /** Waits first if the app would take the tap for the second of a double tap. */
   async tapElement(locator: Locator): Promise<void> {
     const center = await this.getCenter(locator);
+    const isSameElement = await locator.evaluate(recordTapTarget);
     if (
-      this.lastTapCenter &&
-      getDistance(center, this.lastTapCenter) < DOUBLE_TAP_RADIUS
+      isSameElement ||
+      getDistance(center, this.previousTap) < DOUBLE_TAP_RADIUS
     ) {
-      await this.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+      const elapsedMs = Date.now() - this.previousTap.timeMs;
+      await this.page.waitForTimeout(
+        Math.max(0, DOUBLE_TAP_TIMEOUT_MS - elapsedMs),
+      );
     }
-    this.lastTapCenter = center;
     await locator.tap();
+    this.previousTap = {...center, timeMs: Date.now()};
   }
 
   tapControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
@@ -149,6 +156,7 @@ export class PreviewPage {
   async tapArena(point: Point): Promise<void> {
     const [{x, y}] = await this.toScreenPositions([point]);
     await this.page.touchscreen.tap(x, y);
+    this.previousTap = {x, y, timeMs: Date.now()};
   }
 
   /** The app sees each sample's own `timeMs`, so a busy machine adds no pause. */

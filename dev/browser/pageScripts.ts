@@ -68,3 +68,11 @@ export function waitForFrames(): Promise<unknown> {
     ),
   );
 }
+
+/** Returns whether the previous call had the same `element`. */
+export function recordTapTarget(element: Element): boolean {
+  const state = window as {tapTarget?: Element};
+  const isSameElement = state.tapTarget === element;
+  state.tapTarget = element;
+  return isSameElement;
+}

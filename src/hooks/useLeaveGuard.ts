@@ -7,7 +7,7 @@ import {useRef, useState} from 'react';
 
 export interface LeaveGuard {
   /** True while the screen should ask whether to leave. */
-  isAsking: boolean;
+  isConfirmationOpen: boolean;
   cancelLeave(): void;
   confirmLeave(): void;
   /** Call before the navigation that follows a save, so that it does not ask. */
@@ -29,7 +29,7 @@ export function useLeaveGuard(hasUnsavedWork: boolean): LeaveGuard {
   });
 
   return {
-    isAsking: pendingAction !== undefined,
+    isConfirmationOpen: pendingAction !== undefined,
     cancelLeave: () => setPendingAction(undefined),
     confirmLeave: () => pendingAction && navigation.dispatch(pendingAction),
     allowLeave: () => {

@@ -14,7 +14,7 @@ export interface RequestState {
   isPending: boolean;
   errorKind?: RequestErrorKind;
   errorMessage?: string;
-  /** Ignored while a task is pending, so a double tap runs one task. */
+  /** Ignored while a task is pending. */
   runTask(task: Task): void;
   retryTask(): void;
   clearError(): void;
@@ -26,7 +26,7 @@ export function useRequest(
 ): RequestState {
   const [isPending, setIsPending] = useState(false);
   const [errorKind, setErrorKind] = useState<RequestErrorKind>();
-  // The second tap of a double tap can arrive before `isPending` has rendered.
+  // A second call can arrive before `isPending` has rendered.
   const isRunning = useRef(false);
   const lastTask = useRef<Task>(undefined);
 

@@ -10,7 +10,7 @@ import type {AppThunk} from './types';
 export type OpenProblem = RecordProblem | 'readFailed';
 
 /** Loads the settings and the list of tests. */
-export function loadLibrary(): AppThunk<Promise<void>> {
+export function loadSettingsAndSummaries(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {recordStore}) => {
     try {
       const [settings, summaryList] = await Promise.all([

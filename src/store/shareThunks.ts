@@ -8,7 +8,7 @@ import {
 } from 'services/shareApi/types';
 
 import {sendWithToken} from './accountThunks';
-import {loadLibrary} from './loadThunks';
+import {loadSettingsAndSummaries} from './loadThunks';
 import {addTestCopy} from './testThunks';
 import type {AppThunk} from './types';
 
@@ -51,7 +51,7 @@ export function importTest(
   return async (dispatch, getState) => {
     const isListReady = (): boolean => getState().tests.listStatus === 'ready';
     if (!isListReady()) {
-      await dispatch(loadLibrary());
+      await dispatch(loadSettingsAndSummaries());
     }
     return isListReady() ? dispatch(addTestCopy(content)) : undefined;
   };

@@ -2,7 +2,7 @@ import records from '../../test/fixtures/format-1/storage.json';
 import {createFakeServices} from '../../test/support/createFakeServices';
 import {readStoredTest} from '../../test/support/readStoredTest';
 import {createStore} from './createStore';
-import {loadLibrary} from './loadThunks';
+import {loadSettingsAndSummaries} from './loadThunks';
 
 // The fixture is what devices hold. A format change needs a migration, never an edit to the fixture.
 const services = createFakeServices();
@@ -69,7 +69,7 @@ it('opens the unfinished drawing with its corrections', async () => {
 it('opens the settings', async () => {
   const store = createStore(services);
 
-  await store.dispatch(loadLibrary());
+  await store.dispatch(loadSettingsAndSummaries());
 
   expect(store.getState().settings).toMatchObject({
     playbackSpeed: 2,

@@ -2,11 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {getRenderedLines} from '../support/arenaQueries';
 import {buildDressageTest} from '../support/builders';
-import {
-  answerSteps,
-  pressGuardedControl,
-  startQuiz,
-} from '../support/quizActions';
+import {answerSteps, startQuiz} from '../support/quizActions';
 import {
   pressControl,
   renderTestScreen,
@@ -61,7 +57,7 @@ describe('check 7: a quiz on a reviewed test with every answer correct', () => {
   });
 
   it('returns the stage to written when a step is then edited', async () => {
-    await pressGuardedControl('Done');
+    await pressControl('Done');
     await pressControl(/^Edit steps, /);
     await pressControl(/^Step 1, /);
 

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildDressageTest} from '../support/builders';
-import {answerSteps, pressGuardedControl, startQuiz} from '../support/quizActions';
+import {answerSteps, startQuiz} from '../support/quizActions';
 import {pressHardwareBack} from '../support/renderApp';
 
 describe('the back button', () => {
@@ -31,7 +31,7 @@ describe('the back button', () => {
 
   it('returns from the review of a missed step to the score', async () => {
     await answerSteps(['AX', 'XG']);
-    await pressGuardedControl('Review missed step');
+    await pressControl('Review missed step');
 
     await pressHardwareBack();
 

@@ -1,4 +1,4 @@
-import {DOUBLE_TAP_TIMEOUT_MS} from 'hooks/useDoubleTapGuard';
+import {DOUBLE_TAP_TIMEOUT_MS} from 'components/controls/Touchable/acceptTap';
 
 import {buildDressageTest} from '../support/builders';
 import {openPreview} from './support/openPreview';

@@ -1,19 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {DOUBLE_TAP_TIMEOUT_MS} from 'hooks/useDoubleTapGuard';
-
 import {
   advanceTime,
   pressControl,
   renderTestScreen,
   typeText,
 } from './renderApp';
-
-/** Presses a control late enough not to count as the second tap of a double tap. */
-export async function pressGuardedControl(name) {
-  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
-  await pressControl(name);
-}
 
 /** Starts the app and a quiz on `test`. `modeName` is 'Tap' or 'Type'. Resolves to the services. */
 export async function startQuiz(test, modeName) {
@@ -44,7 +36,7 @@ export async function answerSteps(answers) {
   for (const letters of answers) {
     await tapMarkers(letters);
     await pressControl('Check');
-    await pressGuardedControl(/^(Next step|See score)$/);
+    await pressControl(/^(Next step|See score)$/);
   }
 }
 

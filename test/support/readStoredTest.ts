@@ -1,11 +1,11 @@
 import {createStore} from 'store/createStore';
-import {loadLibrary, openTest} from 'store/loadThunks';
+import {loadSettingsAndSummaries, openTest} from 'store/loadThunks';
 import {selectSummaries, selectTest, selectTestBody} from 'store/testSelectors';
 
 /** Resolves to the most recently used test, with its drawing, as a restarted app would load it. */
 export async function readStoredTest(services) {
   const store = createStore(services);
-  await store.dispatch(loadLibrary());
+  await store.dispatch(loadSettingsAndSummaries());
   const [{id}] = selectSummaries(store.getState());
   await store.dispatch(openTest(id));
   return {

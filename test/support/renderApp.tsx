@@ -7,6 +7,7 @@ import {storeTests} from '../../dev/storeTests';
 import {createFakeServices} from './createFakeServices';
 
 export const ARENA_VIEW_SIZE = {width: 300, height: 552};
+export const DOUBLE_TAP_INTERVAL_MS = 150;
 
 let pressTimeMs = 0;
 
@@ -48,10 +49,13 @@ export async function pressControl(name, role = 'button') {
   await advanceTime();
 }
 
-/** A double tap whose second tap lands on the button that appears after the first. */
-export async function pressInDoubleTap(firstName, secondName) {
+/** A double tap. `secondName` is the button that is under the finger after the first tap. */
+export async function pressInDoubleTap(firstName, secondName = firstName) {
   await pressControl(firstName);
-  pressElement(screen.getAllByRole('button', {name: secondName}).at(-1), 150);
+  pressElement(
+    screen.getAllByRole('button', {name: secondName}).at(-1),
+    DOUBLE_TAP_INTERVAL_MS,
+  );
   await advanceTime();
 }
 

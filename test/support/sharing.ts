@@ -9,6 +9,7 @@ import {TEST_LOGIN} from '../../dev/testLogin';
 import {createFakeServices} from './createFakeServices';
 import {
   advanceTime,
+  DOUBLE_TAP_INTERVAL_MS,
   pressControl,
   pressElement,
   renderApp,
@@ -72,7 +73,7 @@ export async function pressTwice(name) {
   const button = screen.getByRole('button', {name});
   act(() => {
     pressElement(button);
-    pressElement(button);
+    pressElement(button, DOUBLE_TAP_INTERVAL_MS);
   });
   await advanceTime();
 }

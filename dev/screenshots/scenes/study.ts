@@ -1,16 +1,6 @@
-import {DOUBLE_TAP_TIMEOUT_MS} from 'hooks/useDoubleTapGuard';
-
 import {buildDressageTest, buildLongTest} from '../../../test/support/builders';
 import type {PreviewPage} from '../../browser/PreviewPage';
 import type {Scene} from '../types';
-
-async function tapGuardedControl(
-  preview: PreviewPage,
-  name: string | RegExp,
-): Promise<void> {
-  await preview.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
-  await preview.tapControl(name);
-}
 
 async function tapMarkers(
   preview: PreviewPage,
@@ -50,29 +40,29 @@ const captureTapQuiz: Scene = async ({test, openPreview, captureScreen}) => {
   await tapMarkers(preview, 'AX');
   await preview.tapControl('Check');
   await captureScreen('quiz-correct');
-  await tapGuardedControl(preview, 'Next step');
+  await preview.tapControl('Next step');
   await tapMarkers(preview, 'XC');
   await preview.tapControl('Check');
-  await tapGuardedControl(preview, 'Next step');
-  await tapGuardedControl(preview, 'I don’t know');
-  await tapGuardedControl(preview, 'Next step');
+  await preview.tapControl('Next step');
+  await preview.tapControl('I don’t know');
+  await preview.tapControl('Next step');
   await tapMarkers(preview, 'MB');
   await captureScreen('quiz-tap');
   await tapMarkers(preview, 'F');
   await preview.tapControl('Check');
   await captureScreen('quiz-wrong');
-  await tapGuardedControl(preview, 'See score');
+  await preview.tapControl('See score');
   await captureScreen('quiz-score');
-  await tapGuardedControl(preview, 'Review missed steps');
+  await preview.tapControl('Review missed steps');
   await preview.tapControl('Next');
   await captureScreen('review-missed');
-  await tapGuardedControl(preview, 'Back to quiz');
+  await preview.tapControl('Back to quiz');
 
   await preview.tapControl('Quiz again');
   for (const step of steps) {
     await tapMarkers(preview, step.markers);
     await preview.tapControl('Check');
-    await tapGuardedControl(preview, /^(Next step|See score)$/);
+    await preview.tapControl(/^(Next step|See score)$/);
   }
   await captureScreen('quiz-learned');
 };
@@ -86,12 +76,12 @@ const captureTypeQuiz: Scene = async ({openPreview, captureWithKeyboard}) => {
   await preview.tapControl('Type', 'radio');
   await preview.tapControl('Start quiz');
   await preview.fillField('Your answer', 'K-V-Z');
-  await tapGuardedControl(preview, 'Check');
+  await preview.tapControl('Check');
   await captureWithKeyboard('quiz-type-error');
   await preview.fillField('Your answer', 'K X M');
   await preview.tapControl('Check');
   await captureWithKeyboard('quiz-type-wrong');
-  await tapGuardedControl(preview, 'Next step');
+  await preview.tapControl('Next step');
   await preview.fillField('Your answer', 'mchsevkafpbrm');
   await captureWithKeyboard('quiz-type-long');
 };

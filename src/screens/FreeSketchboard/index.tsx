@@ -45,7 +45,7 @@ export function FreeSketchboardScreen(): ReactElement {
     ],
     closeLabel: translate('sketchboard.free.keepDrawing'),
   };
-  const isDialogOpen = viewModel.isNaming || leaveGuard.isAsking;
+  const isDialogOpen = viewModel.isNaming || leaveGuard.isConfirmationOpen;
   const dialog = viewModel.isNaming ? nameDialog : leaveDialog;
 
   return (

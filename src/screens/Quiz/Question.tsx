@@ -54,6 +54,7 @@ export function Question({quiz}: {quiz: QuizViewModel}): ReactElement {
         {mode === 'tap' && (
           <IconButton
             label={translate('steps.removeLastMarker')}
+            isRepeatable
             icon={Delete}
             isDisabled={given.length === 0}
             onPress={quiz.removeLetter}

@@ -1,14 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
-import {DOUBLE_TAP_TIMEOUT_MS} from 'hooks/useDoubleTapGuard';
+import {DOUBLE_TAP_TIMEOUT_MS} from 'components/controls/Touchable/acceptTap';
 
 import {getRenderedLines} from '../../../test/support/arenaQueries';
 import {buildDressageTest} from '../../../test/support/builders';
 import {
   answerSteps,
   pressEnter,
-  pressGuardedControl,
   readAttempts,
   startQuiz,
   submitTypedAnswer,
@@ -17,6 +16,7 @@ import {
 import {
   advanceTime,
   pressControl,
+  pressInDoubleTap,
   renderTestScreen,
 } from '../../../test/support/renderApp';
 
@@ -74,7 +74,7 @@ describe('in tap mode', () => {
   it('counts "I don’t know" as missed, whatever the slots hold', async () => {
     await tapMarkers('KVXRM');
 
-    await pressGuardedControl('I don’t know');
+    await pressControl('I don’t know');
 
     expect(screen.getByText('Missed')).toBeOnTheScreen();
   });
@@ -88,16 +88,16 @@ describe('in tap mode', () => {
   it('keeps the reveal after a double tap on Check', async () => {
     await tapMarkers('KVXRM');
 
-    await pressControl('Check');
-    await pressControl('Next step');
+    await pressInDoubleTap('Check', 'Next step');
 
     expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
   });
 
   it('leaves the next question untouched after a double tap on Next step', async () => {
-    await answerSteps(['KVXRM']);
-
+    await tapMarkers('KVXRM');
     await pressControl('Check');
+
+    await pressInDoubleTap('Next step', 'Check');
 
     expect(screen.getByText('Tap 2 markers')).toBeOnTheScreen();
   });
@@ -180,7 +180,7 @@ describe('in type mode', () => {
   });
 
   it('asks for a letter when the answer is empty', async () => {
-    await pressGuardedControl('Check');
+    await pressControl('Check');
 
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Give at least one letter',

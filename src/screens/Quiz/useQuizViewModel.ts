@@ -10,7 +10,6 @@ import {
   type AnswerProblem,
 } from 'domain/study/markAnswer';
 import type {QuizAttempt, QuizMode} from 'domain/study/types';
-import {useDoubleTapGuard} from 'hooks/useDoubleTapGuard';
 import {useLeaveGuard, type LeaveGuard} from 'hooks/useLeaveGuard';
 import type {ScreenProps} from 'navigation/types';
 import {useAppDispatch, useAppSelector, useTest} from 'store/hooks';
@@ -58,7 +57,6 @@ export function useQuizViewModel({
   const dispatch = useAppDispatch();
   const test = useTest(testId);
   const mode = useAppSelector(state => state.settings.quizMode);
-  const {startBlocking, runGuarded} = useDoubleTapGuard();
   const [attempt, setAttempt] = useState<UnscoredAttempt>();
   const [stepIndex, setStepIndex] = useState(0);
   const [input, setInput] = useState(EMPTY_INPUT);
@@ -115,12 +113,8 @@ export function useQuizViewModel({
 
   function advanceQuiz(): void {
     if (isRevealed) {
-      runGuarded(() => showStep(stepIndex + 1));
-    } else if (input.text === '') {
-      runGuarded(checkAnswer);
+      showStep(stepIndex + 1);
     } else {
-      // A press that follows input is never the second tap of a double tap, however soon it comes.
-      startBlocking();
       checkAnswer();
     }
   }
@@ -139,7 +133,7 @@ export function useQuizViewModel({
     given,
     leaveGuard,
     selectMode: quizMode => dispatch(settingsChanged({quizMode})),
-    startQuiz: () => runGuarded(startQuiz),
+    startQuiz,
     changeText: text => changeInput({text}),
     addLetter: letter =>
       changeInput(
@@ -148,10 +142,9 @@ export function useQuizViewModel({
           : {...input, problem: {kind: 'tooLong'}},
       ),
     removeLetter: () => changeInput({text: input.text.slice(0, -1)}),
-    skipStep: () => runGuarded(skipStep),
+    skipStep,
     advanceQuiz,
-    reviewSteps: stepIds =>
-      runGuarded(() => navigation.navigate('Review', {testId, stepIds})),
-    closeQuiz: () => runGuarded(navigation.goBack),
+    reviewSteps: stepIds => navigation.navigate('Review', {testId, stepIds}),
+    closeQuiz: navigation.goBack,
   };
 }

@@ -35,12 +35,14 @@ export const StepControls = memo(
       : {
           label: translate('common.next'),
           trailingIcon: ChevronRight,
+          isRepeatable: true,
           onPress: () => onMove(1),
         };
     return (
       <View style={layoutStyles.buttonRow}>
         <Button
           label={translate('common.previous')}
+          isRepeatable
           icon={ChevronLeft}
           isDisabled={isFirstStep}
           onPress={() => onMove(-1)}

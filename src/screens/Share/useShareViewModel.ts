@@ -9,7 +9,6 @@ import {buildStopSharingDialog} from 'components/layout/Dialog/buildStopSharingD
 import {useToast} from 'components/layout/Toast';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {buildShareLink} from 'domain/sharing/shareCode';
-import {useDoubleTapGuard} from 'hooks/useDoubleTapGuard';
 import {useServices} from 'hooks/useServices';
 import {translate} from 'i18n';
 
@@ -34,7 +33,6 @@ export function useShareViewModel(test: DressageTest): ShareViewModel {
   const {shareSheet} = useServices();
   const showToast = useToast();
   const share = useTestShare(test);
-  const {runGuarded} = useDoubleTapGuard();
   const [dialog, setDialog] = useState<DialogContent>();
   const {errorKind} = share.request;
 
@@ -82,7 +80,7 @@ export function useShareViewModel(test: DressageTest): ShareViewModel {
     return {
       label: translate('sharing.share.send'),
       icon: Share,
-      onPress: () => runGuarded(() => sendCode(code)),
+      onPress: () => sendCode(code),
     };
   }
 

@@ -97,6 +97,7 @@ export function StepView(
           <IconButton
             variant="outlined"
             label={translate('steps.previous')}
+            isRepeatable
             icon={ChevronLeft}
             isDisabled={selectedIndex === 0}
             onPress={() => selectStep(selectedIndex - 1)}
@@ -104,6 +105,7 @@ export function StepView(
           <IconButton
             variant="outlined"
             label={translate('steps.next')}
+            isRepeatable
             icon={ChevronRight}
             isDisabled={isLastStep}
             onPress={() => selectStep(selectedIndex + 1)}

@@ -55,6 +55,7 @@ export function SplitScreen(props: ScreenProps<'Split'>): ReactElement {
         action={
           <IconButton
             label={translate('common.undo')}
+            isRepeatable
             icon={Undo}
             isDisabled={!viewModel.canUndo}
             onPress={viewModel.undo}

@@ -36,7 +36,7 @@ export function RedrawView({form, onClose}: Props): ReactElement {
   const {draft, previousSteps, context} = form;
   const {color, dash} = draft;
   const [strokes, setStrokes] = useState<Stroke[]>([]);
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
   const history = useStrokeHistory(strokes, context.arenaSize, setStrokes);
   const lineStyle = useMemo(() => ({color, dash}), [color, dash]);
   const points = useMemo(
@@ -48,7 +48,9 @@ export function RedrawView({form, onClose}: Props): ReactElement {
     [points, context.arenaSize],
   );
   const hasStrokes = strokes.length > 0;
-  usePreventRemove(true, () => (hasStrokes ? setIsAsking(true) : onClose()));
+  usePreventRemove(true, () =>
+    hasStrokes ? setIsConfirmationOpen(true) : onClose(),
+  );
 
   function finishDrawing(markers: string[]): void {
     form.changeDraft(setDrawnPath(draft, points, markers, context));
@@ -84,6 +86,7 @@ export function RedrawView({form, onClose}: Props): ReactElement {
           <IconButton
             variant="outlined"
             label={translate('common.undo')}
+            isRepeatable
             icon={Undo}
             isDisabled={!history.canUndo}
             onPress={history.undo}
@@ -104,8 +107,8 @@ export function RedrawView({form, onClose}: Props): ReactElement {
       </Panel>
       <DiscardChangesDialog
         leaveGuard={{
-          isAsking,
-          cancelLeave: () => setIsAsking(false),
+          isConfirmationOpen,
+          cancelLeave: () => setIsConfirmationOpen(false),
           confirmLeave: onClose,
         }}
       />

@@ -8,7 +8,11 @@ import {
 } from '../../../test/support/editorActions';
 import {tapMarkers} from '../../../test/support/quizActions';
 import {readStoredTest} from '../../../test/support/readStoredTest';
-import {pressControl, typeText} from '../../../test/support/renderApp';
+import {
+  pressControl,
+  pressInDoubleTap,
+  typeText,
+} from '../../../test/support/renderApp';
 import {pressTwice} from '../../../test/support/sharing';
 
 function getTextField() {
@@ -62,9 +66,9 @@ describe('a new step', () => {
   });
 
   it('adds a letter once on a double tap', async () => {
-    await tapMarkers('XXGX');
+    await pressInDoubleTap('Marker X');
 
-    expect(screen.getByLabelText('Markers: X G X')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Markers: X')).toBeOnTheScreen();
   });
 
   it('suggests its text from the markers', async () => {

@@ -88,14 +88,9 @@ export function useUndo(test: DressageTest): Undo {
     recordReplacement: setLastEdit,
     undoEdit: () => {
       setLastEdit(undefined);
-      dispatch(
-        editTest(test.id, current =>
-          // The steps differ on a second press that arrives before the next render.
-          edit && current.steps === test.steps
-            ? revertEdit(current, edit)
-            : current,
-        ),
-      );
+      if (edit) {
+        dispatch(editTest(test.id, current => revertEdit(current, edit)));
+      }
     },
   };
 }

@@ -12,7 +12,7 @@ import type {TestSummary} from 'domain/dressageTest/testSummary';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
-import {loadLibrary} from 'store/loadThunks';
+import {loadSettingsAndSummaries} from 'store/loadThunks';
 import {selectSummaries} from 'store/testSelectors';
 import {testDeleted} from 'store/testsSlice';
 import {duplicateTest} from 'store/testThunks';
@@ -77,6 +77,6 @@ export function useTestListViewModel({
       [navigation],
     ),
     openMenu: setMenuTest,
-    retryLoad: () => dispatch(loadLibrary()),
+    retryLoad: () => dispatch(loadSettingsAndSummaries()),
   };
 }

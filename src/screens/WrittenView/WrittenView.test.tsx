@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildDressageTest, buildLongTest} from '../../../test/support/builders';
-import {pressControl, renderTestScreen} from '../../../test/support/renderApp';
+import {
+  pressControl,
+  pressInDoubleTap,
+  renderTestScreen,
+} from '../../../test/support/renderApp';
 
 const TEST_WITH_NOTES = buildDressageTest({
   notes: 'Novice',
@@ -81,8 +85,7 @@ it('exports text that resembles a placeholder unchanged', async () => {
 it('opens one share sheet on a double tap', async () => {
   const services = await renderTestScreen(TEST_WITH_NOTES, 'Written view');
 
-  await pressControl('Export as text');
-  await pressControl('Export as text');
+  await pressInDoubleTap('Export as text');
 
   expect(services.shareSheet.shareText).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,5 @@
 import {useToast} from 'components/layout/Toast';
 import type {DressageTest} from 'domain/dressageTest/types';
-import {useDoubleTapGuard} from 'hooks/useDoubleTapGuard';
 import {useServices} from 'hooks/useServices';
 import {translate} from 'i18n';
 import {useTest} from 'store/hooks';
@@ -16,13 +15,12 @@ export function useWrittenViewViewModel(testId: string): WrittenViewViewModel {
   const test = useTest(testId);
   const {shareSheet} = useServices();
   const showToast = useToast();
-  const {runGuarded} = useDoubleTapGuard();
 
-  function openShareSheet(): void {
+  function exportText(): void {
     shareSheet
       .shareText({title: test.name, message: formatTestText(test)})
       .catch(() => showToast(translate('study.written.exportFailed')));
   }
 
-  return {test, exportText: () => runGuarded(openShareSheet)};
+  return {test, exportText};
 }

@@ -27,7 +27,7 @@ export function ArenaTapArea({
     const position = getTouchPosition(event);
     if (
       getDistance(touchStart.current, position) <= MAX_TAP_DISTANCE &&
-      acceptTap(event, 'arena')
+      acceptTap(event)
     ) {
       onTap(toArenaPoint(position, viewport));
     }

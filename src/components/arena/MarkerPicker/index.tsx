@@ -8,7 +8,6 @@ import {Touchable} from 'components/controls/Touchable';
 import {Text} from 'components/layout/Text';
 import {findNearestMarker} from 'domain/arena/arenaPosition.worklet';
 import {clampNumber} from 'domain/geometry/point.worklet';
-import {useDoubleTapGuard} from 'hooks/useDoubleTapGuard';
 import {translate} from 'i18n';
 import {colors, radius, sizes} from 'theme';
 
@@ -29,29 +28,18 @@ export function MarkerPicker({selectedLetters, onPick}: Props): ReactElement {
     MIN_BUTTON_SIZE,
     sizes.touchTarget,
   );
-  const {startBlocking, runGuarded} = useDoubleTapGuard();
-
-  /** A double tap picks its letter once. */
-  function pickLetter(letter: string): void {
-    if (letter === selectedLetters.at(-1)) {
-      runGuarded(() => onPick(letter));
-    } else {
-      startBlocking();
-      onPick(letter);
-    }
-  }
 
   return (
     <>
       <ArenaTapArea
-        onTap={point => pickLetter(findNearestMarker(point, layout).letter)}
+        onTap={point => onPick(findNearestMarker(point, layout).letter)}
       />
       {layout.markers.map(marker => (
         <ArenaPin key={marker.letter} point={marker} size={size}>
           <Touchable
             aria-label={translate('arena.marker', {letter: marker.letter})}
             aria-selected={selectedLetters.includes(marker.letter)}
-            onPress={() => pickLetter(marker.letter)}
+            onPress={() => onPick(marker.letter)}
             style={[
               styles.button,
               selectedLetters.includes(marker.letter) && styles.selected,

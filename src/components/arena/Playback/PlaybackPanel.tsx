@@ -39,6 +39,7 @@ export function PlaybackPanel({playback, caption}: Props): ReactElement {
       <View style={styles.row}>
         <IconButton
           label={translate('steps.previous')}
+          isRepeatable
           icon={SkipBack}
           isDisabled={!timeline}
           onPress={() => seekToLeg(Math.max(0, legIndex - 1))}
@@ -51,11 +52,13 @@ export function PlaybackPanel({playback, caption}: Props): ReactElement {
               : 'sketchboard.playback.play',
           )}
           icon={isPlaying ? Pause : Play}
+          isRepeatable
           isDisabled={!timeline}
           onPress={playback.togglePlaying}
         />
         <IconButton
           label={translate('steps.next')}
+          isRepeatable
           icon={SkipForward}
           isDisabled={legIndex >= legCount - 1}
           onPress={() => seekToLeg(legIndex + 1)}

@@ -52,6 +52,7 @@ export function StepPanel({
       <View style={layoutStyles.buttonRow}>
         <Button
           label={translate('common.previous')}
+          isRepeatable
           icon={ChevronLeft}
           isDisabled={stepIndex === 0}
           onPress={() => onSelect(stepIndex - 1)}
@@ -60,6 +61,7 @@ export function StepPanel({
         <Button
           variant="primary"
           label={translate('common.next')}
+          isRepeatable
           trailingIcon={ChevronRight}
           isDisabled={stepIndex === steps.length - 1}
           onPress={() => onSelect(stepIndex + 1)}

@@ -37,12 +37,14 @@ export function ToolRail({
       <Panel style={styles.rail}>
         <IconButton
           label={translate('common.undo')}
+          isRepeatable
           icon={Undo}
           isDisabled={!history.canUndo}
           onPress={history.undo}
         />
         <IconButton
           label={translate('sketchboard.redo')}
+          isRepeatable
           icon={Redo}
           isDisabled={!history.canRedo}
           onPress={history.redo}

@@ -39,6 +39,8 @@ interface Props {
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   isDisabled?: boolean;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
   isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -50,6 +52,7 @@ export function Button({
   icon: Icon,
   trailingIcon: TrailingIcon,
   isDisabled,
+  isRepeatable,
   isLoading,
   style,
 }: Props): ReactElement {
@@ -60,6 +63,7 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[styles.button, styles[variant], style]}>
       {variant === 'gradient' && <GradientFill />}

@@ -11,6 +11,8 @@ interface Props {
   onPress(): void;
   variant?: 'plain' | 'outlined' | 'primary';
   isDisabled?: boolean;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,12 +22,14 @@ export function IconButton({
   onPress,
   variant = 'plain',
   isDisabled,
+  isRepeatable,
   style,
 }: Props): ReactElement {
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[styles.button, styles[variant], style]}>
       <Icon size={sizes.icon} color={colors.text} />

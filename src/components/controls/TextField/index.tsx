@@ -1,7 +1,20 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
-import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+  type TextInputSubmitEditingEvent,
+} from 'react-native';
 
+import {DOUBLE_TAP_TIMEOUT_MS} from 'components/controls/Touchable/acceptTap';
 import {ErrorText} from 'components/layout/ErrorText';
 import {Text} from 'components/layout/Text';
 import {colors, fieldStyles, sizes, spacing, textVariants} from 'theme';
@@ -32,10 +45,27 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  onChangeText,
+  onSubmitEditing,
   ...inputProps
 }: Props): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const submitTimeMs = useRef(-Infinity);
   const {length} = inputProps.value.trim();
+
+  function handleChangeText(text: string): void {
+    submitTimeMs.current = -Infinity;
+    onChangeText?.(text);
+  }
+
+  /** Ignores the second tap of a double tap on the return key, which `acceptTap` cannot see. */
+  function handleSubmit(event: TextInputSubmitEditingEvent): void {
+    if (Math.abs(Date.now() - submitTimeMs.current) >= DOUBLE_TAP_TIMEOUT_MS) {
+      submitTimeMs.current = Date.now();
+      onSubmitEditing?.(event);
+    }
+  }
+
   return (
     <View style={fieldStyles.field}>
       {!isLabelInline && (
@@ -61,6 +91,8 @@ export function TextField({
           selectionColor={colors.accent}
           keyboardAppearance="dark"
           {...inputProps}
+          onChangeText={handleChangeText}
+          onSubmitEditing={handleSubmit}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,5 +1,5 @@
 import {NavigationContext} from '@react-navigation/native';
-import {memo, useContext, useId, type ReactElement} from 'react';
+import {useContext, useId, type ReactElement} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,51 +8,56 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
 import {opacities} from 'theme';
 
 import {acceptTap} from './acceptTap';
 
-interface StyledProps extends Omit<PressableProps, 'style'> {
+interface Props extends Omit<PressableProps, 'style'> {
+  onPress(): void;
+  /**
+   * Counts both taps of a double tap, as Next, Undo or Play and Pause must.
+   * Defaults to true for a control with `aria-checked` or `aria-expanded`.
+   */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-interface Props extends StyledProps {
-  onPress(): void;
-}
+/** The base of every control. A double tap calls `onPress` once. */
+export function Touchable({
+  onPress,
+  isRepeatable,
+  style,
+  ...pressableProps
+}: Props): ReactElement {
+  const navigation = useContext(NavigationContext);
+  const id = useId();
+  const isToggle =
+    pressableProps['aria-checked'] !== undefined ||
+    pressableProps['aria-expanded'] !== undefined;
 
-const StyledPressable = memo(
-  ({style, ...pressableProps}: StyledProps): ReactElement => (
+  function handlePress(event: GestureResponderEvent): void {
+    // A screen stays touchable until the next one has rendered and covers it.
+    if (navigation && !navigation.isFocused()) {
+      return;
+    }
+    if (acceptTap(event, {id, isRepeatable: isRepeatable ?? isToggle})) {
+      onPress();
+    }
+  }
+
+  return (
     <Pressable
       role="button"
       {...pressableProps}
+      onPress={handlePress}
       style={({pressed}) => [
         style,
         pressed && styles.pressed,
         pressableProps.disabled && styles.disabled,
       ]}
     />
-  ),
-);
-
-/**
- * The base of every control. It ignores a press once its screen has lost focus, and one that was
- * meant for the control that it replaced, so a double tap cannot save or navigate twice.
- */
-export function Touchable({onPress, ...pressableProps}: Props): ReactElement {
-  const navigation = useContext(NavigationContext);
-  // A button whose label changes counts as another control.
-  const controlId = useId() + pressableProps['aria-label'];
-  const handlePress = useLatestCallback((event: GestureResponderEvent) => {
-    if (
-      (!navigation || navigation.isFocused()) &&
-      acceptTap(event, controlId)
-    ) {
-      onPress();
-    }
-  });
-  return <StyledPressable {...pressableProps} onPress={handlePress} />;
+  );
 }
 
 const styles = StyleSheet.create({

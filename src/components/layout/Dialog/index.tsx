@@ -62,7 +62,7 @@ export function Dialog({content, onClose}: Props): ReactElement | null {
         accessible={false}
         aria-hidden
         tabIndex={-1}
-        onPress={event => acceptTap(event, 'backdrop') && onClose()}
+        onPress={event => acceptTap(event) && onClose()}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.container}>

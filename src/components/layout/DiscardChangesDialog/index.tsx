@@ -25,7 +25,7 @@ export function DiscardChangesDialog({
   };
   return (
     <Dialog
-      content={leaveGuard.isAsking ? content : undefined}
+      content={leaveGuard.isConfirmationOpen ? content : undefined}
       onClose={leaveGuard.cancelLeave}
     />
   );

@@ -34,6 +34,7 @@ export function MarkerField({markers, error, onChange}: Props): ReactElement {
         </Text>
         <IconButton
           label={translate('steps.removeLastMarker')}
+          isRepeatable
           icon={Delete}
           isDisabled={isEmpty}
           onPress={() => onChange(markers.slice(0, -1))}
