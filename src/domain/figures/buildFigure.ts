@@ -7,85 +7,41 @@ import {
   movePoint,
   type Point,
 } from '../geometry/point.worklet';
+import {getCircleArc, QUARTER_TURN, TURN_SIGNS} from './circle';
 import {listRouteVertices} from './track';
-import type {CircleSide, Figure, TurnDirection} from './types';
+import {FULL_SERPENTINE_WIDTH_M, type Figure, type FigureOfKind} from './types';
 
 /** Segments of 5° stay within 0.02 m of a 40 m circle. */
 const HALF_TURN_SEGMENT_COUNT = 36;
 const DEVIATION_SEGMENT_COUNT = 48;
-const QUARTER_TURN = Math.PI / 2;
-const TURN_SIGNS: Record<TurnDirection, number> = {left: -1, right: 1};
 
-/** The side on which a circle lies when it is entered while driving from A toward C. */
-const DEFAULT_CIRCLE_SIDES: Record<TurnDirection, CircleSide> = {
-  left: 'E',
-  right: 'B',
-};
-
-const SIDE_HEADINGS: Record<CircleSide, number> = {
-  C: 0,
-  B: QUARTER_TURN,
-  A: Math.PI,
-  E: -QUARTER_TURN,
-};
-
-type FigureOfKind<Kind extends Figure['kind']> = Extract<Figure, {kind: Kind}>;
-
-/** Returns the heading into the arena from a marker on the track, and toward `side` from any other. */
-function getInwardHeading(
-  marker: Point,
-  layout: ArenaLayout,
-  side?: CircleSide,
-): number {
-  if (marker.y === 0) {
-    return SIDE_HEADINGS.C;
-  }
-  if (marker.y === layout.lengthM) {
-    return SIDE_HEADINGS.A;
-  }
-  if (marker.x === CENTER_LINE_X && side) {
-    return SIDE_HEADINGS[side];
-  }
-  return marker.x === 0 ? SIDE_HEADINGS.B : SIDE_HEADINGS.E;
-}
-
-function buildCircle(
-  start: Point,
-  layout: ArenaLayout,
-  {direction, diameterM, side}: FigureOfKind<'circle'>,
-): Point[] {
-  const turnSign = TURN_SIGNS[direction];
-  const centerHeading = getInwardHeading(
-    start,
-    layout,
-    side ?? DEFAULT_CIRCLE_SIDES[direction],
-  );
+/** Returns the arc from `start` to `end` that turns by `turnAngle`, at most a half turn. */
+function buildArcBetween(start: Point, end: Point, turnAngle: number): Point[] {
   const arc = {
     start,
-    heading: centerHeading - turnSign * QUARTER_TURN,
-    radiusM: diameterM / 2,
-    turnAngle: turnSign * 2 * Math.PI,
-  };
-  return buildArc(arc, 2 * HALF_TURN_SEGMENT_COUNT);
-}
-
-function buildHalfCircle(start: Point, end: Point, turnSign: number): Point[] {
-  const arc = {
-    start,
-    heading: getHeading(start, end) - turnSign * QUARTER_TURN,
-    radiusM: getDistance(start, end) / 2,
-    turnAngle: turnSign * Math.PI,
+    heading: getHeading(start, end) - turnAngle / 2,
+    radiusM: getDistance(start, end) / 2 / Math.abs(Math.sin(turnAngle / 2)),
+    turnAngle,
   };
   return buildArc(arc, HALF_TURN_SEGMENT_COUNT);
 }
 
-/** Each loop is a half circle that touches a long side; straight lines join the loops. */
+/**
+ * Each loop is a half circle that reaches the serpentine's width, and straight lines join the
+ * loops. Where a half circle would exceed that width, the loop is a shallower arc.
+ */
 function buildSerpentine(
   start: Point,
   end: Point,
-  {direction, loopCount}: FigureOfKind<'serpentine'>,
+  {
+    direction,
+    loopCount,
+    widthM = FULL_SERPENTINE_WIDTH_M,
+  }: FigureOfKind<'serpentine'>,
 ): Point[] {
-  const radiusM = getDistance(start, end) / loopCount / 2;
+  const halfChordM = getDistance(start, end) / loopCount / 2;
+  const arcDepthM = Math.min(halfChordM, widthM / 2);
+  const loopAngle = Math.min(Math.PI, 4 * Math.atan2(widthM / 2, halfChordM));
   const loops = Array.from({length: loopCount}, (_, loopIndex) => {
     const turnSign = TURN_SIGNS[direction] * (loopIndex % 2 === 0 ? 1 : -1);
     const outwardHeading = getHeading(start, end) - turnSign * QUARTER_TURN;
@@ -93,22 +49,17 @@ function buildSerpentine(
       movePoint(
         interpolatePoint(start, end, index / loopCount),
         outwardHeading,
-        CENTER_LINE_X - radiusM,
+        widthM / 2 - arcDepthM,
       ),
     );
-    return buildHalfCircle(loopStart, loopEnd, turnSign);
+    return buildArcBetween(loopStart, loopEnd, turnSign * loopAngle);
   });
   return [start, ...loops.flat(), end];
 }
 
 /** A raised cosine, which leaves and rejoins the track at a tangent. */
-function buildDeviation(
-  start: Point,
-  end: Point,
-  layout: ArenaLayout,
-  depthM: number,
-): Point[] {
-  const inwardHeading = getInwardHeading(start, layout);
+function buildDeviation(start: Point, end: Point, depthM: number): Point[] {
+  const inwardHeading = start.x < CENTER_LINE_X ? QUARTER_TURN : -QUARTER_TURN;
   return Array.from({length: DEVIATION_SEGMENT_COUNT + 1}, (_, index) => {
     const fraction = index / DEVIATION_SEGMENT_COUNT;
     return movePoint(
@@ -129,13 +80,20 @@ export function buildFigure(
   const end = markers[markers.length - 1];
   switch (figure?.kind) {
     case 'circle':
-      return buildCircle(start, layout, figure);
+      return buildArc(
+        getCircleArc(start, layout, figure),
+        2 * HALF_TURN_SEGMENT_COUNT,
+      );
     case 'halfCircle':
-      return buildHalfCircle(start, end, TURN_SIGNS[figure.direction]);
+      return buildArcBetween(
+        start,
+        end,
+        TURN_SIGNS[figure.direction] * Math.PI,
+      );
     case 'serpentine':
       return buildSerpentine(start, end, figure);
     case 'deviation':
-      return buildDeviation(start, end, layout, figure.depthM);
+      return buildDeviation(start, end, figure.depthM);
     case 'track':
       return roundCorners(listRouteVertices(markers, layout, Infinity));
     case 'line':

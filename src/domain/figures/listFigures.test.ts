@@ -35,6 +35,10 @@ it('offers serpentines of 3 to 5 loops from A to C', () => {
   expect(listValues('AC', 'loopCount')).toEqual([3, 4, 5]);
 });
 
+it('offers serpentines of the full width and between the quarter lines', () => {
+  expect(listValues('AC', 'widthM')).toEqual([undefined, 20]);
+});
+
 it('limits the depth of a deviation to half its length', () => {
   expect(listValues('HS', 'depthM')).toEqual([5, 10]);
 });

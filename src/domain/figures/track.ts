@@ -14,6 +14,16 @@ export function isOnTrack(point: Point, layout: ArenaLayout): boolean {
   return getDistanceToTrack(point, layout) === 0;
 }
 
+/** Returns the point of the track that is nearest to `point`, which is inside the arena. */
+export function projectOntoTrack(point: Point, layout: ArenaLayout): Point {
+  const {x, y} = point;
+  const sideX = x < layout.widthM / 2 ? 0 : layout.widthM;
+  const sideY = y < layout.lengthM / 2 ? 0 : layout.lengthM;
+  return Math.abs(x - sideX) <= Math.abs(y - sideY)
+    ? {x: sideX, y}
+    : {x, y: sideY};
+}
+
 function listArenaCorners({widthM, lengthM}: ArenaLayout): Point[] {
   return [
     {x: 0, y: 0},

@@ -1,3 +1,7 @@
+import type {z} from 'zod';
+
+import type {figureSchema} from './figureSchema';
+
 export const TURN_DIRECTIONS = ['left', 'right'] as const;
 export type TurnDirection = (typeof TURN_DIRECTIONS)[number];
 
@@ -9,15 +13,16 @@ export const CIRCLE_DIAMETERS_M = [10, 15, 20, 25, 30, 35, 40];
 export const SERPENTINE_LOOP_COUNTS = [3, 4, 5];
 export const DEVIATION_DEPTHS_M = [5, 10, 15, 20];
 
-export type Figure =
-  | {kind: 'line'}
-  | {kind: 'track'}
-  | {
-      kind: 'circle';
-      direction: TurnDirection;
-      diameterM: number;
-      side?: CircleSide;
-    }
-  | {kind: 'halfCircle'; direction: TurnDirection; diameterM: number}
-  | {kind: 'serpentine'; direction: TurnDirection; loopCount: number}
-  | {kind: 'deviation'; depthM: number};
+/** A serpentine between the quarter lines. */
+export const NARROW_SERPENTINE_WIDTH_M = 20;
+export const FULL_SERPENTINE_WIDTH_M = 40;
+export const SERPENTINE_WIDTHS_M = [
+  NARROW_SERPENTINE_WIDTH_M,
+  FULL_SERPENTINE_WIDTH_M,
+];
+
+export type Figure = z.infer<typeof figureSchema>;
+export type FigureOfKind<Kind extends Figure['kind']> = Extract<
+  Figure,
+  {kind: Kind}
+>;

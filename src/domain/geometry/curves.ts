@@ -15,7 +15,7 @@ const MIN_ROUNDED_ANGLE = Math.PI / 4 + 1e-9;
 /** A turn over 150° is a reversal: its arc would stay far from the vertex. */
 const MAX_ROUNDED_ANGLE = (Math.PI * 5) / 6;
 
-interface Arc {
+export interface Arc {
   start: Point;
   /** The direction of travel at `start`. */
   heading: number;
@@ -24,18 +24,23 @@ interface Arc {
   turnAngle: number;
 }
 
+function getCenterHeading({heading, turnAngle}: Arc): number {
+  return heading + (Math.sign(turnAngle) * Math.PI) / 2;
+}
+
+export function getArcCenter(arc: Arc): Point {
+  return movePoint(arc.start, getCenterHeading(arc), arc.radiusM);
+}
+
 /** Returns `segmentCount` + 1 points along `arc`, including both ends. */
-export function buildArc(
-  {start, heading, radiusM, turnAngle}: Arc,
-  segmentCount: number,
-): Point[] {
-  const centerHeading = heading + (Math.sign(turnAngle) * Math.PI) / 2;
-  const center = movePoint(start, centerHeading, radiusM);
+export function buildArc(arc: Arc, segmentCount: number): Point[] {
+  const centerHeading = getCenterHeading(arc);
+  const center = getArcCenter(arc);
   return Array.from({length: segmentCount + 1}, (_, index) =>
     movePoint(
       center,
-      centerHeading + (turnAngle * index) / segmentCount,
-      -radiusM,
+      centerHeading + (arc.turnAngle * index) / segmentCount,
+      -arc.radiusM,
     ),
   );
 }

@@ -106,3 +106,65 @@ describe('with a figure', () => {
     );
   });
 });
+
+describe('a serpentine between the quarter lines', () => {
+  it.each([
+    ['large', 3],
+    ['large', 5],
+    ['small', 5],
+  ])(
+    'spans x from 10 to 30 in the %s arena with %d loops',
+    (arenaSize, loopCount) => {
+      const figure = {
+        kind: 'serpentine',
+        direction: 'left',
+        loopCount,
+        widthM: 20,
+      };
+
+      const xs = buildMarkerPath(['A', 'C'], arenaSize, figure).map(({x}) => x);
+
+      expect([Math.min(...xs), Math.max(...xs)]).toEqual([10, 30]);
+    },
+  );
+});
+
+describe('with an end between letters', () => {
+  it('builds a line that has one marker', () => {
+    expect(
+      buildMarkerPath(
+        ['X'],
+        'small',
+        {kind: 'line'},
+        {endPoint: {x: 20, y: 53}},
+      ),
+    ).toEqual(buildPoints([20, 40], [20, 53]));
+  });
+
+  it('does not return to the letter that the track starts after', () => {
+    expect(
+      buildMarkerPath(
+        ['E', 'H'],
+        'small',
+        {kind: 'track'},
+        {startPoint: {x: 0, y: 51}},
+      ),
+    ).toEqual(buildPoints([0, 51], [0, 70]));
+  });
+
+  it.each([0, 2])('follows the track round a corner from x = %d', x => {
+    const ends = {startPoint: {x, y: 18}, endPoint: {x: 12, y: 0}};
+
+    const path = buildMarkerPath(['K', 'A'], 'large', {kind: 'track'}, ends);
+
+    expectToPass(path, [x, 18], [8, 0], [12, 0]);
+  });
+
+  it('builds a circle at its start point', () => {
+    const path = buildMarkerPath(['B'], 'large', RIGHT_CIRCLE, {
+      startPoint: {x: 40, y: 41},
+    });
+
+    expectToPass(path, [40, 41], [25, 26], [10, 41], [25, 56]);
+  });
+});

@@ -9,14 +9,8 @@ import {
 } from '../arena/arenaLayout';
 import {GAITS} from '../dressageTest/types';
 import {buildFigure} from '../figures/buildFigure';
-import {
-  CIRCLE_DIAMETERS_M,
-  CIRCLE_SIDES,
-  DEVIATION_DEPTHS_M,
-  SERPENTINE_LOOP_COUNTS,
-  TURN_DIRECTIONS,
-  type Figure,
-} from '../figures/types';
+import {figureSchema} from '../figures/figureSchema';
+import type {Figure} from '../figures/types';
 import {roundPoint, type Point} from '../geometry/point.worklet';
 import {
   MAX_MARKERS_PER_STEP,
@@ -52,37 +46,11 @@ const notesSchema = buildTextSchema(MAX_NOTES_LENGTH).optional();
 const timestampSchema = z.iso
   .datetime({offset: true})
   .max(MAX_TIMESTAMP_LENGTH);
-const directionSchema = z.enum(TURN_DIRECTIONS);
 
 export const lineStyleSchema = z.object({
   color: z.string().regex(/^#[0-9a-f]{6}$/i, 'expected #RRGGBB'),
   dash: z.enum(DASHES),
 });
-
-const figureSchema: z.ZodType<Figure> = z.discriminatedUnion('kind', [
-  z.object({kind: z.literal('line')}),
-  z.object({kind: z.literal('track')}),
-  z.object({
-    kind: z.literal('circle'),
-    direction: directionSchema,
-    diameterM: z.literal(CIRCLE_DIAMETERS_M),
-    side: z.enum(CIRCLE_SIDES).optional(),
-  }),
-  z.object({
-    kind: z.literal('halfCircle'),
-    direction: directionSchema,
-    diameterM: z.number().positive().max(ARENA_LAYOUTS.large.lengthM),
-  }),
-  z.object({
-    kind: z.literal('serpentine'),
-    direction: directionSchema,
-    loopCount: z.literal(SERPENTINE_LOOP_COUNTS),
-  }),
-  z.object({
-    kind: z.literal('deviation'),
-    depthM: z.literal(DEVIATION_DEPTHS_M),
-  }),
-]);
 
 /** Validates in a plain loop, which is several times faster than a zod object per point. */
 const pointsSchema = z.unknown().transform((input, context): Point[] => {
