@@ -11,6 +11,11 @@ setUpBackend();
 
 let client;
 
+/** Returns marks in the order that takes longest to normalise. */
+function buildCombiningMarks(length) {
+  return '\u0301'.repeat(length / 2) + '\u0316'.repeat(length / 2);
+}
+
 beforeAll(async () => {
   client = await createSignedInClient();
 });
@@ -73,12 +78,28 @@ describe('an invalid request', () => {
     expect(body.message).toBe('body.test.name: expected at most 80 characters');
   });
 
-  it('gets 400 for 600,000 invalid steps', async () => {
-    const steps = Array(600000).fill({});
+  it.each([
+    ['600,000 objects', JSON.stringify(Array(600000).fill({}))],
+    ['a million nested arrays', '['.repeat(1e6) + ']'.repeat(1e6)],
+  ])('is refused before parsing for %s', async (_description, json) => {
+    const {body} = await client.postShare(json);
 
-    const response = await client.postShare({...buildSnapshot(), steps});
+    expect(body.message).toBe(
+      'body: expected at most 80000 objects and arrays',
+    );
+  });
 
-    expect(response).toMatchObject(INVALID_RESPONSE);
+  it.each([
+    ['/auth/request', 'email'],
+    ['/auth/verify', 'email'],
+    ['/auth/verify', 'code'],
+  ])('is refused at %s for the length of its %s', async (path, field) => {
+    const {body} = await client.sendRequest('post', path, {
+      email: client.email,
+      [field]: buildCombiningMarks(502),
+    });
+
+    expect(body.message).toMatch(`body.${field}: Too big`);
   });
 
   it('gets 400 for a lone surrogate in the URL', async () => {
@@ -94,17 +115,32 @@ describe('an invalid request', () => {
 });
 
 describe('the body size limit', () => {
-  it.each(['/shares', '/auth/request', '/auth/verify'])(
-    'responds to over 2 MB at %s with 413 as JSON',
+  it('responds to a snapshot over 2 MB with 413', async () => {
+    const body = {padding: 'x'.repeat(2 * 1024 * 1024)};
+
+    expect(await client.postShare(body)).toMatchObject({
+      status: 413,
+      body: {error: 'tooLarge'},
+    });
+  });
+
+  it.each(['/auth/request', '/auth/verify'])(
+    'responds to 400,000 combining marks at %s with 413',
     async path => {
-      const body = {padding: 'x'.repeat(2 * 1024 * 1024)};
+      const body = {email: buildCombiningMarks(400000)};
 
       expect(await client.sendRequest('post', path, body)).toMatchObject({
         status: 413,
-        body: {error: 'tooLarge'},
+        body: {error: 'tooLarge', message: 'body exceeds 4096 bytes'},
       });
     },
   );
+
+  it('does not count the brackets inside a string', async () => {
+    const body = {...buildSnapshot(), padding: `"${'['.repeat(100000)}`};
+
+    expect((await client.postShare(body)).status).toBe(201);
+  });
 
   it('admits a test that is at every limit', async () => {
     const snapshot = buildSnapshot({

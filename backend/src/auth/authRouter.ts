@@ -8,7 +8,8 @@ import {
   SIGN_IN_CODE_LENGTH,
 } from '../../../src/domain/sharing/signInCode';
 import {ClientError} from '../http/errors';
-import {getClientAddress, parseBody, readJsonBody} from '../http/request';
+import {readJsonBody} from '../http/readJsonBody';
+import {getClientAddress, parseBody} from '../http/request';
 import {deleteAccount} from './deleteAccount';
 import type {Mailer} from './mailer';
 import {requireSession} from './requireSession';
@@ -20,26 +21,30 @@ import {
 } from './signInCodes';
 import {SignInLimit} from './SignInLimit';
 
+const MAX_BODY_BYTES = 4096;
+const MAX_FIELD_LENGTH = 500;
+
+const fieldSchema = z.string().max(MAX_FIELD_LENGTH);
+
 const requestBodySchema = z.object({
-  email: z
-    .string()
+  email: fieldSchema
     .transform(parseEmail)
     .pipe(z.string('expected an email address')),
 });
 
 const verifyBodySchema = requestBodySchema.extend({
-  code: z
-    .string()
+  code: fieldSchema
     .transform(parseSignInCode)
     .pipe(z.string(`expected ${SIGN_IN_CODE_LENGTH} digits`)),
 });
 
 export function createAuthRouter(pool: Pool, mailer: Mailer): Router {
   const router = Router();
+  const readBody = readJsonBody(MAX_BODY_BYTES);
   const requestLimit = new SignInLimit(pool, 'request');
   const verifyLimit = new SignInLimit(pool, 'verify');
 
-  router.post('/auth/request', readJsonBody, async (request, response) => {
+  router.post('/auth/request', readBody, async (request, response) => {
     const {email} = parseBody(request, requestBodySchema);
     const scope = {email, clientAddress: getClientAddress(request)};
     await requestLimit.consumeQuota(scope);
@@ -50,7 +55,7 @@ export function createAuthRouter(pool: Pool, mailer: Mailer): Router {
     response.status(204).end();
   });
 
-  router.post('/auth/verify', readJsonBody, async (request, response) => {
+  router.post('/auth/verify', readBody, async (request, response) => {
     const {email, code} = parseBody(request, verifyBodySchema);
     const scope = {email, clientAddress: getClientAddress(request)};
     await verifyLimit.consumeQuota(scope);

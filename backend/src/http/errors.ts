@@ -2,7 +2,6 @@ import type {ErrorRequestHandler} from 'express';
 
 import {
   CLIENT_ERROR_STATUSES,
-  MAX_REQUEST_BODY_BYTES,
   type ClientErrorKind,
 } from '../../../src/domain/sharing/protocol';
 
@@ -20,14 +19,13 @@ export class ClientError extends Error {
 /** Express and its body parser report a malformed request as an error with a 4xx `status`. */
 function convertExpressError({
   status = 500,
+  limit,
 }: {
   status?: number;
+  limit?: number;
 }): ClientError | undefined {
   if (status === CLIENT_ERROR_STATUSES.tooLarge) {
-    return new ClientError(
-      'tooLarge',
-      `body exceeds ${MAX_REQUEST_BODY_BYTES} bytes`,
-    );
+    return new ClientError('tooLarge', `body exceeds ${limit} bytes`);
   }
   return status < 500
     ? new ClientError('invalid', 'URL or JSON body is malformed')

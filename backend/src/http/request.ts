@@ -1,11 +1,8 @@
-import express, {type Request} from 'express';
+import type {Request} from 'express';
 import {ipKeyGenerator} from 'express-rate-limit';
 import type {z} from 'zod';
 
-import {MAX_REQUEST_BODY_BYTES} from '../../../src/domain/sharing/protocol';
 import {ClientError} from './errors';
-
-export const readJsonBody = express.json({limit: MAX_REQUEST_BODY_BYTES});
 
 /** Throws a 400 that names the first invalid field of the body. */
 export function parseBody<Body>(

@@ -1,11 +1,13 @@
 import {Router, type Request, type Response} from 'express';
 import type {Pool} from 'pg';
 
+import {MAX_REQUEST_BODY_BYTES} from '../../../src/domain/sharing/protocol';
 import {parseShareCode} from '../../../src/domain/sharing/shareCode';
 import {snapshotSchema} from '../../../src/domain/snapshot/snapshotSchema';
 import {requireSession} from '../auth/requireSession';
 import {ClientError} from '../http/errors';
-import {getClientAddress, parseBody, readJsonBody} from '../http/request';
+import {readJsonBody} from '../http/readJsonBody';
+import {getClientAddress, parseBody} from '../http/request';
 import {EnumerationLimit, type Requester} from './EnumerationLimit';
 import {publishShare} from './publishShare';
 import {
@@ -34,7 +36,7 @@ export function createSharesRouter(pool: Pool): Router {
   router.post(
     '/shares',
     authenticate,
-    readJsonBody,
+    readJsonBody(MAX_REQUEST_BODY_BYTES),
     async (request, response) => {
       const snapshot = parseBody(request, snapshotSchema);
       const {accountId} = response.locals.session;

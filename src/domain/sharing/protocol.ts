@@ -16,7 +16,7 @@ export const CLIENT_ERROR_STATUSES = {
   notFound: 404,
   /** Every generated share code collided. */
   conflict: 409,
-  /** The request body exceeds `MAX_REQUEST_BODY_BYTES`. */
+  /** The request body exceeds the limit of its route. */
   tooLarge: 413,
   /** The account has `MAX_LIVE_SHARES` live shares. */
   shareLimitReached: 422,
