@@ -9,8 +9,8 @@ import {
 import {Provider as StoreProvider} from 'react-redux';
 
 import {ErrorBoundary} from 'components/layout/ErrorBoundary';
-import {ToastProvider} from 'components/layout/Toast';
 import {ServicesContext} from 'hooks/useServices';
+import {AppToastProvider} from 'navigation/AppToastProvider';
 import {RootNavigator} from 'navigation/RootNavigator';
 import {WriteFailureBar} from 'navigation/WriteFailureBar';
 import type {Services} from 'services/types';
@@ -34,12 +34,12 @@ export function App({services}: {services: Services}): ReactElement {
         <KeyboardProvider>
           <ServicesContext value={services}>
             <StoreProvider store={store}>
-              <ToastProvider>
+              <AppToastProvider>
                 <ErrorBoundary>
                   <RootNavigator />
                 </ErrorBoundary>
                 <WriteFailureBar />
-              </ToastProvider>
+              </AppToastProvider>
             </StoreProvider>
           </ServicesContext>
         </KeyboardProvider>

@@ -44,6 +44,18 @@ it('reads 2000 keys in queries of at most 999 keys', async () => {
   expect(batchSizes).toEqual([999, 999, 2]);
 });
 
+it('removes 2000 keys in queries of at most 999 keys', async () => {
+  const keys = Array.from({length: 2000}, (_, index) => `key-${index}`);
+  await keyValueStore.setMany(Object.fromEntries(keys.map(key => [key, '1'])));
+  const removeManySpy = jest.spyOn(storage, 'removeMany');
+
+  await keyValueStore.removeMany(keys);
+
+  const batchSizes = removeManySpy.mock.calls.map(([batch]) => batch.length);
+  expect(await keyValueStore.getAllKeys()).toEqual([]);
+  expect(batchSizes).toEqual([999, 999, 2]);
+});
+
 it('opens the database that SceneDelegate.swift includes in iOS backups', () => {
   const swiftSource = fs.readFileSync(
     `${__dirname}/../../ios/Wheeltrack/SceneDelegate.swift`,

@@ -9,6 +9,14 @@ const MAX_KEYS_PER_QUERY = 999;
 
 const storage = createAsyncStorage(DATABASE_NAME);
 
+function splitIntoBatches(keys: string[]): string[][] {
+  const batches: string[][] = [];
+  for (let index = 0; index < keys.length; index += MAX_KEYS_PER_QUERY) {
+    batches.push(keys.slice(index, index + MAX_KEYS_PER_QUERY));
+  }
+  return batches;
+}
+
 export const keyValueStore: KeyValueStore = {
   getAllKeys() {
     return storage.getAllKeys();
@@ -16,8 +24,7 @@ export const keyValueStore: KeyValueStore = {
 
   async getMany(keys) {
     const valuesByKey: Record<string, string | null> = {};
-    for (let index = 0; index < keys.length; index += MAX_KEYS_PER_QUERY) {
-      const batchKeys = keys.slice(index, index + MAX_KEYS_PER_QUERY);
+    for (const batchKeys of splitIntoBatches(keys)) {
       Object.assign(valuesByKey, await storage.getMany(batchKeys));
     }
     return valuesByKey;
@@ -27,7 +34,9 @@ export const keyValueStore: KeyValueStore = {
     return storage.setMany(entries);
   },
 
-  removeMany(keys) {
-    return storage.removeMany(keys);
+  async removeMany(keys) {
+    for (const batchKeys of splitIntoBatches(keys)) {
+      await storage.removeMany(batchKeys);
+    }
   },
 };

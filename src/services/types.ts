@@ -2,7 +2,7 @@ import type {ComponentType} from 'react';
 
 import type {ShareApi} from './shareApi/types';
 
-/** Device storage. `setMany` and `removeMany` are atomic. */
+/** Device storage. `setMany` is atomic, and so is `removeMany` for up to 999 keys. */
 export interface KeyValueStore {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;

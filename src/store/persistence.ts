@@ -31,3 +31,7 @@ export function createPersistenceMiddleware(
 export function retryWrites(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, {recordStore}) => recordStore.flush();
 }
+
+export function waitForWrites(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, {recordStore}) => recordStore.waitForFlush();
+}

@@ -36,6 +36,19 @@ function readRecord(recordName) {
   );
 }
 
+async function saveDrawingAsSteps() {
+  await openTest('Good');
+  await pressControl('Sketchboard');
+  await drawStroke(buildSamples(['BF']));
+  await pressControl('Split into steps');
+  await pressControl(/^Save/);
+}
+
+async function duplicateOtherTest() {
+  await pressControl('Options for Other');
+  await pressControl('Duplicate');
+}
+
 async function deleteOtherTest() {
   await pressControl('Options for Other');
   await pressControl('Delete');
@@ -72,6 +85,37 @@ describe('a write that fails', () => {
     await pressControl('Tidy', 'switch');
 
     expect((await readStoredTest(services)).strokes).toHaveLength(1);
+  });
+});
+
+describe.each([
+  ['saving a drawing as steps', saveDrawingAsSteps, /steps? saved/],
+  ['duplicating a test', duplicateOtherTest, /^Copied as/],
+])('the confirmation of %s', (_name, saveChange, confirmation) => {
+  it('appears once the change is written', async () => {
+    await saveChange();
+
+    expect(screen.getByText(confirmation)).toBeOnTheScreen();
+  });
+
+  it('does not appear while the write is pending', async () => {
+    jest
+      .spyOn(services.keyValueStore, 'setMany')
+      .mockReturnValue(new Promise(() => {}));
+
+    await saveChange();
+
+    expect(screen.queryByText(confirmation)).toBeNull();
+  });
+
+  it('does not appear when the write fails', async () => {
+    jest
+      .spyOn(services.keyValueStore, 'setMany')
+      .mockRejectedValue(new Error('disk full'));
+
+    await saveChange();
+
+    expect(screen.queryByText(confirmation)).toBeNull();
   });
 });
 

@@ -89,10 +89,12 @@ export function useImportViewModel({
     importAndOpen: sharedTest =>
       importRequest.runTask(async () => {
         const test = await dispatch(importTest(sharedTest));
-        showToast(
-          translate(test ? 'sharing.import.done' : 'storage.listFailed'),
-        );
-        if (test && navigation.isFocused()) {
+        if (!test) {
+          showToast(translate('storage.listFailed'));
+          return;
+        }
+        showToast(translate('sharing.import.done'), {confirmsSave: true});
+        if (navigation.isFocused()) {
           showNewTest(test.id);
         }
       }),

@@ -104,7 +104,9 @@ export function useSplitViewModel({
       draftControls.selectStep(invalidIndex);
     } else {
       dispatch(saveDrawingAsSteps(testId, steps));
-      showToast(translate('split.saved', {count: steps.length}));
+      showToast(translate('split.saved', {count: steps.length}), {
+        confirmsSave: true,
+      });
       navigation.popTo('TestSketchboard', {testId, savedStepIndex: savedCount});
     }
   }

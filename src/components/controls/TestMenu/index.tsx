@@ -35,11 +35,13 @@ export function TestMenu({
 
   async function handleDuplicate(testId: string): Promise<void> {
     const copy = await onDuplicate(testId);
-    showToast(
-      copy
-        ? translate('tests.menu.duplicated', {name: copy.name})
-        : translate('storage.openFailed'),
-    );
+    if (copy) {
+      showToast(translate('tests.menu.duplicated', {name: copy.name}), {
+        confirmsSave: true,
+      });
+    } else {
+      showToast(translate('storage.openFailed'));
+    }
   }
 
   function handleClose(): void {

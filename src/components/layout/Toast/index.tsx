@@ -1,6 +1,5 @@
 import {
   createContext,
-  useCallback,
   useContext,
   useEffect,
   useState,
@@ -15,7 +14,19 @@ import {colors, layoutStyles, radius, sizes, spacing} from 'theme';
 
 const TOAST_DURATION_MS = 3500;
 
-type ShowToast = (message: string) => void;
+interface ToastOptions {
+  /** The message says that a change is saved, so it appears only once that is true. */
+  confirmsSave?: boolean;
+}
+
+type ShowToast = (message: string, options?: ToastOptions) => void;
+
+interface Props {
+  hasWriteFailed: boolean;
+  /** Resolves once each change so far is written or has failed. */
+  waitForWrites(): Promise<void>;
+  children: ReactNode;
+}
 
 const ToastContext = createContext<ShowToast | undefined>(undefined);
 
@@ -28,11 +39,24 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
-export function ToastProvider({children}: {children: ReactNode}): ReactElement {
+export function ToastProvider({
+  hasWriteFailed,
+  waitForWrites,
+  children,
+}: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  // An object, so that repeating a message restarts the timer.
-  const [toast, setToast] = useState<{message: string}>();
-  const showToast = useCallback((message: string) => setToast({message}), []);
+  const [toast, setToast] = useState<{message: string} & ToastOptions>();
+
+  const showToast: ShowToast = async (message, options) => {
+    if (options?.confirmsSave) {
+      await waitForWrites();
+    }
+    setToast({message, ...options});
+  };
+
+  if (toast?.confirmsSave && hasWriteFailed) {
+    setToast(undefined);
+  }
 
   useEffect(() => {
     if (toast) {
