@@ -2,7 +2,7 @@ import type {ArenaLayout, Marker} from '../arena/arenaLayout';
 import {getDistance, type Point} from '../geometry/point.worklet';
 
 /** Separates a rough attempt at a marker from a line midway between two rows, at 10 m. */
-const APPROACH_RADIUS_M = 8;
+export const APPROACH_RADIUS_M = 8;
 
 /** One run of consecutive points within `APPROACH_RADIUS_M` of a marker. */
 interface MarkerApproach {

@@ -20,11 +20,14 @@ function simplifyInChunks(points: Point[], toleranceM: number): Point[] {
   return simplifiedPoints;
 }
 
-/** Returns `points` as a path stores them: at most 500, rounded to 0.01 m, x and y only. */
-export function simplifyPath(points: Point[]): Point[] {
+/** Returns `points` as a path stores them: at most `maxPointCount`, rounded to 0.01 m, x and y only. */
+export function simplifyPath(
+  points: Point[],
+  maxPointCount = MAX_POINTS_PER_PATH,
+): Point[] {
   let toleranceM = LOSSLESS_TOLERANCE_M;
   let simplifiedPoints = simplifyInChunks(points, toleranceM);
-  while (simplifiedPoints.length > MAX_POINTS_PER_PATH) {
+  while (simplifiedPoints.length > maxPointCount) {
     toleranceM *= TOLERANCE_GROWTH_FACTOR;
     simplifiedPoints = simplifyInChunks(simplifiedPoints, toleranceM);
   }

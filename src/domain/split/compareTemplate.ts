@@ -1,10 +1,10 @@
 import type {SampledLine} from './sampleLine';
-import type {Template} from './templates';
+import type {Template} from './types';
 
 /** A line is not compared with a template that is longer or shorter by more than this factor. */
 const MAX_LENGTH_RATIO = 1.4;
 
-/** Allows for ends that miss their markers, which changes a short step's length the most. */
+/** Allows for ends that miss their markers, which changes a short part's length the most. */
 const LENGTH_TOLERANCE_M = 6;
 
 /** Separates a rough figure from another line, which Tidy must not replace with that figure. */
@@ -20,6 +20,13 @@ interface TemplateErrors {
   positionError: number;
 }
 
+export function areLengthsSimilar(firstM: number, secondM: number): boolean {
+  return (
+    firstM <= secondM * MAX_LENGTH_RATIO + LENGTH_TOLERANCE_M &&
+    secondM <= firstM * MAX_LENGTH_RATIO + LENGTH_TOLERANCE_M
+  );
+}
+
 /**
  * Compares a line from `startIndex` to `endIndex` with a template, at equal fractions of their
  * lengths. The change of the offset between them measures the shape, and the offset itself the
@@ -32,10 +39,7 @@ export function compareTemplate(
   {points, lengthM: templateLengthM}: Template,
 ): TemplateErrors | undefined {
   const lengthM = (endIndex - startIndex) * spacingM;
-  if (
-    lengthM > templateLengthM * MAX_LENGTH_RATIO + LENGTH_TOLERANCE_M ||
-    templateLengthM > lengthM * MAX_LENGTH_RATIO + LENGTH_TOLERANCE_M
-  ) {
+  if (!areLengthsSimilar(lengthM, templateLengthM)) {
     return undefined;
   }
   const segmentCount = points.length - 1;

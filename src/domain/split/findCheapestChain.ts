@@ -1,173 +1,167 @@
 import type {ArenaLayout} from '../arena/arenaLayout';
+import type {Figure} from '../figures/types';
 import {
-  FREEFORM_STEP_COST,
+  FREEFORM_PART_COST,
   getCutCost,
   getFreeformCost,
   getSkipCost,
-  getTemplateCost,
 } from './costs';
-import {findBoundaries, type Boundary} from './findBoundaries';
+import type {Boundary} from './findBoundaries';
+import {getTemplateCost} from './getTemplateCost';
+import {listTemplates} from './listTemplates';
 import type {SampledLine} from './sampleLine';
-import {getTemplates, getUnclosedCircleTemplates} from './templates';
-import type {StepCategory, StepLabel} from './types';
+import {buildSpan} from './span';
+import type {PartCategory} from './types';
 
-/** Separates a step from the gap between two boundaries at one turn. */
-const MIN_STEP_LENGTH_M = 3;
+/** Separates a part from the gap between two boundaries at one turn. */
+const MIN_FIGURE_LENGTH_M = 3;
 
 /** The longest figure is a serpentine of five loops, at 257 m. The limit keeps the search linear. */
-const MAX_FIGURE_LENGTH_M = 300;
+export const MAX_FIGURE_LENGTH_M = 300;
 
-/** The last step of a chain that covers the line from its start to `end`. */
-interface ChainStep {
+/** The last part of a chain that covers the line from its start to `end`. */
+export interface ChainLink {
   start: Boundary;
   end: Boundary;
-  category: StepCategory;
-  /** Absent when the step fits no figure. */
-  label?: StepLabel;
-  /** The cost of the whole chain. */
+  category: PartCategory;
+  figure?: Figure;
+  /** The cost of the whole chain, without that of `end`. */
   cost: number;
-  previous?: ChainStep;
+  previous?: ChainLink;
 }
 
-/** The cheapest chains that end at `boundary`: one per category, and one with a freeform step. */
+/** The cheapest chains that end at `boundary`, at most one per category. */
 interface SearchNode {
   boundary: Boundary;
-  chains: ChainStep[];
+  chains: ChainLink[];
 }
 
-/** Returns the cheapest chain to precede a step of `category` at `node`, and its cost with the cut. */
-function findPredecessor(
-  line: SampledLine,
-  node: SearchNode,
-  category: StepCategory,
-): Pick<ChainStep, 'cost' | 'previous'> {
-  let cost = node.boundary.index === 0 ? 0 : Infinity;
-  let previous: ChainStep | undefined;
-  for (const chain of node.chains) {
+/** A chain up to the start of its next part. Its cost includes the cut. */
+type ChainPrefix = Pick<ChainLink, 'start' | 'cost' | 'previous'>;
+
+/** Returns the cheapest chain to precede a part of `category` at `node`. */
+function findPrefix(
+  {boundary, chains}: SearchNode,
+  category: PartCategory,
+): ChainPrefix {
+  let cost = boundary.index === 0 ? boundary.cost : Infinity;
+  let previous: ChainLink | undefined;
+  for (const chain of chains) {
     const chainCost =
-      chain.cost + getCutCost(line, node.boundary, chain.category, category);
+      chain.cost + getCutCost(boundary, chain.category, category);
     if (chainCost < cost) {
       cost = chainCost;
       previous = chain;
     }
   }
-  return {cost, previous};
+  return {start: boundary, cost, previous};
 }
 
-/** Returns, for each category, the cheapest chain whose last step is a figure that stops at `end`. */
+/** Returns, for each category, the cheapest chain whose last part is a figure that stops at `end`. */
 function listFigureChains(
   line: SampledLine,
   nodes: SearchNode[],
   end: Boundary,
   layout: ArenaLayout,
-): ChainStep[] {
-  const chains: Partial<Record<StepCategory, ChainStep>> = {};
-  const isLineEnd = end.index === line.samples.length - 1;
-  for (const node of nodes) {
-    const start = node.boundary;
-    const templates = getTemplates(start.marker, end.marker, layout);
-    const unclosedCircles = isLineEnd
-      ? getUnclosedCircleTemplates(start.marker, layout)
-      : [];
-    for (const template of templates.concat(unclosedCircles)) {
-      const templateCost = getTemplateCost(line, start, end, template);
+): ChainLink[] {
+  const chains: Partial<Record<PartCategory, ChainLink>> = {};
+  for (let nodeIndex = nodes.length - 1; nodeIndex >= 0; nodeIndex--) {
+    const span = buildSpan(line, nodes[nodeIndex].boundary, end);
+    if (span.lengthM > MAX_FIGURE_LENGTH_M) {
+      break;
+    }
+    if (span.lengthM < MIN_FIGURE_LENGTH_M) {
+      continue;
+    }
+    for (const template of listTemplates(span, layout)) {
+      const templateCost = getTemplateCost(span, template, layout);
       if (templateCost === Infinity) {
         continue;
       }
-      const {category} = template;
-      const {previous, cost: previousCost} = findPredecessor(
-        line,
-        node,
-        category,
-      );
-      const cost = previousCost + templateCost;
+      const {category, figure} = template;
+      const {
+        start,
+        previous,
+        cost: prefixCost,
+      } = findPrefix(nodes[nodeIndex], category);
+      const cost = prefixCost + templateCost;
       if (cost < (chains[category]?.cost ?? Infinity)) {
-        chains[category] = {
-          start,
-          end,
-          category,
-          label: template,
-          cost,
-          previous,
-        };
+        chains[category] = {start, end, category, figure, cost, previous};
       }
     }
   }
   return Object.values(chains);
 }
 
-function getCheapestChain(chains: ChainStep[]): ChainStep {
-  return chains.reduce((cheapest, chain) =>
-    chain.cost < cheapest.cost ? chain : cheapest,
-  );
+function buildFreeformChain(
+  line: SampledLine,
+  {start, cost, previous}: ChainPrefix,
+  end: Boundary,
+): ChainLink {
+  const partCost = FREEFORM_PART_COST + getFreeformCost(line, start, end);
+  return {start, end, category: 'freeform', cost: cost + partCost, previous};
 }
 
 /**
- * Returns the cheapest chain whose last step has no figure and stops at `end`. That step either
- * starts at `lastNode` or extends `freeformChain`, which stops there, so its length has no limit.
+ * Returns the cheapest start of a part that has no figure and continues after `node`: `node` itself,
+ * or `openPrefix`, the cheapest earlier start. Such a part therefore has no length limit.
  */
-function findFreeformChain(
+function updateFreeformPrefix(
   line: SampledLine,
-  lastNode: SearchNode,
-  end: Boundary,
-  freeformChain?: ChainStep,
-): ChainStep {
-  const start = lastNode.boundary;
-  const lengthCost = getFreeformCost(line, start, end);
-  const {previous, cost} = findPredecessor(line, lastNode, 'freeform');
-  const chains: ChainStep[] = [
-    {
-      start,
-      end,
-      category: 'freeform',
-      cost: cost + FREEFORM_STEP_COST + lengthCost,
-      previous,
-    },
-  ];
-  if (freeformChain) {
-    chains.push({
-      ...freeformChain,
-      end,
-      cost: freeformChain.cost + getSkipCost(start) + lengthCost,
-    });
+  node: SearchNode,
+  openPrefix?: ChainPrefix,
+): ChainPrefix {
+  const {boundary} = node;
+  const prefix = findPrefix(node, 'freeform');
+  if (!openPrefix) {
+    return prefix;
   }
-  return getCheapestChain(chains);
+  const openCost =
+    openPrefix.cost +
+    (openPrefix.start.index < boundary.index ? getSkipCost(boundary) : 0);
+  return prefix.cost <
+    openCost + getFreeformCost(line, openPrefix.start, boundary)
+    ? prefix
+    : {...openPrefix, cost: openCost};
 }
 
-function listSteps(chain: ChainStep): ChainStep[] {
-  const steps = [chain];
-  for (let step = chain.previous; step; step = step.previous) {
-    steps.push(step);
+function listLinks(chain: ChainLink): ChainLink[] {
+  const links = [chain];
+  for (let link = chain.previous; link; link = link.previous) {
+    links.push(link);
   }
-  return steps.reverse();
+  return links.reverse();
 }
 
-/** Returns the consecutive steps that cover `line` at the lowest cost, by dynamic programming. */
+/** Returns the consecutive parts that cover `line` at the lowest cost, by dynamic programming. */
 export function findCheapestChain(
   line: SampledLine,
+  boundaries: Boundary[],
   layout: ArenaLayout,
-): ChainStep[] {
-  const [firstBoundary, ...boundaries] = findBoundaries(line, layout);
-  let lastNode: SearchNode = {boundary: firstBoundary, chains: []};
-  let recentNodes: SearchNode[] = [];
-  let freeformChain: ChainStep | undefined;
-  for (const end of boundaries) {
-    const getLengthFrom = (start: Boundary): number =>
-      (end.index - start.index) * line.spacingM;
-    recentNodes = [...recentNodes, lastNode].filter(
-      node => getLengthFrom(node.boundary) <= MAX_FIGURE_LENGTH_M,
-    );
-    const startNodes = recentNodes.filter(
-      node => getLengthFrom(node.boundary) >= MIN_STEP_LENGTH_M,
-    );
-    freeformChain = findFreeformChain(line, lastNode, end, freeformChain);
-    lastNode = {
-      boundary: end,
-      chains: [
-        ...listFigureChains(line, startNodes, end, layout),
-        freeformChain,
-      ],
-    };
+): ChainLink[] {
+  const nodes: SearchNode[] = [];
+  let openPrefix: ChainPrefix | undefined;
+  // Boundaries may share a sample, and no part runs from one of them to another.
+  let prefixBeforeSample: ChainPrefix | undefined;
+  for (const boundary of boundaries) {
+    if (boundary.index !== nodes.at(-1)?.boundary.index) {
+      prefixBeforeSample = openPrefix;
+    }
+    const chains = listFigureChains(line, nodes, boundary, layout);
+    if (prefixBeforeSample) {
+      chains.push(buildFreeformChain(line, prefixBeforeSample, boundary));
+    }
+    const node = {boundary, chains};
+    nodes.push(node);
+    openPrefix = updateFreeformPrefix(line, node, openPrefix);
   }
-  return listSteps(getCheapestChain(lastNode.chains));
+  const cheapestChain = nodes
+    .filter(node => node.boundary.index === line.samples.length - 1)
+    .flatMap(node => node.chains)
+    .reduce((cheapest, chain) =>
+      chain.cost + chain.end.cost < cheapest.cost + cheapest.end.cost
+        ? chain
+        : cheapest,
+    );
+  return listLinks(cheapestChain);
 }

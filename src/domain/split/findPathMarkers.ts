@@ -1,5 +1,4 @@
 import {ARENA_LAYOUTS, type ArenaSize} from '../arena/arenaLayout';
-import {clampToArena} from '../arena/arenaPosition.worklet';
 import type {Point} from '../geometry/point.worklet';
 import {MAX_MARKERS_PER_STEP} from '../limits';
 import {recognizeSteps} from './recognizeSteps';
@@ -15,9 +14,7 @@ export function findPathMarkers(
   if (points.length === 0) {
     return [];
   }
-  const layout = ARENA_LAYOUTS[arenaSize];
-  const clampedPoints = points.map(point => clampToArena(point, layout));
-  return recognizeSteps(clampedPoints, layout)
+  return recognizeSteps(points, ARENA_LAYOUTS[arenaSize])
     .flatMap((step, index) => step.markers.slice(index === 0 ? 0 : 1))
     .filter(
       (_, index, letters) =>

@@ -7,24 +7,45 @@ const SAMPLE_SPACING_M = 1;
 /** Bounds the time for a scribble. A whole test in one stroke has about 1,500 samples. */
 const MAX_SEGMENT_COUNT = 20000;
 
-/** A line drawn without a pause, resampled evenly. */
+/** A drawn line, resampled evenly. */
 export interface SampledLine {
   samples: Point[];
   spacingM: number;
+  /** The samples nearest to the pauses and lifts inside the line. */
+  pauseIndices: number[];
   corners: Corner[];
   /** For each sample, the number of sharp corners up to and including it. */
   sharpCornerCounts: number[];
 }
 
+/** No turn is measured across a pause, where a slip of the finger would resemble a corner. */
+function findCornersBetweenPauses(
+  samples: Point[],
+  pauseIndices: number[],
+): Corner[] {
+  return [0, ...pauseIndices].flatMap((startIndex, index) =>
+    findCorners(
+      samples.slice(startIndex, (pauseIndices[index] ?? samples.length) + 1),
+    ).map(corner => ({...corner, index: startIndex + corner.index})),
+  );
+}
+
 /** Resamples `points`, of which there are at least two, and finds their corners. */
-export function sampleLine(points: Point[]): SampledLine {
+export function sampleLine(
+  points: Point[],
+  pauseDistancesM: number[],
+): SampledLine {
   const lengthM = getPolylineLength(points);
   const segmentCount = Math.min(
     Math.floor(lengthM / SAMPLE_SPACING_M) + 1,
     MAX_SEGMENT_COUNT,
   );
   const samples = dividePolyline(points, segmentCount);
-  const corners = findCorners(samples);
+  const spacingM = lengthM / segmentCount;
+  const pauseIndices = pauseDistancesM.map(distanceM =>
+    Math.round(distanceM / spacingM),
+  );
+  const corners = findCornersBetweenPauses(samples, pauseIndices);
   const sharpIndices = new Set(
     corners.filter(corner => corner.isSharp).map(corner => corner.index),
   );
@@ -36,7 +57,8 @@ export function sampleLine(points: Point[]): SampledLine {
   }
   return {
     samples,
-    spacingM: lengthM / segmentCount,
+    spacingM,
+    pauseIndices,
     corners,
     sharpCornerCounts,
   };

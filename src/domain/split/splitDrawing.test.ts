@@ -146,9 +146,13 @@ describe('figures', () => {
     ]);
   });
 
-  it('gives no figure to a line that is 10 m from its markers', () => {
-    expect(listLabels(drawThrough([10, 10], [10, 50]))).toEqual([
-      'K E: no figure',
+  it('keeps both true ends of a line on the quarter line', () => {
+    expect(splitStrokes(drawThrough([10, 10], [10, 50]))).toMatchObject([
+      {
+        figure: {kind: 'line'},
+        startPoint: {x: 10, y: 10},
+        endPoint: {x: 10, y: 50},
+      },
     ]);
   });
 });
@@ -168,7 +172,9 @@ describe('short strokes', () => {
       drawThrough([20, 48], [20, 50]),
     );
 
-    expect(steps).toMatchObject([{points: buildRoute('AX')}]);
+    expect(steps).toMatchObject([
+      {points: buildPoints([20, 0], [20, 48], [20, 50])},
+    ]);
   });
 
   it('joins a short first stroke to the step after it', () => {
@@ -177,16 +183,18 @@ describe('short strokes', () => {
       drawThrough([20, 2], [20, 50]),
     );
 
-    expect(steps).toMatchObject([{points: buildRoute('AX')}]);
+    expect(steps).toMatchObject([
+      {points: buildPoints([20, 0], [20, 2], [20, 50])},
+    ]);
   });
 
-  it('keeps the markers of a step that a short stroke extends', () => {
+  it('ends a step at the marker to which a short stroke extends it', () => {
     expect(
       listLabels(
         drawThrough([20, 50], [20, 94]),
         drawThrough([20, 94], [20, 96.5]),
       ),
-    ).toEqual(['X G: line']);
+    ).toEqual(['X C: line']);
   });
 
   it('keeps a short stroke with no neighbour as a step', () => {

@@ -1,38 +1,62 @@
-import {ARENA_LAYOUTS, type ArenaSize} from '../arena/arenaLayout';
+import type {ArenaSize} from '../arena/arenaLayout';
 import type {Stroke} from '../drawing/types';
-import {simplifyPath} from '../path/simplifyPath';
-import {cutAtPauses, type Segment} from './cutAtPauses';
-import {recognizeSteps} from './recognizeSteps';
-import type {StepProposal} from './types';
+import {appendSegment} from './appendSegment';
+import {cutAtPauses} from './cutAtPauses';
+import type {DrawnPart, StepProposal} from './types';
 
-export function splitSegment(
-  {points, trailingPoints, color, dash}: Segment,
-  arenaSize: ArenaSize,
-): StepProposal[] {
-  const steps = recognizeSteps(points, ARENA_LAYOUTS[arenaSize]);
-  return steps.map((step, index) => ({
-    ...step,
-    points: simplifyPath(
-      index === steps.length - 1
-        ? step.points.concat(trailingPoints)
-        : step.points,
-    ),
-    color,
-    dash,
-  }));
+/** Groups consecutive strokes that have the same colour and dash. */
+function groupByStyle(strokes: Stroke[]): Stroke[][] {
+  const groups: Stroke[][] = [];
+  for (const stroke of strokes) {
+    const group = groups.at(-1);
+    if (
+      group &&
+      group[0].color === stroke.color &&
+      group[0].dash === stroke.dash
+    ) {
+      group.push(stroke);
+    } else {
+      groups.push([stroke]);
+    }
+  }
+  return groups;
 }
 
-/**
- * Returns the steps of a drawing in order, by the rules in docs/split-into-steps.md. Each segment
- * between pauses or lifts is read on its own, so drawing on leaves earlier proposals unchanged and
- * `getSegmentSteps` can be a cached `splitSegment`.
- */
+/** Returns the parts of `strokes`, which may continue the last of `earlierParts` but not change it. */
+function recognizeStrokes(
+  strokes: Stroke[],
+  earlierParts: DrawnPart[],
+  arenaSize: ArenaSize,
+): DrawnPart[] {
+  let parts: DrawnPart[] = [];
+  for (const segment of strokes.flatMap(cutAtPauses)) {
+    parts =
+      parts.length === 0
+        ? appendSegment(earlierParts, segment, arenaSize, true).slice(
+            earlierParts.length,
+          )
+        : appendSegment(parts, segment, arenaSize);
+  }
+  return parts;
+}
+
+/** Returns the parts of a whole drawing in order, as the Sketchboard finds them while it is drawn. */
 export function splitDrawing(
   strokes: Stroke[],
   arenaSize: ArenaSize,
-  getSegmentSteps = splitSegment,
 ): StepProposal[] {
-  return cutAtPauses(strokes, ARENA_LAYOUTS[arenaSize]).flatMap(segment =>
-    getSegmentSteps(segment, arenaSize),
-  );
+  const earlierParts: DrawnPart[] = [];
+  return groupByStyle(strokes).flatMap(group => {
+    const {color, dash} = group[0];
+    const parts = recognizeStrokes(group, earlierParts.slice(-1), arenaSize);
+    earlierParts.push(...parts);
+    return parts.map(
+      ({drawnPoints, segmentStarts: _segmentStarts, ...label}) => ({
+        ...label,
+        points: drawnPoints,
+        color,
+        dash,
+      }),
+    );
+  });
 }

@@ -1,0 +1,67 @@
+import {ARENA_LAYOUTS, type ArenaSize} from '../arena/arenaLayout';
+import {getDistance, type Point} from '../geometry/point.worklet';
+import {cleanPoints} from './cleanPoints';
+import {getLastPoint, isWithinRadius} from './drawnLine';
+import {extendParts} from './extendParts';
+import {findFirstOpenIndex} from './findFirstOpenIndex';
+import {getEndJunction} from './junctions';
+import {recognizeParts} from './recognizeParts';
+import {removeSlip} from './removeSlip';
+import type {DrawnLine, DrawnPart, Segment} from './types';
+
+/** Separates a tap or a long press from a line. */
+const TAP_RADIUS_M = 1;
+
+/** Separates a stroke that continues the previous one from a stroke that starts elsewhere. */
+const MAX_SLIP_M = 6;
+
+function buildLine(drawnPoints: Point[], startsStroke: boolean): DrawnLine {
+  return {drawnPoints, segmentStarts: [{pointIndex: 0, startsStroke}]};
+}
+
+/**
+ * Returns `parts` followed by the parts of `segment`, by the rules in docs/split-into-steps.md. The
+ * last few parts may be read again with it, unless `startsPart` is set. An unchanged part is the
+ * same object, and a tap returns `parts` itself.
+ */
+export function appendSegment(
+  parts: DrawnPart[],
+  segment: Segment,
+  arenaSize: ArenaSize,
+  startsPart = false,
+): DrawnPart[] {
+  const layout = ARENA_LAYOUTS[arenaSize];
+  const finitePoints = segment.points.filter(
+    ({x, y}) => Number.isFinite(x) && Number.isFinite(y),
+  );
+  const points =
+    finitePoints.length > 0 ? cleanPoints(finitePoints, layout) : [];
+  if (isWithinRadius(points, TAP_RADIUS_M)) {
+    return parts;
+  }
+  const lastPart = parts.at(-1);
+  if (
+    !lastPart ||
+    getDistance(getLastPoint(lastPart), points[0]) > MAX_SLIP_M
+  ) {
+    return parts.concat(
+      recognizeParts(buildLine(points, segment.startsStroke), layout),
+    );
+  }
+  const previousEnd = getLastPoint(lastPart);
+  const line = buildLine(
+    segment.startsStroke
+      ? removeSlip(points, previousEnd)
+      : [previousEnd, ...points.slice(1)],
+    segment.startsStroke,
+  );
+  if (isWithinRadius(line.drawnPoints, TAP_RADIUS_M)) {
+    return parts;
+  }
+  const openIndex = startsPart ? parts.length : findFirstOpenIndex(parts);
+  const newParts =
+    openIndex < parts.length
+      ? extendParts(parts.slice(openIndex), line, layout)
+      : recognizeParts(line, layout, getEndJunction(lastPart, layout));
+  return parts.slice(0, openIndex).concat(newParts);
+}

@@ -1,0 +1,136 @@
+import type {ArenaLayout} from '../arena/arenaLayout';
+import {findNearestMarker} from '../arena/arenaPosition.worklet';
+import type {Figure, FigureOfKind} from '../figures/types';
+import {getDistance} from '../geometry/point.worklet';
+import {LETTER_RADIUS_M} from './anchors';
+import {compareTemplate} from './compareTemplate';
+import {SKIPPED_CORNER_COST} from './costs';
+import {countSharpCorners} from './sampleLine';
+import {listInnerPauses, type Span} from './span';
+import type {Template} from './types';
+
+/** Per metre and squared metre of offset. It is small, since people draw beside the exact line. */
+const OFFSET_WEIGHT = 0.001;
+
+/** A corner within this many samples of a figure's end is the turn into or out of the figure. */
+const END_TURN_SAMPLE_COUNT = 6;
+
+/** Keeps a rounded corner or a loop of a serpentine from being read as a half circle. */
+const HALF_CIRCLE_COST = 1.2;
+
+/** Separates a circle that overshoots from a circle followed by a part to the next marker. */
+const UNCLOSED_CIRCLE_COST = 2;
+
+/** Scales the errors of a circle, so that an oval is still one. */
+const CIRCLE_ERROR_WEIGHT = 0.6;
+
+/** Scales the errors of a serpentine, in which one uneven loop shifts all the later ones. */
+const SERPENTINE_ERROR_WEIGHT = 0.3;
+
+/** Separates a hesitation inside a figure from a pause between two parts that resemble it. */
+const HESITATION_COST = 0.3;
+
+const COMMON_DIAMETERS_M = [15, 20, 30, 40];
+const COMMON_DEPTH_M = 10;
+
+/** With these two, a less common size wins only when it fits clearly better than a common one. */
+const UNCOMMON_SIZE_COST = 0.15;
+const UNCOMMON_SIZE_ERROR_WEIGHT = 1.25;
+
+function weightBySize(error: number, isCommonSize: boolean): number {
+  return isCommonSize
+    ? error
+    : error * UNCOMMON_SIZE_ERROR_WEIGHT + UNCOMMON_SIZE_COST;
+}
+
+function getCornerCost({line, start, end}: Span): number {
+  const cornerCount = countSharpCorners(
+    line,
+    start.index + END_TURN_SAMPLE_COUNT,
+    end.index - END_TURN_SAMPLE_COUNT,
+  );
+  return cornerCount * SKIPPED_CORNER_COST;
+}
+
+/** Returns whether a pause at the marker opposite the start leaves two half circles. */
+function isPausedHalfway(
+  span: Span,
+  {diameterM}: FigureOfKind<'circle'>,
+  layout: ArenaLayout,
+): boolean {
+  return listInnerPauses(span).some(index => {
+    const sample = span.line.samples[index];
+    const marker = findNearestMarker(sample, layout);
+    return (
+      getDistance(span.start.position, marker) === diameterM &&
+      getDistance(sample, marker) <= LETTER_RADIUS_M
+    );
+  });
+}
+
+function getCircleCost(
+  span: Span,
+  circle: FigureOfKind<'circle'>,
+  error: number,
+  layout: ArenaLayout,
+): number {
+  if (isPausedHalfway(span, circle, layout)) {
+    return Infinity;
+  }
+  const isClosed =
+    getDistance(span.start.position, span.end.position) <= LETTER_RADIUS_M;
+  return (
+    weightBySize(
+      error * CIRCLE_ERROR_WEIGHT,
+      COMMON_DIAMETERS_M.includes(circle.diameterM),
+    ) + (isClosed ? 0 : UNCLOSED_CIRCLE_COST)
+  );
+}
+
+function getFigureCost(
+  span: Span,
+  figure: Figure,
+  error: number,
+  layout: ArenaLayout,
+): number {
+  switch (figure.kind) {
+    case 'line':
+      return error + getCornerCost(span);
+    case 'deviation':
+      return (
+        weightBySize(error, figure.depthM === COMMON_DEPTH_M) +
+        getCornerCost(span)
+      );
+    case 'halfCircle':
+      return error + HALF_CIRCLE_COST + getCornerCost(span);
+    case 'circle':
+      return getCircleCost(span, figure, error, layout) + getCornerCost(span);
+    // Tight turns are part of a serpentine and of the track.
+    case 'serpentine':
+      return error * SERPENTINE_ERROR_WEIGHT;
+    case 'track':
+      return error;
+  }
+}
+
+/** Returns the cost of reading `span` as `template`, or Infinity. */
+export function getTemplateCost(
+  span: Span,
+  template: Template,
+  layout: ArenaLayout,
+): number {
+  const errors = compareTemplate(
+    span.line,
+    span.start.index,
+    span.end.index,
+    template,
+  );
+  if (!errors) {
+    return Infinity;
+  }
+  const error = errors.shapeError + OFFSET_WEIGHT * errors.positionError;
+  return (
+    getFigureCost(span, template.figure, error, layout) +
+    HESITATION_COST * listInnerPauses(span).length
+  );
+}
