@@ -210,7 +210,11 @@ module.exports = {
     },
     {
       files: ['src/**'],
-      excludedFiles: [...TEST_FILES, 'src/theme/**'],
+      excludedFiles: [
+        ...TEST_FILES,
+        'src/theme/**',
+        'src/domain/steps/pens.ts',
+      ],
       rules: {'no-restricted-syntax': ['error', ...COLOR_RESTRICTIONS]},
     },
     {

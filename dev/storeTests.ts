@@ -17,7 +17,7 @@ export async function storeTests(
   await Promise.all(
     tests.map(test =>
       writeTestChange(recordStore, {
-        summary: buildSummary(test, test.updatedAt),
+        summary: buildSummary(test, [], test.updatedAt),
         steps: test.steps,
       }),
     ),

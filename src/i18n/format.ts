@@ -1,7 +1,10 @@
 import dayjs from 'dayjs';
 
 import {ARENA_LAYOUTS, type ArenaSize} from 'domain/arena/arenaLayout';
-import type {StepContent} from 'domain/dressageTest/types';
+import {
+  DRAWING_PROBLEM_LIMITS,
+  type DrawingProblem,
+} from 'domain/drawing/drawing';
 import {
   STEP_PROBLEM_LIMITS,
   type StepProblem,
@@ -40,6 +43,12 @@ export function formatStepProblem(problem: StepProblem): string {
   });
 }
 
+export function formatDrawingProblem(problem: DrawingProblem): string {
+  return translate(`steps.drawingProblem.${problem}`, {
+    limit: DRAWING_PROBLEM_LIMITS[problem],
+  });
+}
+
 /** Formats as m:ss. */
 export function formatDuration(durationS: number): string {
   const wholeSeconds = Math.round(durationS);
@@ -61,17 +70,4 @@ export function formatLastStudied(
   return dayCount <= MAX_RELATIVE_DAYS
     ? translate('tests.studied.daysAgo', {count: dayCount})
     : translate('tests.studied.onDate', {date: studyDay.format('D MMM YYYY')});
-}
-
-/** What a screen reader says for a step. */
-export function formatStepLabel(
-  {markers, gait, text}: StepContent,
-  number: number,
-): string {
-  return [
-    translate('steps.number', {number}),
-    formatMarkers(markers),
-    translate(`steps.gait.${gait}`),
-    text,
-  ].join(', ');
 }

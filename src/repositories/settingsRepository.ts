@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {GROUPINGS} from 'domain/drawing/drawing';
 import {PLAYBACK_SPEEDS} from 'domain/playback/types';
 import {QUIZ_MODES} from 'domain/study/types';
 
@@ -9,6 +10,7 @@ import type {RecordStore} from './RecordStore';
 /** A missing or invalid setting takes the value in `catch`. */
 const settingsSchema = z.object({
   playbackSpeed: z.literal(PLAYBACK_SPEEDS).catch(1),
+  grouping: z.enum(GROUPINGS).catch('corners'),
   snapsToFigures: z.boolean().catch(false),
   showsDrawingCue: z.boolean().catch(true),
   showsTextCue: z.boolean().catch(true),

@@ -1,9 +1,7 @@
-import type {Stroke} from 'domain/drawing/types';
+import {EMPTY_DRAWING, type Drawing} from 'domain/drawing/drawing';
 import type {TestSummary} from 'domain/dressageTest/testSummary';
-import type {Step} from 'domain/dressageTest/types';
 import {fromStepRecords, toStepRecords} from 'domain/snapshot/stepRecords';
-import {EMPTY_DRAFT} from 'domain/splitDraft/reconcileDraft';
-import type {SplitDraft} from 'domain/splitDraft/types';
+import type {Step} from 'domain/steps/types';
 import type {QuizAttempt} from 'domain/study/types';
 
 import {
@@ -24,10 +22,8 @@ const SUMMARY_KEY_PATTERN = /^test:[^:]+:summary$/;
 /** The parts of a test that load when it is opened. */
 export interface TestBody {
   steps: Step[];
-  /** Drawn but not yet saved as steps. */
-  strokes: Stroke[];
-  splitDraft: SplitDraft;
-  /** Set when the stored strokes or split draft cannot be read. The unreadable part is then empty here. */
+  drawing: Drawing;
+  /** Set when the stored drawing cannot be read. `drawing` is then empty. */
   drawingProblem?: RecordProblem;
 }
 

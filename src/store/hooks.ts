@@ -1,8 +1,9 @@
 import {useDispatch, useSelector, useStore} from 'react-redux';
 
 import type {DressageTest} from 'domain/dressageTest/types';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 
-import {selectTest} from './testSelectors';
+import {selectResolvedSteps, selectTest} from './testSelectors';
 import type {AppDispatch, RootState} from './types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
@@ -12,4 +13,8 @@ export const useAppStore = useStore<RootState>;
 /** The navigator loads the test before it renders a screen that has a `testId`. */
 export function useTest(testId: string): DressageTest {
   return useAppSelector(state => selectTest(state, testId));
+}
+
+export function useResolvedSteps(testId: string): ResolvedStep[] {
+  return useAppSelector(state => selectResolvedSteps(state, testId));
 }

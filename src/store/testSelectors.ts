@@ -1,7 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
 
+import type {Drawing} from 'domain/drawing/drawing';
+import {canUndo} from 'domain/drawing/history';
 import type {TestSummary} from 'domain/dressageTest/testSummary';
 import type {DressageTest} from 'domain/dressageTest/types';
+import {resolveSteps, type ResolvedStep} from 'domain/steps/resolveSteps';
 import type {TestBody} from 'repositories/testRepository';
 
 import type {RootState} from './types';
@@ -33,4 +36,22 @@ export const selectTest = createSelector(
     (state: RootState, testId: string) => selectTestBody(state, testId).steps,
   ],
   (summary, steps): DressageTest => ({...summary, steps}),
+);
+
+export const selectResolvedSteps = createSelector(
+  [
+    (state: RootState, testId: string) => selectTestBody(state, testId).steps,
+    (state: RootState, testId: string) => selectTest(state, testId).arenaSize,
+  ],
+  (steps, arenaSize): ResolvedStep[] => resolveSteps(steps, arenaSize),
+);
+
+/** A new drawing starts with the grouping that the user chose last. */
+export const selectDrawing = createSelector(
+  [
+    (state: RootState, testId: string) => selectTestBody(state, testId).drawing,
+    (state: RootState) => state.settings.grouping,
+  ],
+  (drawing, grouping): Drawing =>
+    canUndo(drawing) ? drawing : {...drawing, grouping},
 );

@@ -1,22 +1,16 @@
-import type {ArenaSize} from 'domain/arena/arenaLayout';
-import type {Stroke} from 'domain/drawing/types';
+import {EMPTY_DRAWING, type Drawing} from 'domain/drawing/drawing';
+import {mapDrawingToArena} from 'domain/drawing/mapDrawingToArena';
 import {changeArenaSize} from 'domain/dressageTest/changeArenaSize';
 import {createTest, type TestContent} from 'domain/dressageTest/createTest';
-import {createStep, insertSteps} from 'domain/dressageTest/editSteps';
+import {insertSteps} from 'domain/dressageTest/editSteps';
 import {
   recordQuizScore,
   recordStepReview,
 } from 'domain/dressageTest/recordStudy';
 import {getUniqueName, normalizeDetails} from 'domain/dressageTest/testDetails';
 import {buildSummary} from 'domain/dressageTest/testSummary';
-import type {
-  DressageTest,
-  StepContent,
-  TestDetails,
-} from 'domain/dressageTest/types';
-import {mapDrawingToArena} from 'domain/splitDraft/mapDrawingToArena';
-import type {SuggestText} from 'domain/steps/types';
-import {EMPTY_DRAFT} from 'domain/splitDraft/reconcileDraft';
+import type {DressageTest, TestDetails} from 'domain/dressageTest/types';
+import type {Step} from 'domain/steps/types';
 import type {QuizAttempt} from 'domain/study/types';
 import type {TestBody, TestChange} from 'repositories/testRepository';
 
@@ -24,8 +18,6 @@ import {openTest} from './loadThunks';
 import {selectSummaries, selectTest, selectTestBody} from './testSelectors';
 import {testChanged} from './testsSlice';
 import type {AppThunk} from './types';
-
-type DrawingChange = Pick<TestChange, 'strokes' | 'splitDraft'>;
 
 function getTimestamp(): string {
   return new Date().toISOString();
@@ -37,13 +29,13 @@ function saveTest(
   otherRecords?: Omit<TestChange, 'summary' | 'steps'>,
 ): AppThunk {
   return (dispatch, getState) => {
-    const haveStepsChanged =
-      test.steps !== getState().tests.bodies[test.id]?.steps;
+    const body: TestBody | undefined = getState().tests.bodies[test.id];
+    const drawing = otherRecords?.drawing ?? body?.drawing ?? EMPTY_DRAWING;
     dispatch(
       testChanged({
         ...otherRecords,
-        summary: buildSummary(test, getTimestamp()),
-        steps: haveStepsChanged ? test.steps : undefined,
+        summary: buildSummary(test, drawing.steps, getTimestamp()),
+        steps: test.steps === body?.steps ? undefined : test.steps,
       }),
     );
   };
@@ -53,7 +45,7 @@ function saveTest(
 export function editTest(
   testId: string,
   edit: (test: DressageTest) => DressageTest,
-  drawingChange?: DrawingChange,
+  drawing?: Drawing,
 ): AppThunk {
   return (dispatch, getState) => {
     const test = selectTest(getState(), testId);
@@ -64,21 +56,21 @@ export function editTest(
         editedTest.updatedAt === test.updatedAt
           ? getTimestamp()
           : editedTest.updatedAt;
-      dispatch(saveTest({...editedTest, updatedAt}, drawingChange));
+      dispatch(saveTest({...editedTest, updatedAt}, {drawing}));
     }
   };
 }
 
 export function addTest(
   details: TestDetails,
-  strokes?: Stroke[],
+  drawing?: Drawing,
 ): AppThunk<DressageTest> {
   return dispatch => {
     const test = createTest(
       {...normalizeDetails(details), steps: []},
       getTimestamp(),
     );
-    dispatch(saveTest(test, {strokes}));
+    dispatch(saveTest(test, {drawing}));
     return test;
   };
 }
@@ -86,7 +78,7 @@ export function addTest(
 /** Adds a duplicate or an import, under a name that no other test has. */
 export function addTestCopy(
   content: TestContent,
-  drawing?: DrawingChange,
+  drawing?: Drawing,
 ): AppThunk<DressageTest> {
   return (dispatch, getState) => {
     const takenNames = selectSummaries(getState()).map(summary => summary.name);
@@ -94,7 +86,7 @@ export function addTestCopy(
       {...content, name: getUniqueName(content.name, takenNames)},
       getTimestamp(),
     );
-    dispatch(saveTest(test, drawing));
+    dispatch(saveTest(test, {drawing}));
     return test;
   };
 }
@@ -108,35 +100,18 @@ export function duplicateTest(
     if (problem) {
       return undefined;
     }
-    const {strokes, splitDraft} = selectTestBody(getState(), testId);
+    const {drawing} = selectTestBody(getState(), testId);
     return dispatch(
       addTestCopy(
         {...selectTest(getState(), testId), importedFromCode: undefined},
-        {strokes, splitDraft},
+        drawing,
       ),
     );
   };
 }
 
-/** An unreadable record is empty in `body`, and is left untouched. */
-function mapReadableDrawing(
-  body: TestBody,
-  fromSize: ArenaSize,
-  toSize: ArenaSize,
-): DrawingChange {
-  const drawing = mapDrawingToArena(body, fromSize, toSize);
-  if (!body.drawingProblem) {
-    return drawing;
-  }
-  return drawing.strokes.length > 0 ? {strokes: drawing.strokes} : {};
-}
-
-/** Every marker of the test must exist in `details.arenaSize`: see `findBlockingSteps`. */
-export function saveDetails(
-  testId: string,
-  details: TestDetails,
-  suggestText: SuggestText,
-): AppThunk {
+/** No step may need editing for `details.arenaSize`: see `findBlockingSteps`. */
+export function saveDetails(testId: string, details: TestDetails): AppThunk {
   return (dispatch, getState) => {
     const test = selectTest(getState(), testId);
     const {name, notes, arenaSize} = normalizeDetails(details);
@@ -147,38 +122,31 @@ export function saveDetails(
     ) {
       return;
     }
-    const body = selectTestBody(getState(), testId);
-    const drawingChange =
-      arenaSize === test.arenaSize
-        ? undefined
-        : mapReadableDrawing(body, test.arenaSize, arenaSize);
+    const {drawing, drawingProblem} = selectTestBody(getState(), testId);
     dispatch(
       editTest(
         testId,
-        () => ({...changeArenaSize(test, arenaSize, suggestText), name, notes}),
-        drawingChange,
+        () => ({...changeArenaSize(test, arenaSize), name, notes}),
+        // An unreadable record is left untouched.
+        drawingProblem
+          ? undefined
+          : mapDrawingToArena(drawing, test.arenaSize, arenaSize),
       ),
     );
   };
 }
 
-export function saveDrawing(
-  testId: string,
-  drawingChange: DrawingChange,
-): AppThunk {
+export function saveDrawing(testId: string, drawing: Drawing): AppThunk {
   return (dispatch, getState) =>
-    dispatch(saveTest(selectTest(getState(), testId), drawingChange));
+    dispatch(saveTest(selectTest(getState(), testId), {drawing}));
 }
 
 /** Appends `steps` and empties the drawing that they came from. */
-export function saveDrawingAsSteps(
-  testId: string,
-  steps: StepContent[],
-): AppThunk {
+export function saveDrawingAsSteps(testId: string, steps: Step[]): AppThunk {
   return editTest(
     testId,
-    test => insertSteps(test, test.steps.length, steps.map(createStep)),
-    {strokes: [], splitDraft: EMPTY_DRAFT},
+    test => insertSteps(test, test.steps.length, steps),
+    EMPTY_DRAWING,
   );
 }
 

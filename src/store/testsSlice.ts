@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
+import {EMPTY_DRAWING} from 'domain/drawing/drawing';
 import type {TestSummary} from 'domain/dressageTest/testSummary';
-import {EMPTY_DRAFT} from 'domain/splitDraft/reconcileDraft';
 import type {RecordProblem} from 'repositories/recordFormat';
 import type {
   SummaryList,
@@ -24,7 +24,7 @@ const initialState: TestsState = {
   bodies: {},
 };
 
-const EMPTY_BODY: TestBody = {steps: [], strokes: [], splitDraft: EMPTY_DRAFT};
+const EMPTY_BODY: TestBody = {steps: [], drawing: EMPTY_DRAWING};
 
 export const testsSlice = createSlice({
   name: 'tests',
@@ -49,14 +49,13 @@ export const testsSlice = createSlice({
       }
     },
     testChanged(state, {payload}: PayloadAction<TestChange>) {
-      const {summary, steps, strokes, splitDraft} = payload;
+      const {summary, steps, drawing} = payload;
       const body = state.bodies[summary.id] ?? EMPTY_BODY;
       state.summaries[summary.id] = summary;
       state.bodies[summary.id] = {
         steps: steps ?? body.steps,
-        strokes: strokes ?? body.strokes,
-        splitDraft: splitDraft ?? body.splitDraft,
-        drawingProblem: strokes && splitDraft ? undefined : body.drawingProblem,
+        drawing: drawing ?? body.drawing,
+        drawingProblem: drawing ? undefined : body.drawingProblem,
       };
     },
     testDeleted(state, {payload: testId}: PayloadAction<string>) {

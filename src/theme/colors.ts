@@ -41,12 +41,3 @@ export const colors = {
 };
 
 export type ColorName = keyof typeof colors;
-
-export const strokeColors = {
-  red: '#C91D24',
-  blue: '#1459B8',
-  green: '#17703A',
-  purple: '#7A2EA0',
-  orange: '#B04E00',
-  black: '#1B1B1F',
-};

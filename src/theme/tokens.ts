@@ -1,10 +1,8 @@
-import type {LineStyle} from 'domain/path/types';
-
-import {colors, strokeColors} from './colors';
+import {colors} from './colors';
 
 export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
 
-export const radius = {control: 12, card: 18, panel: 24, round: 999};
+export const radius = {symbol: 2, control: 12, card: 18, panel: 24, round: 999};
 
 export const sizes = {
   touchTarget: 44,
@@ -12,6 +10,8 @@ export const sizes = {
   mainButton: 54,
   icon: 22,
   smallIcon: 18,
+  stopSymbol: 11,
+  penSample: {width: 30, height: 12},
   /** The width of a single column of content on a tablet. */
   column: 600,
   sidePane: 330,
@@ -46,9 +46,4 @@ export const textVariants = {
   heading: {fontFamily: fontFamilies.extraBold, fontSize: 18, lineHeight: 24},
   title: {fontFamily: fontFamilies.extraBold, fontSize: 22, lineHeight: 30},
   display: {fontFamily: fontFamilies.extraBold, fontSize: 28, lineHeight: 38},
-};
-
-export const defaultLineStyle: LineStyle = {
-  color: strokeColors.red,
-  dash: 'solid',
 };

@@ -1,15 +1,17 @@
 import type {ArenaSize} from 'domain/arena/arenaLayout';
-import type {Sample, Stroke} from 'domain/drawing/types';
+import {EMPTY_DRAWING, type Drawing} from 'domain/drawing/drawing';
+import {drawSegment} from 'domain/drawing/drawSegment';
+import type {Sample} from 'domain/drawing/types';
 import {createTest} from 'domain/dressageTest/createTest';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {roundPoint} from 'domain/geometry/point.worklet';
-import {strokeColors} from 'theme/colors';
+import {cutAtPauses} from 'domain/split/cutAtPauses';
+import {divideTappedRoute, getPartLine} from 'domain/steps/partLine';
+import {isTravel} from 'domain/steps/parts';
+import {resolveSteps} from 'domain/steps/resolveSteps';
 
-import {
-  buildSteps,
-  SAMPLE_TESTS,
-  type StepOutline,
-} from '../../dev/sampleTests';
+import {buildSteps, type StepOutline} from '../../dev/buildSteps';
+import {SAMPLE_TESTS} from '../../dev/sampleTests';
 import {traceLines} from './traceLines';
 
 export {buildSteps};
@@ -29,7 +31,7 @@ export function buildDressageTest({
   const arenaSize = overrides.arenaSize ?? 'large';
   return {
     ...createTest(
-      {name: 'Level 1 Test A', arenaSize, steps: buildSteps(steps, arenaSize)},
+      {name: 'Level 1 Test A', arenaSize, steps: buildSteps(steps)},
       CREATED_AT,
     ),
     ...overrides,
@@ -60,8 +62,8 @@ export function buildSamples(
   outlines: StepOutline[],
   arenaSize: ArenaSize = 'large',
 ): Sample[] {
-  const lines = buildSteps(outlines, arenaSize).map(
-    ({path}) => path?.points ?? [],
+  const lines = buildSteps(outlines).map(step =>
+    resolveSteps([step], arenaSize)[0].parts.flatMap(part => part.points),
   );
   return traceLines(lines, SAMPLING).map(sample => ({
     ...sample,
@@ -69,23 +71,43 @@ export function buildSamples(
   }));
 }
 
-export function buildStroke(
+/** Returns `drawing` after one more stroke along `outlines`, with a pause after each. */
+export function addStroke(
+  drawing: Drawing,
   outlines: StepOutline[],
   arenaSize: ArenaSize = 'large',
-): Stroke {
-  return {
-    points: buildSamples(outlines, arenaSize),
-    color: strokeColors.red,
-    dash: 'solid',
-  };
+): Drawing {
+  return cutAtPauses({points: buildSamples(outlines, arenaSize)}).reduce(
+    (result, segment) =>
+      drawSegment(result, segment, {arenaSize, previousSteps: []}).drawing,
+    drawing,
+  );
+}
+
+/** Draws each of `outlines` as its own stroke. */
+export function buildDrawing(
+  outlines: StepOutline[],
+  arenaSize: ArenaSize = 'large',
+  drawing = EMPTY_DRAWING,
+): Drawing {
+  return outlines.reduce(
+    (result, outline) => addStroke(result, [outline], arenaSize),
+    drawing,
+  );
 }
 
 export function markPathsAsDrawn(test: DressageTest): DressageTest {
+  const markAsDrawn = part =>
+    isTravel(part)
+      ? {...part, drawnPoints: getPartLine(part, test.arenaSize)}
+      : part;
   return {
     ...test,
     steps: test.steps.map(step => ({
       ...step,
-      path: step.path && {...step.path, source: 'drawn'},
+      parts: step.parts
+        .flatMap(part => divideTappedRoute(part, test.arenaSize))
+        .map(markAsDrawn),
     })),
   };
 }

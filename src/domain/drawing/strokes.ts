@@ -4,7 +4,7 @@ import {getDistance} from '../geometry/point.worklet';
 import {getCumulativeDistances} from '../geometry/polyline';
 import {findIntervalIndex} from '../geometry/polyline.worklet';
 import type {Line} from '../path/types';
-import {memoizeByReference} from '../memoizeByReference';
+import {weakMapMemoize} from 'reselect';
 import {findPauseIndices} from './pauses.worklet';
 import type {Stroke} from './types';
 
@@ -39,7 +39,7 @@ export function cutAtIndices(stroke: Stroke, indices: number[]): Stroke[] {
 }
 
 /** Returns the parts of `stroke` between its pauses. */
-export const listStrokeParts = memoizeByReference((stroke: Stroke): Stroke[] =>
+export const listStrokeParts = weakMapMemoize((stroke: Stroke): Stroke[] =>
   cutAtIndices(stroke, findPauseIndices(stroke.points, stroke.zoomScale)),
 );
 
@@ -55,7 +55,7 @@ function cutAtFadingLength(part: Stroke): Stroke[] {
 }
 
 /** Returns the lines of `stroke` that fade one by one, so that a stroke without pauses fades too. */
-export const listFadingLines = memoizeByReference((stroke: Stroke): Line[] =>
+export const listFadingLines = weakMapMemoize((stroke: Stroke): Line[] =>
   listStrokeParts(stroke).flatMap(cutAtFadingLength),
 );
 

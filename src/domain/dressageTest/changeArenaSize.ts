@@ -1,96 +1,89 @@
 import {ARENA_LAYOUTS, hasMarker, type ArenaSize} from '../arena/arenaLayout';
-import {mapToArena} from '../arena/mapToArena';
-import type {Path} from '../path/types';
-import {adaptFigure} from '../steps/chooseFigure';
-import {buildStepPath} from '../steps/stepPath';
-import type {StepContext, SuggestText} from '../steps/types';
-import {getStepContext} from './getStepContext';
-import type {DressageTest, Step} from './types';
+import {fitsArena, mapPartToArena} from '../editing/mapPartToArena';
+import {isCurvedFigure, type CurvedFigure} from '../figures/figureParameters';
+import type {Step} from '../steps/types';
+import {resolveSteps, type ResolvedStep} from '../steps/resolveSteps';
+import type {DressageTest} from './types';
 
+/** With neither missing letters nor unfitting figures, the step is only drawn beyond the new arena's length. */
 export interface BlockingStep {
-  step: Step;
+  step: ResolvedStep;
   stepIndex: number;
-  /** Empty when the step blocks the change only by being drawn beyond the new arena's length. */
   missingLetters: string[];
+  /** The figures that do not fit the new arena at their size. */
+  unfittingFigures: CurvedFigure[];
+}
+
+function listUnfittingFigures(
+  {parts}: Step,
+  fromSize: ArenaSize,
+  toSize: ArenaSize,
+): CurvedFigure[] {
+  return parts
+    .filter(part => fitsArena(part, fromSize))
+    .map(part => mapPartToArena(part, fromSize, toSize))
+    .filter(part => !fitsArena(part, toSize))
+    .map(part => part.figure)
+    .filter(isCurvedFigure);
+}
+
+/** Returns whether shrinking the drawing is not enough for `blockingStep`. */
+export function needsEditing({
+  missingLetters,
+  unfittingFigures,
+}: BlockingStep): boolean {
+  return missingLetters.length > 0 || unfittingFigures.length > 0;
 }
 
 export function findBlockingSteps(
   test: DressageTest,
   arenaSize: ArenaSize,
 ): BlockingStep[] {
-  const layout = ARENA_LAYOUTS[arenaSize];
-  return test.steps.flatMap((step, stepIndex) => {
-    const missingLetters = [...new Set(step.markers)].filter(
-      letter => !hasMarker(letter, layout),
-    );
-    const isDrawnBeyond =
-      step.path?.source === 'drawn' &&
-      step.path.points.some(point => point.y > layout.lengthM);
-    return missingLetters.length > 0 || isDrawnBeyond
-      ? [{step, stepIndex, missingLetters}]
-      : [];
-  });
-}
-
-export function hasMissingLetters(blockingSteps: BlockingStep[]): boolean {
-  return blockingSteps.some(({missingLetters}) => missingLetters.length > 0);
-}
-
-/** Scales `path` to the arena of `context`, and keeps its figure where that fits `markers`. */
-export function mapPathToArena(
-  path: Path,
-  markers: string[],
-  fromSize: ArenaSize,
-  context: StepContext,
-): Path {
-  return {
-    points: mapToArena(path.points, fromSize, context.arenaSize),
-    source: 'drawn',
-    figure: adaptFigure(path.figure, markers, context),
-  };
-}
-
-function convertPath(
-  {markers, gait, path}: Step,
-  fromSize: ArenaSize,
-  context: StepContext,
-): Path | undefined {
-  if (path?.source === 'drawn') {
-    return mapPathToArena(path, markers, fromSize, context);
+  if (arenaSize === test.arenaSize) {
+    return [];
   }
-  const figure = adaptFigure(path?.figure, markers, context);
-  const isFigureLost = path?.figure !== undefined && figure === undefined;
-  return isFigureLost
-    ? mapPathToArena(path, markers, fromSize, context)
-    : buildStepPath({markers, gait, figure}, context);
+  const layout = ARENA_LAYOUTS[arenaSize];
+  const isDrawnBeyond = ({parts}: Step): boolean =>
+    parts.some(part => part.drawnPoints?.some(({y}) => y > layout.lengthM));
+  return resolveSteps(test.steps, test.arenaSize)
+    .map((step, stepIndex) => {
+      const missingLetters = [...new Set(step.markers)].filter(
+        letter => !hasMarker(letter, layout),
+      );
+      const unfittingFigures =
+        missingLetters.length > 0
+          ? []
+          : listUnfittingFigures(
+              test.steps[stepIndex],
+              test.arenaSize,
+              arenaSize,
+            );
+      return {step, stepIndex, missingLetters, unfittingFigures};
+    })
+    .filter(
+      entry =>
+        needsEditing(entry) || isDrawnBeyond(test.steps[entry.stepIndex]),
+    );
 }
 
-/**
- * Rebuilds generated paths and suggested texts, since a figure may change size, and maps drawn paths.
- * Every marker of `test` must exist in the new arena.
- */
+/** Maps drawn lines and ends between letters. No blocking step of `test` may need editing. */
 export function changeArenaSize(
   test: DressageTest,
   arenaSize: ArenaSize,
-  suggestText: SuggestText,
 ): DressageTest {
   if (arenaSize === test.arenaSize) {
     return test;
   }
-  if (hasMissingLetters(findBlockingSteps(test, arenaSize))) {
+  if (findBlockingSteps(test, arenaSize).some(needsEditing)) {
     throw new RangeError(
-      `test ${test.id} has a marker that is not in the ${arenaSize} arena`,
+      `test ${test.id} has a marker or a figure that does not fit the ${arenaSize} arena`,
     );
   }
-  const steps: Step[] = [];
-  test.steps.forEach((step, index) => {
-    const context = {arenaSize, previousSteps: steps};
-    const newStep = {...step, path: convertPath(step, test.arenaSize, context)};
-    const isSuggested =
-      step.text === suggestText(step, getStepContext(test, index));
-    steps.push(
-      isSuggested ? {...newStep, text: suggestText(newStep, context)} : newStep,
-    );
-  });
+  const steps = test.steps.map(step => ({
+    ...step,
+    parts: step.parts.map(part =>
+      mapPartToArena(part, test.arenaSize, arenaSize),
+    ),
+  }));
   return {...test, arenaSize, steps};
 }

@@ -1,8 +1,9 @@
 import {v4 as generateId} from 'uuid';
 
-import {createStep} from './editSteps';
+import {createStep} from '../steps/parts';
+import type {StepContent} from '../steps/types';
 import {getNextStage} from './getNextStage';
-import type {DressageTest, StepContent, TestDetails} from './types';
+import type {DressageTest, TestDetails} from './types';
 
 export interface TestContent extends TestDetails {
   steps: StepContent[];

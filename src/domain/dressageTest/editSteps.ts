@@ -1,19 +1,10 @@
 import isEqual from 'fast-deep-equal';
-import {v4 as generateId} from 'uuid';
 
-import {MAX_STEPS_PER_TEST} from '../limits';
-import {findFirstStepProblem, trimStep} from '../steps/findStepProblems';
-import {alignReinBacks} from '../steps/stepPath';
+import {finishSteps} from '../editing/finishSteps';
+import {findTestProblem} from '../steps/findStepProblems';
+import type {Step} from '../steps/types';
 import {getNextStage} from './getNextStage';
-import type {DressageTest, Step, StepContent} from './types';
-
-export function createStep(content: StepContent): Step {
-  return {...content, id: generateId()};
-}
-
-export function canAddSteps(test: DressageTest, stepCount: number): boolean {
-  return test.steps.length + stepCount <= MAX_STEPS_PER_TEST;
-}
+import type {DressageTest} from './types';
 
 export function getStepIndex(test: DressageTest, stepId: string): number {
   const stepIndex = test.steps.findIndex(step => step.id === stepId);
@@ -46,7 +37,7 @@ function setSteps(test: DressageTest, steps: Step[]): DressageTest {
   }
   const editedTest = {
     ...test,
-    steps: alignReinBacks(steps, test.arenaSize),
+    steps,
     reviewedStepIds: [],
     lastScorePct: undefined,
   };
@@ -55,7 +46,7 @@ function setSteps(test: DressageTest, steps: Step[]): DressageTest {
 
 /**
  * Replaces `removeCount` steps from `startIndex` with `newSteps`. Throws on a result that storage
- * could not read back, so callers check `findStepProblems` and `canAddSteps` first.
+ * could not read back, so callers check `findTestProblem` first.
  */
 export function spliceSteps(
   test: DressageTest,
@@ -63,19 +54,18 @@ export function spliceSteps(
   removeCount: number,
   newSteps: Step[],
 ): DressageTest {
-  const problem = canAddSteps(test, newSteps.length - removeCount)
-    ? newSteps.map(findFirstStepProblem).find(Boolean)
-    : 'tooManySteps';
+  const steps = test.steps.toSpliced(
+    startIndex,
+    removeCount,
+    ...finishSteps(newSteps, test.steps.slice(0, startIndex)),
+  );
+  const problem = findTestProblem(steps);
   if (problem) {
     throw new RangeError(
       `newSteps at startIndex ${startIndex} are invalid: ${problem}`,
     );
   }
-  return setSteps(test, [
-    ...test.steps.slice(0, startIndex),
-    ...newSteps.map(trimStep),
-    ...test.steps.slice(startIndex + removeCount),
-  ]);
+  return setSteps(test, steps);
 }
 
 export function insertSteps(

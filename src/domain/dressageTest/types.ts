@@ -1,34 +1,8 @@
 import type {ArenaSize} from '../arena/arenaLayout';
-import type {LineStyle, Path} from '../path/types';
-
-export const GAITS = [
-  'walk',
-  'workingTrot',
-  'collectedTrot',
-  'mediumTrot',
-  'extendedTrot',
-  'halt',
-  'reinBack',
-  'other',
-] as const;
-export type Gait = (typeof GAITS)[number];
+import type {Step} from '../steps/types';
 
 export const STAGES = ['draft', 'written', 'reviewed', 'learned'] as const;
 export type Stage = (typeof STAGES)[number];
-
-/** The fields of a step that the user edits. */
-export interface StepContent extends LineStyle {
-  text: string;
-  gait: Gait;
-  markers: string[];
-  notes?: string;
-  /** Absent when the step does not travel, such as a halt at one marker. */
-  path?: Path;
-}
-
-export interface Step extends StepContent {
-  id: string;
-}
 
 /** The fields of a test that the user edits. */
 export interface TestDetails {

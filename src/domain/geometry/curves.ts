@@ -54,19 +54,11 @@ export function getVertexAngle(
   return getTurnAngle(getHeading(previous, vertex), getHeading(vertex, next));
 }
 
-/** Returns the turn angle at `vertices[index]`, or 0 when that vertex is not rounded. */
-function getRoundedAngle(vertices: Point[], index: number): number {
-  if (index === 0 || index === vertices.length - 1) {
-    return 0;
-  }
-  const angle = getVertexAngle(
-    vertices[index - 1],
-    vertices[index],
-    vertices[index + 1],
-  );
+/** Returns how far before its vertex the arc of a turn by `angle` starts, or 0 when it is not rounded. */
+export function getTangentLength(angle: number): number {
   const magnitude = Math.abs(angle);
   return magnitude > MIN_ROUNDED_ANGLE && magnitude < MAX_ROUNDED_ANGLE
-    ? angle
+    ? CORNER_RADIUS_M * Math.tan(magnitude / 2)
     : 0;
 }
 
@@ -75,12 +67,14 @@ function getRoundedAngle(vertices: Point[], index: number): number {
  * Consecutive `vertices` are distinct.
  */
 export function roundCorners(vertices: Point[]): Point[] {
-  const angles = vertices.map((_, index) => getRoundedAngle(vertices, index));
-  const tangentLengthsM = angles.map(
-    angle => CORNER_RADIUS_M * Math.tan(Math.abs(angle) / 2),
+  const angles = vertices.map((vertex, index) =>
+    index === 0 || index === vertices.length - 1
+      ? 0
+      : getVertexAngle(vertices[index - 1], vertex, vertices[index + 1]),
   );
+  const tangentLengthsM = angles.map(getTangentLength);
   return vertices.flatMap((vertex, index) => {
-    if (angles[index] === 0) {
+    if (tangentLengthsM[index] === 0) {
       return [vertex];
     }
     const legScales = [index - 1, index + 1].map(

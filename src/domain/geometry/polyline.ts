@@ -102,3 +102,9 @@ export function getEndHeading(points: Point[]): number | undefined {
   }
   return heading;
 }
+
+/** Returns the heading at the start of `points`, or undefined when their length is zero. */
+export function getStartHeading(points: Point[]): number | undefined {
+  const reverseHeading = getEndHeading(points.toReversed());
+  return reverseHeading === undefined ? undefined : reverseHeading + Math.PI;
+}

@@ -4,13 +4,13 @@ import {
   type ArenaLayout,
   type ArenaSize,
 } from '../arena/arenaLayout';
-import {clampToArena} from '../arena/arenaPosition.worklet';
 import {buildFigure} from '../figures/buildFigure';
 import {listRouteVertices, projectOntoTrack} from '../figures/track';
 import type {Figure} from '../figures/types';
 import {roundCorners} from '../geometry/curves';
-import {roundPoint, type Point} from '../geometry/point.worklet';
+import type {Point} from '../geometry/point.worklet';
 import {removeRepeatedPoints} from '../geometry/removeRepeatedPoints';
+import {clampPath} from './clampPath';
 
 /** The true positions of ends that lie between letters. Each replaces the marker at its end. */
 export interface PathEnds {
@@ -66,7 +66,5 @@ export function buildMarkerPath(
     ends.startPoint || ends.endPoint
       ? buildBetweenEnds(positions, layout, figure, ends)
       : buildFigure(positions, layout, figure);
-  return removeRepeatedPoints(
-    points.map(point => roundPoint(clampToArena(point, layout))),
-  );
+  return clampPath(points, arenaSize);
 }

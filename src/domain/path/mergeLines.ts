@@ -1,4 +1,5 @@
-import {memoizeByReference} from '../memoizeByReference';
+import {weakMapMemoize} from 'reselect';
+
 import {formatPathData} from './pathData.worklet';
 import type {Line, LineStyle} from './types';
 
@@ -7,7 +8,7 @@ export interface MergedLine extends LineStyle {
   pathData: string;
 }
 
-const getPathData = memoizeByReference(formatPathData);
+const getPathData = weakMapMemoize(formatPathData);
 
 /** Merges `lines` by style, so that the number of SVG elements does not grow with a test's length. */
 export function mergeLines(lines: Line[]): MergedLine[] {

@@ -1,9 +1,10 @@
+import {weakMapMemoize} from 'reselect';
+
 import type {ArenaLayout} from '../arena/arenaLayout';
 import {clampToArena} from '../arena/arenaPosition.worklet';
 import {getDistance, movePoint, type Point} from '../geometry/point.worklet';
 import {getCumulativeDistances} from '../geometry/polyline';
 import {getPointAtDistance} from '../geometry/polyline.worklet';
-import {memoizeByReference} from '../memoizeByReference';
 
 /** Positions along a path, in order of preference. */
 const CANDIDATE_FRACTIONS = [0.4, 0.55, 0.25, 0.85, 0.12];
@@ -18,7 +19,7 @@ export interface PathLabel {
   point: Point;
 }
 
-const listCandidates = memoizeByReference((points: Point[]): Point[] => {
+const listCandidates = weakMapMemoize((points: Point[]): Point[] => {
   const distancesM = getCumulativeDistances(points);
   return CANDIDATE_FRACTIONS.map(fraction =>
     getPointAtDistance(

@@ -1,4 +1,3 @@
-import type {Figure} from '../figures/types';
 import type {Point} from '../geometry/point.worklet';
 
 export const DASHES = ['solid', 'dashed', 'dotted'] as const;
@@ -12,14 +11,7 @@ export interface LineStyle {
   dash: Dash;
 }
 
-export interface Path {
-  points: Point[];
-  source: (typeof PATH_SOURCES)[number];
-  /** The figure that generated `points`, or that a drawn path was recognised as. */
-  figure?: Figure;
-}
-
-/** Anything drawn on the arena: a step's path or a part of a stroke. */
+/** Anything drawn on the arena: a part of a step or of a stroke. */
 export interface Line extends LineStyle {
   points: Point[];
 }

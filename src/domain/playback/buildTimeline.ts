@@ -1,4 +1,3 @@
-import type {Gait} from '../dressageTest/types';
 import {
   clampNumber,
   getDistance,
@@ -7,6 +6,7 @@ import {
   type Point,
 } from '../geometry/point.worklet';
 import {getPolylineLength, resamplePolyline} from '../geometry/polyline';
+import type {ResolvedPart} from '../steps/resolveParts';
 import type {Timeline} from './types';
 
 const SPEED_M_PER_S = 3;
@@ -19,17 +19,11 @@ const HORSE_LAG_M = 2.5;
 const CARRIAGE_LAG_M = 5;
 const MAX_TURN_ANGLE_PER_M = Math.PI / 6;
 
-/** The pole stops the carriage from folding against the horse. */
+/** The largest angle between the horse and the carriage. */
 const MAX_HITCH_ANGLE = Math.PI / 4;
 
 /** Separates an imprecise join between two paths, crossed without turning, from a drive to another marker. */
 const MIN_STEERED_GAP_M = 6;
-
-/** A step or a part of a stroke. A leg without points holds where the carriage is. */
-interface Leg {
-  points: Point[];
-  gait?: Gait;
-}
 
 interface Keyframe extends Point {
   timeS: number;
@@ -39,7 +33,7 @@ interface Keyframe extends Point {
 
 type Steering = 'forward' | 'backward' | 'none';
 
-function getSteering({gait}: Leg): Steering {
+function getSteering({gait}: ResolvedPart): Steering {
   return gait === 'reinBack' ? 'backward' : 'forward';
 }
 
@@ -96,12 +90,42 @@ function appendTravel(
   }
 }
 
-function buildFirstKeyframe(leg: Leg, restingHeading: number): Keyframe {
-  const samples = resamplePolyline(leg.points, KEYFRAME_SPACING_M);
+function isStationary({points}: ResolvedPart): boolean {
+  return points.length < 2;
+}
+
+/** Groups the parts that form one unbroken line, so that a cut in the line does not change the motion. */
+function groupUnbrokenLines(parts: ResolvedPart[]): ResolvedPart[][] {
+  const groups: ResolvedPart[][] = [];
+  parts.forEach((part, index) => {
+    const previous = parts[index - 1];
+    const continuesLine =
+      index > 0 &&
+      !isStationary(previous) &&
+      !isStationary(part) &&
+      getSteering(previous) === getSteering(part) &&
+      getDistance(
+        previous.points[previous.points.length - 1],
+        part.points[0],
+      ) === 0;
+    if (continuesLine) {
+      groups[groups.length - 1].push(part);
+    } else {
+      groups.push([part]);
+    }
+  });
+  return groups;
+}
+
+function buildFirstKeyframe(group: ResolvedPart[]): Keyframe {
+  const samples = resamplePolyline(
+    group.flatMap(part => part.points),
+    KEYFRAME_SPACING_M,
+  );
   const heading =
     samples.length > 1
-      ? getTargetHeading(samples, 0, getSteering(leg))
-      : restingHeading;
+      ? getTargetHeading(samples, 0, getSteering(group[0]))
+      : group[0].heading;
   return {
     x: samples[0].x,
     y: samples[0].y,
@@ -111,39 +135,35 @@ function buildFirstKeyframe(leg: Leg, restingHeading: number): Keyframe {
   };
 }
 
-/**
- * Returns the motion along `legs`, or undefined when none has a point. The horse faces
- * `restingHeading` when the first leg with points does not travel.
- */
-export function buildTimeline(
-  legs: Leg[],
-  restingHeading = 0,
-): Timeline | undefined {
-  const firstLeg = legs.find(leg => leg.points.length > 0);
-  if (!firstLeg) {
-    return undefined;
-  }
-  const keyframes = [buildFirstKeyframe(firstLeg, restingHeading)];
+export function hasPath(parts: ResolvedPart[]): boolean {
+  return !parts.every(isStationary);
+}
+
+/** Returns the motion along the non-empty `parts`. Each part that does not travel holds as a halt does. */
+export function buildTimeline(parts: ResolvedPart[]): Timeline {
+  const groups = groupUnbrokenLines(parts);
+  const keyframes = [buildFirstKeyframe(groups[0])];
   const getLastKeyframe = (): Keyframe => keyframes[keyframes.length - 1];
-  const legStartsS: number[] = [];
+  const partStartsS: number[] = [];
   const pathStartsS: number[] = [];
 
-  for (const leg of legs) {
+  for (const group of groups) {
     const gapStart = getLastKeyframe();
-    const gapEnd = leg.points.at(0) ?? gapStart;
-    legStartsS.push(gapStart.timeS);
+    const points = group.flatMap(part => part.points);
     appendTravel(
       keyframes,
-      [gapStart, gapEnd],
-      getDistance(gapStart, gapEnd) < MIN_STEERED_GAP_M ? 'none' : 'forward',
+      [gapStart, points[0]],
+      getDistance(gapStart, points[0]) < MIN_STEERED_GAP_M ? 'none' : 'forward',
     );
-    pathStartsS.push(getLastKeyframe().timeS);
-    appendTravel(keyframes, leg.points, getSteering(leg));
-    if (leg.gait === 'halt' || leg.points.length < 2) {
-      keyframes.push({
-        ...getLastKeyframe(),
-        timeS: getLastKeyframe().timeS + HALT_DURATION_S,
-      });
+    let startS = getLastKeyframe().timeS;
+    group.forEach((part, index) => {
+      partStartsS.push(index === 0 ? gapStart.timeS : startS);
+      pathStartsS.push(startS);
+      startS += getPolylineLength(part.points) / SPEED_M_PER_S;
+    });
+    appendTravel(keyframes, points, getSteering(group[0]));
+    if (isStationary(group[0])) {
+      keyframes.push({...getLastKeyframe(), timeS: startS + HALT_DURATION_S});
     }
   }
 
@@ -156,7 +176,7 @@ export function buildTimeline(
     ys: getColumn('y'),
     horseHeadings: getColumn('horseHeading'),
     carriageHeadings: getColumn('carriageHeading'),
-    legStartsS,
+    partStartsS,
     pathStartsS,
   };
 }

@@ -28,20 +28,20 @@ export function getPoseAtTime(timeline: Timeline, timeS: number): CarriagePose {
   };
 }
 
-/** Returns the path of the leg at `legIndex` as far as the keyframe at `keyframeIndex`. */
+/** Returns the path of the part at `partIndex` as far as the keyframe at `keyframeIndex`. */
 export function getTrail(
   timeline: Timeline,
-  legIndex: number,
+  partIndex: number,
   keyframeIndex: number,
 ): Point[] {
   'worklet';
-  const {timesS, pathStartsS, legStartsS, durationS} = timeline;
+  const {timesS, pathStartsS, partStartsS, durationS} = timeline;
   const endIndex = Math.min(
     keyframeIndex,
-    findIntervalIndex(timesS, legStartsS[legIndex + 1] ?? durationS),
+    findIntervalIndex(timesS, partStartsS[partIndex + 1] ?? durationS),
   );
   const startIndex = Math.max(
-    findIntervalIndex(timesS, pathStartsS[legIndex]),
+    findIntervalIndex(timesS, pathStartsS[partIndex]),
     endIndex - MAX_TRAIL_POINT_COUNT,
   );
   const points: Point[] = [];

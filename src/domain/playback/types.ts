@@ -12,8 +12,8 @@ export interface Timeline {
   ys: Float64Array;
   horseHeadings: Float64Array;
   carriageHeadings: Float64Array;
-  /** For each leg, the time at which the carriage starts to cross the gap before it. */
-  legStartsS: number[];
-  /** For each leg, the time at which the carriage reaches its first point. */
+  /** For each part, the time at which the carriage starts to cross the gap before it. */
+  partStartsS: number[];
+  /** For each part, the time at which the carriage reaches its first point. */
   pathStartsS: number[];
 }

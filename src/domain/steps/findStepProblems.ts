@@ -1,51 +1,59 @@
-import type {StepContent} from '../dressageTest/types';
 import {
   MAX_MARKERS_PER_STEP,
   MAX_NOTES_LENGTH,
+  MAX_PARTS_PER_STEP,
+  MAX_PARTS_PER_TEST,
+  MAX_POINTS_PER_PATH,
   MAX_STEP_TEXT_LENGTH,
   MAX_STEPS_PER_TEST,
 } from '../limits';
+import {joinMarkers, listShownMarkers} from './markers';
+import {countDrawnPoints, listParts} from './parts';
+import type {StepContent, StepPart} from './types';
 
 /** The limit that each problem violates. */
 export const STEP_PROBLEM_LIMITS = {
-  noText: 1,
   textTooLong: MAX_STEP_TEXT_LENGTH,
   notesTooLong: MAX_NOTES_LENGTH,
   noMarkers: 1,
   tooManyMarkers: MAX_MARKERS_PER_STEP,
+  tooManyParts: MAX_PARTS_PER_STEP,
+  tooManyPoints: MAX_POINTS_PER_PATH,
   tooManySteps: MAX_STEPS_PER_TEST,
+  tooManyTestParts: MAX_PARTS_PER_TEST,
 };
 
 export type StepProblem = keyof typeof STEP_PROBLEM_LIMITS;
 
 export type StepProblems = Partial<
-  Record<'markers' | 'text' | 'notes', StepProblem>
+  Record<'markers' | 'parts' | 'text' | 'notes', StepProblem>
 >;
 
-/** Removes the whitespace around the text and the notes, and omits blank notes. */
-export function trimStep<T extends StepContent>(step: T): T {
-  return {
-    ...step,
-    text: step.text.trim(),
-    notes: step.notes?.trim() || undefined,
-  };
-}
-
-/** Returns the problem of each invalid field of `step`. */
-export function findStepProblems(step: StepContent): StepProblems {
-  const {markers, text, notes = ''} = trimStep(step);
+/** Returns the problem of each invalid field of a step. */
+export function findStepProblems({
+  parts,
+  typedText = '',
+  notes = '',
+}: StepContent): StepProblems {
   const problems: StepProblems = {};
-  if (markers.length === 0) {
+  const markerCount = Math.max(
+    joinMarkers(parts.map(part => part.markers)).length,
+    listShownMarkers(parts).length,
+  );
+  if (markerCount === 0 || parts.some(part => part.markers.length === 0)) {
     problems.markers = 'noMarkers';
-  } else if (markers.length > MAX_MARKERS_PER_STEP) {
+  } else if (markerCount > MAX_MARKERS_PER_STEP) {
     problems.markers = 'tooManyMarkers';
   }
-  if (text.length === 0) {
-    problems.text = 'noText';
-  } else if (text.length > MAX_STEP_TEXT_LENGTH) {
+  if (parts.length > MAX_PARTS_PER_STEP) {
+    problems.parts = 'tooManyParts';
+  } else if (countDrawnPoints(parts) > MAX_POINTS_PER_PATH) {
+    problems.parts = 'tooManyPoints';
+  }
+  if (typedText.trim().length > MAX_STEP_TEXT_LENGTH) {
     problems.text = 'textTooLong';
   }
-  if (notes.length > MAX_NOTES_LENGTH) {
+  if (notes.trim().length > MAX_NOTES_LENGTH) {
     problems.notes = 'notesTooLong';
   }
   return problems;
@@ -55,4 +63,18 @@ export function findFirstStepProblem(
   step: StepContent,
 ): StepProblem | undefined {
   return Object.values(findStepProblems(step)).at(0);
+}
+
+export function exceedsStepLimit(parts: StepPart[]): boolean {
+  return findFirstStepProblem({parts}) !== undefined;
+}
+
+/** Returns the first limit that a test with `steps` would exceed. */
+export function findTestProblem(steps: StepContent[]): StepProblem | undefined {
+  if (steps.length > MAX_STEPS_PER_TEST) {
+    return 'tooManySteps';
+  }
+  return listParts(steps).length > MAX_PARTS_PER_TEST
+    ? 'tooManyTestParts'
+    : steps.map(findFirstStepProblem).find(Boolean);
 }

@@ -1,48 +1,108 @@
-import type {ArenaSize} from '../arena/arenaLayout';
-import {classifyRoute} from '../figures/classifyRoute';
-import {describeMovement, type Movement} from './describeMovement';
-import type {StepContext, StepRoute} from './types';
+import isEqual from 'fast-deep-equal';
 
-/** Divides `markers` into the longest runs that are one line or follow the track. Runs share their ends. */
-function divideRoute(markers: string[], arenaSize: ArenaSize): string[][] {
-  const runs = [markers.slice(0, 2)];
-  for (const letter of markers.slice(2)) {
-    const run = runs[runs.length - 1];
-    if (classifyRoute([...run, letter], arenaSize)) {
-      run.push(letter);
-    } else {
-      runs.push([run[run.length - 1], letter]);
-    }
-  }
-  return runs;
+import type {ArenaSize} from '../arena/arenaLayout';
+import {describePart, type PartDescription} from './describePart';
+import {listSections} from './listSections';
+import {getEndLocation, getStartLocation, type Location} from './location';
+import {divideTappedRoute} from './partLine';
+import {DEFAULT_GAIT, isTravel} from './parts';
+import type {StepPart} from './types';
+
+/** One clause of a suggested text. */
+export interface Movement {
+  description: PartDescription;
+  markers: string[];
+  start: Location;
+  end: Location;
+  startsStep: boolean;
+  /** How often a circle is driven. */
+  repeatCount: number;
 }
 
-/**
- * Returns what `step` does, which is usually one movement. A generated path that mixes the track and
- * lines, such as X C M, has one for each line and each turn onto the track.
- */
+/** Returns a part for each figure and stop. A change of gait or pen does not divide a figure. */
+function listFigureParts(parts: StepPart[], arenaSize: ArenaSize): StepPart[] {
+  const routeParts = parts.flatMap(part =>
+    divideTappedRoute(
+      {...part, chosenGait: undefined, lineStyle: undefined},
+      arenaSize,
+    ),
+  );
+  return listSections(routeParts, DEFAULT_GAIT, arenaSize).map(
+    section => section.part,
+  );
+}
+
+function buildMovement(
+  part: StepPart,
+  previous: StepPart | undefined,
+  startsStep: boolean,
+  arenaSize: ArenaSize,
+): Movement {
+  const {markers} = part;
+  const stopLocation =
+    !isTravel(part) && previous && isEqual(markers, previous.markers.slice(-1))
+      ? getEndLocation(previous, arenaSize)
+      : undefined;
+  return {
+    description: describePart(part, previous, arenaSize),
+    markers,
+    start: stopLocation ?? getStartLocation(part, arenaSize),
+    end: stopLocation ?? getEndLocation(part, arenaSize),
+    startsStep,
+    repeatCount: 1,
+  };
+}
+
+function isSameCircle(first: Movement, second: Movement): boolean {
+  return (
+    first.description.kind === 'circle' &&
+    isEqual(first.description, second.description) &&
+    isEqual(first.start, second.start)
+  );
+}
+
+export function isStopMovement({description: {kind}}: Movement): boolean {
+  return kind === 'halt' || kind === 'reinBack';
+}
+
+/** Following the track is named only when the step has no other figure, or to say where it ends. */
+function omitTrack(movements: Movement[]): Movement[] {
+  const followsTrack = (movement: Movement): boolean =>
+    movement.description.kind === 'followTrack';
+  const hasOtherFigure = movements.some(
+    movement => !followsTrack(movement) && !isStopMovement(movement),
+  );
+  return movements.filter(
+    movement =>
+      !followsTrack(movement) ||
+      (!hasOtherFigure && movement === movements.find(followsTrack)) ||
+      (movement === movements.at(-1) && movement.end.length > 1),
+  );
+}
+
+/** Returns what a caller would say for the `parts` of one step, after the travelling part `previousTravel`. */
 export function listMovements(
-  step: StepRoute,
-  context: StepContext,
-): (Movement & {markers: string[]})[] {
-  const {arenaSize, previousSteps} = context;
-  const isPlainRoute =
-    step.path?.source === 'markers' &&
-    !step.path.figure &&
-    step.gait !== 'reinBack';
-  const runs = isPlainRoute ? divideRoute(step.markers, arenaSize) : [];
-  const kinds = runs.map(run => classifyRoute(run, arenaSize)?.kind);
-  if (!kinds.includes('track') || !kinds.includes('line')) {
-    return [{...describeMovement(step, context), markers: step.markers}];
+  parts: StepPart[],
+  previousTravel: StepPart | undefined,
+  arenaSize: ArenaSize,
+): Movement[] {
+  const movements: Movement[] = [];
+  let previous =
+    previousTravel && divideTappedRoute(previousTravel, arenaSize).at(-1);
+  for (const part of listFigureParts(parts, arenaSize)) {
+    const movement = buildMovement(
+      part,
+      previous,
+      movements.length === 0,
+      arenaSize,
+    );
+    const lastMovement = movements.at(-1);
+    if (lastMovement && isSameCircle(lastMovement, movement)) {
+      lastMovement.repeatCount++;
+    } else {
+      movements.push(movement);
+    }
+    previous = isTravel(part) ? part : previous;
   }
-  const parts = runs.map(markers => ({...step, markers}));
-  return parts
-    .map((part, index) => ({
-      ...describeMovement(part, {
-        arenaSize,
-        previousSteps: [...previousSteps, ...parts.slice(0, index)],
-      }),
-      markers: part.markers,
-    }))
-    .filter(({kind}) => kind !== 'followTrack');
+  return omitTrack(movements);
 }

@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 
 import {ARENA_LAYOUTS, hasMarker, type ArenaSize} from '../arena/arenaLayout';
-import type {Step} from '../dressageTest/types';
 import {MAX_MARKERS_PER_STEP} from '../limits';
+import type {ResolvedStep} from '../steps/resolveSteps';
 import type {QuizAnswer} from './types';
 
 export type AnswerProblem =
@@ -27,7 +27,7 @@ export function findAnswerProblem(
 
 /** An empty `given` records that the user did not know the step. */
 export function markAnswer(
-  step: Pick<Step, 'id' | 'markers'>,
+  step: Pick<ResolvedStep, 'id' | 'markers'>,
   given: string[],
 ): QuizAnswer {
   return {stepId: step.id, given, correct: isEqual(given, step.markers)};

@@ -13,7 +13,11 @@ export const steps = {
   split: 'Split',
   splitTitle: 'Split at which letter?',
   splitAt: 'Split at %{letter}',
-  splitAtRepeat: 'Split at %{letter}, pass %{number}',
+  splitAtRepeat: '%{label}, pass %{number}',
+  splitBefore: {
+    halt: 'Split before the halt at %{letter}',
+    reinBack: 'Split before the rein back at %{letter}',
+  },
   noSplitLetters: 'This step passes no other letter.',
   gaitTitle: 'Gait',
   gait: {
@@ -26,9 +30,19 @@ export const steps = {
     reinBack: 'Rein back',
     other: 'Other',
   },
+  shortGait: {
+    walk: 'Walk',
+    workingTrot: 'Working',
+    collectedTrot: 'Collected',
+    mediumTrot: 'Medium',
+    extendedTrot: 'Extended',
+    other: 'Other',
+  },
   figure: {
     title: 'Figure',
     none: 'No figure',
+    line: 'Straight line',
+    track: 'Track',
     circle: 'Circle',
     halfCircle: 'Half circle',
     serpentine: 'Serpentine',
@@ -36,6 +50,9 @@ export const steps = {
     size: 'Size',
     direction: 'Direction',
     side: 'Side',
+    width: 'Width',
+    fullWidth: 'Full width',
+    quarterLines: 'Quarter lines',
     left: 'Left',
     right: 'Right',
     toward: 'Toward %{letter}',
@@ -43,11 +60,18 @@ export const steps = {
     loops: '%{size} loops',
   },
   problem: {
-    noText: 'Enter the step’s text',
     textTooLong: 'A step’s text can have at most %{limit} characters',
     notesTooLong: 'A step’s notes can have at most %{limit} characters',
     noMarkers: 'Tap at least one letter',
     tooManyMarkers: 'A step can have at most %{limit} markers',
+    tooManyParts: 'A step can have at most %{limit} parts',
+    tooManyPoints: 'A step’s line can have at most %{limit} points',
     tooManySteps: 'A test can have at most %{limit} steps',
+    tooManyTestParts: 'A test can have at most %{limit} figures and halts',
+  },
+  drawingProblem: {
+    tooManyParts: 'A drawing can have at most %{limit} figures and halts',
+    tooManyPoints:
+      'This drawing is full (%{limit} points). Save it as steps, then carry on.',
   },
 };

@@ -43,11 +43,18 @@ export function TestDetailScreen(
   props: ScreenProps<'TestDetail'>,
 ): ReactElement {
   const {isTablet} = useScreenClass();
-  const {test, strokes, lengthM, mainAction, menuProps, openMenu, openScreen} =
-    useTestDetailViewModel(props);
+  const {
+    test,
+    drawnSteps,
+    lengthM,
+    mainAction,
+    menuProps,
+    openMenu,
+    openScreen,
+  } = useTestDetailViewModel(props);
 
   const overview = (
-    <DiagramPanel test={test} strokes={strokes} fillsParent={isTablet}>
+    <DiagramPanel test={test} drawnSteps={drawnSteps} fillsParent={isTablet}>
       <Text variant="caption" color="secondaryText" isCentered>
         {formatTestSize(test.arenaSize, test.steps.length)}
         {lengthM > 0 && ` · ${translate('tests.detail.length', {lengthM})}`}

@@ -1,12 +1,18 @@
-import {useMemo, useState, type ComponentProps} from 'react';
+import {useState, type ComponentProps} from 'react';
 
 import type {TestMenu} from 'components/controls/TestMenu';
-import type {Stroke} from 'domain/drawing/types';
 import type {DressageTest, Stage} from 'domain/dressageTest/types';
 import {getPolylineLength} from 'domain/geometry/polyline';
+import {listParts} from 'domain/steps/parts';
+import type {Step} from 'domain/steps/types';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
-import {useAppDispatch, useAppSelector, useTest} from 'store/hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useResolvedSteps,
+  useTest,
+} from 'store/hooks';
 import {selectTestBody} from 'store/testSelectors';
 import {testDeleted} from 'store/testsSlice';
 import {duplicateTest} from 'store/testThunks';
@@ -28,7 +34,7 @@ const NEXT_SCREEN_NAMES: Record<Stage, TestScreenName> = {
 
 interface TestDetailViewModel {
   test: DressageTest;
-  strokes: Stroke[];
+  drawnSteps: Step[];
   lengthM: number;
   mainAction: {label: string; onPress(): void};
   menuProps: ComponentProps<typeof TestMenu>;
@@ -43,29 +49,25 @@ export function useTestDetailViewModel({
   const {testId} = route.params;
   const dispatch = useAppDispatch();
   const test = useTest(testId);
-  const strokes = useAppSelector(
-    state => selectTestBody(state, testId).strokes,
+  const drawnSteps = useAppSelector(
+    state => selectTestBody(state, testId).drawing.steps,
   );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const lengthM = useMemo(
-    () =>
-      test.steps.reduce(
-        (sumM, step) => sumM + getPolylineLength(step.path?.points ?? []),
-        0,
-      ),
-    [test.steps],
+  const lengthM = listParts(useResolvedSteps(testId)).reduce(
+    (sumM, part) => sumM + getPolylineLength(part.points),
+    0,
   );
   const openScreen = (screenName: TestScreenName): void =>
     navigation.navigate(screenName, {testId});
-  const hasOnlyStrokes = test.stage === 'draft' && strokes.length > 0;
+  const hasOnlyDrawing = test.stage === 'draft' && drawnSteps.length > 0;
 
   return {
     test,
-    strokes,
+    drawnSteps,
     lengthM: Math.round(lengthM),
     mainAction: {
       label: translate(
-        hasOnlyStrokes
+        hasOnlyDrawing
           ? 'tests.detail.continueDrawing'
           : `tests.detail.nextAction.${test.stage}`,
       ),

@@ -1,22 +1,22 @@
 import {memo, type ReactElement} from 'react';
 import {G} from 'react-native-svg';
+import {shallowEqual} from 'react-redux';
 
 import {mergeLines} from 'domain/path/mergeLines';
-import type {Line} from 'domain/path/types';
+import {listParts} from 'domain/steps/parts';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {lineWidths} from 'theme';
 
 import {ArenaSvg} from './ArenaSvg';
-import {Arrowhead} from './Arrowhead';
+import {Arrowheads} from './Arrowheads';
 import {MergedPaths} from './MergedPaths';
-import {useViewport} from './viewportContext';
+import {StopMarks} from './StopMarks';
 
-const ARROWHEAD_OVERHANG = 4.5;
-
-/** `opacities` run from the last line backwards; the final one applies to every older line. */
+/** `opacities` run from the last step backwards; the final one applies to every older step. */
 const VARIANTS = {
   diagram: {opacities: [1], width: lineWidths.thin, hasArrowheads: false},
   drawing: {
-    opacities: [1, 1, 0.85, 0.7, 0.55, 0.4, 0.25],
+    opacities: [1, 0.7, 0.55, 0.4, 0.25],
     width: lineWidths.regular,
     hasArrowheads: true,
   },
@@ -34,67 +34,52 @@ const VARIANTS = {
   current: {opacities: [1, 0], width: lineWidths.bold, hasArrowheads: true},
 };
 
+export type StepLines = Pick<ResolvedStep, 'parts'>;
+
 interface Props {
   /** In driving order. */
-  lines: Line[];
+  steps: StepLines[];
   variant: keyof typeof VARIANTS;
-}
-
-function isSameLine(first: Line, second: Line): boolean {
-  return (
-    first.points === second.points &&
-    first.color === second.color &&
-    first.dash === second.dash
-  );
 }
 
 function arePropsEqual(previous: Props, next: Props): boolean {
   return (
     previous.variant === next.variant &&
-    previous.lines.length === next.lines.length &&
-    previous.lines.every((line, index) => isSameLine(line, next.lines[index]))
+    shallowEqual(previous.steps, next.steps)
   );
 }
 
-/** Re-renders only when a line's style or its `points` array changes. */
+/** The lines, halts and rein backs of `steps`. It re-renders only when one of them changes. */
 export const LineLayer = memo(
-  ({lines, variant}: Props): ReactElement | null => {
-    const {pointsPerMeter} = useViewport();
-    const {opacities, width, hasArrowheads} = VARIANTS[variant];
-    const drawnLines = lines.filter(line => line.points.length > 1);
-    if (drawnLines.length === 0) {
+  ({steps, variant}: Props): ReactElement | null => {
+    if (steps.length === 0) {
       return null;
     }
-    const olderCount = Math.max(0, drawnLines.length - (opacities.length - 1));
-    const recentLines = drawnLines.slice(olderCount);
+    const {opacities, width, hasArrowheads} = VARIANTS[variant];
+    const olderCount = Math.max(0, steps.length - (opacities.length - 1));
+    const olderParts = listParts(steps.slice(0, olderCount));
+    const recentSteps = steps.slice(olderCount);
 
     return (
       <ArenaSvg testID={`lines-${variant}`}>
         {olderCount > 0 && (
           // A group's opacity does not add up where its lines overlap.
           <G opacity={opacities[opacities.length - 1]}>
-            <MergedPaths
-              lines={mergeLines(drawnLines.slice(0, olderCount))}
-              width={width}
-            />
+            <MergedPaths lines={mergeLines(olderParts)} width={width} />
+            <StopMarks parts={olderParts} />
           </G>
         )}
-        {recentLines.map((line, index) => {
-          const opacity = opacities[recentLines.length - 1 - index];
+        {recentSteps.map(({parts}, index) => {
+          const opacity = opacities[recentSteps.length - 1 - index];
           return (
             // Unlike `opacity`, these two need no offscreen bitmap.
             <G
               key={olderCount + index}
               strokeOpacity={opacity}
               fillOpacity={opacity}>
-              <MergedPaths lines={mergeLines([line])} width={width} />
-              {hasArrowheads && (
-                <Arrowhead
-                  points={line.points}
-                  color={line.color}
-                  radiusM={(width + ARROWHEAD_OVERHANG) / pointsPerMeter}
-                />
-              )}
+              <MergedPaths lines={mergeLines(parts)} width={width} />
+              {hasArrowheads && <Arrowheads parts={parts} lineWidth={width} />}
+              <StopMarks parts={parts} />
             </G>
           );
         })}

@@ -2,17 +2,18 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Arena} from 'components/arena/Arena';
-import {LineLayer} from 'components/arena/Arena/LineLayer';
+import {LineLayer, type StepLines} from 'components/arena/Arena/LineLayer';
 import {Panel} from 'components/layout/Panel';
-import type {Stroke} from 'domain/drawing/types';
 import type {TestContent} from 'domain/dressageTest/createTest';
-import {getStepLine} from 'domain/steps/stepPath';
+import {listParts} from 'domain/steps/parts';
+import {resolveParts} from 'domain/steps/resolveParts';
+import type {StepContent} from 'domain/steps/types';
 import {layoutStyles, spacing} from 'theme';
 
 interface Props {
   test: TestContent;
   /** The unfinished drawing, shown faded. */
-  strokes?: Stroke[];
+  drawnSteps?: StepContent[];
   fillsParent?: boolean;
   /** The caption. */
   children: ReactNode;
@@ -21,17 +22,20 @@ interface Props {
 /** Every step of a test on one arena. */
 export function DiagramPanel({
   test,
-  strokes,
+  drawnSteps = [],
   fillsParent,
   children,
 }: Props): ReactElement {
+  const resolveAsOne = (steps: StepContent[]): StepLines => ({
+    parts: resolveParts(listParts(steps), test.arenaSize),
+  });
   return (
     <Panel style={[styles.panel, fillsParent && layoutStyles.fill]}>
       <Arena
         arenaSize={test.arenaSize}
         style={fillsParent ? layoutStyles.fill : layoutStyles.landscapeArena}>
-        {strokes && <LineLayer lines={strokes} variant="background" />}
-        <LineLayer lines={test.steps.map(getStepLine)} variant="diagram" />
+        <LineLayer steps={[resolveAsOne(drawnSteps)]} variant="background" />
+        <LineLayer steps={[resolveAsOne(test.steps)]} variant="diagram" />
       </Arena>
       <View style={styles.caption}>{children}</View>
     </Panel>

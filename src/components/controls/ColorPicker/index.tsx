@@ -2,10 +2,13 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {Touchable} from 'components/controls/Touchable';
+import {STROKE_COLORS} from 'domain/steps/pens';
 import {translate} from 'i18n';
-import {colors, layoutStyles, radius, strokeColors} from 'theme';
+import {colors, layoutStyles, radius} from 'theme';
 
-const COLOR_NAMES = Object.keys(strokeColors) as (keyof typeof strokeColors)[];
+const COLOR_NAMES = Object.keys(
+  STROKE_COLORS,
+) as (keyof typeof STROKE_COLORS)[];
 
 interface Props {
   value: string;
@@ -25,12 +28,12 @@ export function ColorPicker({value, onChange, style}: Props): ReactElement {
           key={name}
           role="radio"
           aria-label={translate(`arena.color.${name}`)}
-          aria-checked={strokeColors[name] === value}
-          onPress={() => onChange(strokeColors[name])}
+          aria-checked={STROKE_COLORS[name] === value}
+          onPress={() => onChange(STROKE_COLORS[name])}
           style={layoutStyles.touchTarget}>
           <ColorSwatch
-            color={strokeColors[name]}
-            isSelected={strokeColors[name] === value}
+            color={STROKE_COLORS[name]}
+            isSelected={STROKE_COLORS[name] === value}
           />
         </Touchable>
       ))}

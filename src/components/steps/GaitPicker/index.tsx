@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
 
 import {ChipGroup} from 'components/controls/ChipGroup';
-import {GAITS, type Gait} from 'domain/dressageTest/types';
+import {TRAVEL_GAITS, type TravelGait} from 'domain/steps/types';
 import {translate} from 'i18n';
 
-const OPTIONS = GAITS.map(gait => ({
+const OPTIONS = TRAVEL_GAITS.map(gait => ({
   value: gait,
   label: translate(`steps.gait.${gait}`),
 }));
 
 export function GaitPicker(props: {
-  value: Gait;
+  value: TravelGait;
   isWrapped?: boolean;
-  onChange(gait: Gait): void;
+  onChange(gait: TravelGait): void;
 }): ReactElement {
   return (
     <ChipGroup

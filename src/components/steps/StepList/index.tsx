@@ -5,13 +5,13 @@ import useLatestCallback from 'use-latest-callback';
 import {Touchable} from 'components/controls/Touchable';
 import {Text} from 'components/layout/Text';
 import {StepSummary} from 'components/steps/StepSummary';
-import type {StepContent} from 'domain/dressageTest/types';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {translate} from 'i18n';
-import {formatStepLabel} from 'i18n/format';
+import {formatStepLabel} from 'i18n/formatStep';
 import {cardStyles, spacing, textVariants} from 'theme';
 
 interface Props {
-  steps: StepContent[];
+  steps: ResolvedStep[];
   firstNumber?: number;
   /** Replaces `firstNumber` for `steps` that are not consecutive. */
   stepNumbers?: number[];
@@ -21,7 +21,7 @@ interface Props {
 }
 
 interface RowProps {
-  step: StepContent;
+  step: ResolvedStep;
   index: number;
   number: number;
   height: number;
@@ -72,7 +72,7 @@ export function StepList({
   selectedIndex,
   onSelect,
 }: Props): ReactElement {
-  const listRef = useRef<FlatList<StepContent>>(null);
+  const listRef = useRef<FlatList<ResolvedStep>>(null);
   const handleSelect = useLatestCallback(onSelect);
   // A fixed height lets the list scroll to a row that it has not rendered.
   const rowHeight =

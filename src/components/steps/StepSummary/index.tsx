@@ -3,19 +3,19 @@ import {StyleSheet, View} from 'react-native';
 
 import {Text} from 'components/layout/Text';
 import {StepBadge} from 'components/steps/StepBadge';
-import type {StepContent} from 'domain/dressageTest/types';
-import {translate} from 'i18n';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {formatMarkers} from 'i18n/format';
+import {formatGaitSummary, formatStepText} from 'i18n/formatStep';
 import {layoutStyles, spacing} from 'theme';
 
 interface Props {
-  step: StepContent;
+  step: ResolvedStep;
   number: number;
   maxTextLines?: number;
   maxMarkerLines?: number;
 }
 
-/** A step's number, markers, gait and text. It fills the rest of a row. */
+/** A step's number, markers, gait summary and text. It fills the rest of a row. */
 export function StepSummary({
   step,
   number,
@@ -39,10 +39,10 @@ export function StepSummary({
             color="secondaryText"
             numberOfLines={1}
             style={layoutStyles.fill}>
-            {translate(`steps.gait.${step.gait}`)}
+            {formatGaitSummary(step)}
           </Text>
         </View>
-        <Text numberOfLines={maxTextLines}>{step.text}</Text>
+        <Text numberOfLines={maxTextLines}>{formatStepText(step)}</Text>
       </View>
     </View>
   );

@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Text} from 'components/layout/Text';
+import {PenSample, StopSymbol} from 'components/steps/GaitSymbol';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
+import {formatGaitSpan} from 'i18n/formatStep';
+import {spacing, type ColorName} from 'theme';
+
+interface Props {
+  step: ResolvedStep;
+  color?: ColorName;
+}
+
+/** Every gait, halt and rein back of a step, each with its symbol. It wraps onto further lines. */
+export function GaitSummary({step, color}: Props): ReactElement {
+  return (
+    <View style={styles.summary}>
+      {step.gaitSpans.map((span, index) => (
+        <View key={index} style={styles.span}>
+          {span.gait === 'halt' || span.gait === 'reinBack' ? (
+            <StopSymbol kind={span.gait} color={color} />
+          ) : (
+            <PenSample color={span.color} dash={span.dash} />
+          )}
+          <Text variant="label" color={color} style={styles.text}>
+            {formatGaitSpan(span)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
+  span: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  text: {flexShrink: 1},
+});
