@@ -2,6 +2,7 @@ export const steps = {
   count: {one: '1 step', other: '%{count} steps'},
   number: 'Step %{number}',
   position: 'Step %{number} of %{total}',
+  part: 'Part %{number}',
   text: 'Step text',
   markers: 'Markers',
   tapLetters: 'Tap the letters',
@@ -40,7 +41,7 @@ export const steps = {
   },
   figure: {
     title: 'Figure',
-    none: 'No figure',
+    none: 'None',
     line: 'Straight line',
     track: 'Track',
     circle: 'Circle',

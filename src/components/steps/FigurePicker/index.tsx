@@ -1,26 +1,26 @@
-import {useMemo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {ChipGroup} from 'components/controls/ChipGroup';
 import {SegmentedControl} from 'components/controls/SegmentedControl';
-import {listFigures} from 'domain/figures/listFigures';
-import type {Figure} from 'domain/figures/types';
+import type {ArenaSize} from 'domain/arena/arenaLayout';
+import {chooseFigure} from 'domain/editing/chooseFigure';
+import {listPartFigures, setPartFigure} from 'domain/editing/partFigures';
 import {
-  chooseFigure,
   getFigureParameters,
-  isCurvedFigure,
   type FigureParameters,
-} from 'domain/steps/chooseFigure';
-import type {StepContext} from 'domain/steps/types';
+} from 'domain/figures/figureParameters';
+import {FULL_SERPENTINE_WIDTH_M} from 'domain/figures/types';
+import type {StepPart} from 'domain/steps/types';
 import {translate} from 'i18n';
 import {layoutStyles} from 'theme';
 
 interface Props {
-  markers: string[];
-  context: StepContext;
-  value: Figure | undefined;
-  /** Receives undefined for "No figure". */
-  onChange(figure: Figure | undefined): void;
+  part: StepPart;
+  arenaSize: ArenaSize;
+  /** The horse's direction before `part`, which presets the direction of a figure at tapped markers. */
+  heading?: number;
+  onChange(part: StepPart): void;
 }
 
 function listOptions<Value>(
@@ -32,51 +32,46 @@ function listOptions<Value>(
     .map(value => ({value, label: formatLabel(value)}));
 }
 
-/** Offers the circles, half circles, serpentines and deviations that fit `markers`. Renders nothing when none does. */
+/** Offers every figure of `listPartFigures`. Renders nothing when there is none. */
 export function FigurePicker({
-  markers,
-  context,
-  value,
+  part,
+  arenaSize,
+  heading,
   onChange,
 }: Props): ReactElement | null {
-  const figures = useMemo(
-    () => listFigures(markers, context.arenaSize).filter(isCurvedFigure),
-    [markers, context.arenaSize],
-  );
+  const figures = listPartFigures(part, arenaSize).map(getFigureParameters);
   if (figures.length === 0) {
     return null;
   }
-  const kinds = listOptions(
-    ['none' as const, ...figures.map(({kind}) => kind)],
-    kind => translate(`steps.figure.${kind}`),
-  );
-  const handleChange = (preferred: FigureParameters): void =>
-    onChange(chooseFigure(preferred, markers, context));
-  const selectedKind = isCurvedFigure(value) ? value.kind : 'none';
+  const variants = figures.filter(({kind}) => kind === part.figure?.kind);
+  const selectedKind = variants.at(0)?.kind ?? 'none';
 
-  function handleKindChange(kind: typeof selectedKind): void {
-    if (kind !== selectedKind) {
-      onChange(
-        kind === 'none' ? undefined : chooseFigure({kind}, markers, context),
-      );
-    }
+  function changeFigure(preferred: FigureParameters | undefined): void {
+    const figure =
+      preferred && chooseFigure(preferred, part, arenaSize, heading);
+    onChange(setPartFigure(part, figure, arenaSize));
   }
 
   return (
     <View style={layoutStyles.column}>
       <ChipGroup
         label={translate('steps.figure.title')}
-        options={kinds}
+        options={listOptions(
+          ['none' as const, ...figures.map(({kind}) => kind)],
+          kind => translate(`steps.figure.${kind}`),
+        )}
         value={selectedKind}
-        onChange={handleKindChange}
+        onChange={kind => {
+          if (kind !== selectedKind) {
+            changeFigure(kind === 'none' ? undefined : {kind});
+          }
+        }}
       />
-      {isCurvedFigure(value) && (
+      {part.figure && variants.length > 0 && (
         <ParameterPickers
-          variants={figures
-            .filter(({kind}) => kind === value.kind)
-            .map(getFigureParameters)}
-          value={getFigureParameters(value)}
-          onChange={handleChange}
+          variants={variants}
+          value={getFigureParameters(part.figure)}
+          onChange={changeFigure}
         />
       )}
     </View>
@@ -89,6 +84,14 @@ interface ParameterProps {
   onChange(preferred: FigureParameters): void;
 }
 
+function formatWidth(widthM: number): string {
+  return translate(
+    widthM === FULL_SERPENTINE_WIDTH_M
+      ? 'steps.figure.fullWidth'
+      : 'steps.figure.quarterLines',
+  );
+}
+
 function ParameterPickers({
   variants,
   value,
@@ -96,34 +99,39 @@ function ParameterPickers({
 }: ParameterProps): ReactElement {
   const sizeKey =
     value.kind === 'serpentine' ? 'steps.figure.loops' : 'steps.figure.meters';
-  const sizes = listOptions(
-    variants.map(({size}) => size),
-    size => translate(sizeKey, {size}),
-  );
-  const directions = listOptions(
-    variants.map(({direction}) => direction),
-    direction => translate(`steps.figure.${direction}`),
-  );
-  const sides = listOptions(
-    variants.map(({side}) => side),
-    letter => translate('steps.figure.toward', {letter}),
-  );
   return (
     <>
-      {sizes.length > 1 && (
+      {value.size !== undefined && (
         <ChipGroup
           label={translate('steps.figure.size')}
-          options={sizes}
+          options={listOptions(
+            variants.map(({size}) => size),
+            size => translate(sizeKey, {size}),
+          )}
           value={value.size}
           onChange={size => onChange({...value, size})}
+        />
+      )}
+      {value.widthM !== undefined && (
+        <ChipGroup
+          label={translate('steps.figure.width')}
+          options={listOptions(
+            variants.map(({widthM}) => widthM),
+            formatWidth,
+          )}
+          value={value.widthM}
+          onChange={widthM => onChange({...value, widthM})}
         />
       )}
       {value.direction && (
         <SegmentedControl
           label={translate('steps.figure.direction')}
-          options={directions}
+          options={listOptions(
+            variants.map(({direction}) => direction),
+            direction => translate(`steps.figure.${direction}`),
+          )}
           value={value.direction}
-          // Without a side, the circle takes the one that the previous step's heading leads to.
+          // Without a side, the circle takes the one that its line or the horse's heading leads to.
           onChange={direction =>
             onChange({...value, direction, side: undefined})
           }
@@ -132,7 +140,10 @@ function ParameterPickers({
       {value.side && (
         <ChipGroup
           label={translate('steps.figure.side')}
-          options={sides}
+          options={listOptions(
+            variants.map(({side}) => side),
+            letter => translate('steps.figure.toward', {letter}),
+          )}
           value={value.side}
           onChange={side => onChange({...value, side})}
         />
