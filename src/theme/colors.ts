@@ -30,6 +30,7 @@ export const colors = {
 
   page: '#FBF6EA',
   pageText: '#1B1B1F',
+  pageSecondaryText: '#4D4026',
   pageAccent: '#A3141A',
 
   qrBackground: '#FFFFFF',

@@ -5,7 +5,7 @@ export const study = {
     noSteps: 'The steps that you write or draw appear here on one page.',
     export: 'Export as text',
     exportFailed: 'The text couldn’t be exported. Try again.',
-    stepLine: '%{number}. %{markers} (%{gait})',
+    stepLine: '%{number}. %{markers} (%{gaitSummary})',
     notesPrefix: 'Note:',
   },
   progress: 'Progress',

@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {FlatList} from 'react-native';
 
 import {Text} from 'components/layout/Text';
-import type {Step} from 'domain/dressageTest/types';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import type {QuizAnswer} from 'domain/study/types';
 import {translate} from 'i18n';
 import {layoutStyles} from 'theme';
@@ -12,7 +12,7 @@ import {styles} from './styles';
 
 interface Props {
   answers: QuizAnswer[];
-  steps: Step[];
+  steps: ResolvedStep[];
 }
 
 /** The tablet's side pane: the answers so far, with the latest at the top. */

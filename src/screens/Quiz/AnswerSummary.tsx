@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Touchable} from 'components/controls/Touchable';
 import {Text} from 'components/layout/Text';
 import {StepSummary} from 'components/steps/StepSummary';
-import type {Step} from 'domain/dressageTest/types';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import type {QuizAnswer} from 'domain/study/types';
 import {cardStyles, layoutStyles, sizes} from 'theme';
 
@@ -15,7 +15,7 @@ import {styles} from './styles';
 interface Props {
   answer: QuizAnswer;
   /** Every step of the test. */
-  steps: Step[];
+  steps: ResolvedStep[];
   onPress?(): void;
 }
 

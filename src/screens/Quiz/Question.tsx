@@ -17,9 +17,9 @@ import type {QuizViewModel} from './useQuizViewModel';
 
 /** The prompt and the slots. An error replaces the prompt, so that the arena's letters do not move. */
 export function Question({quiz}: {quiz: QuizViewModel}): ReactElement {
-  const {test, mode, stepIndex, given} = quiz;
+  const {steps, mode, stepIndex, given} = quiz;
   const {problem} = quiz.input;
-  const markerCount = test.steps[stepIndex].markers.length;
+  const markerCount = steps[stepIndex].markers.length;
   const prompt = translate(`study.quiz.prompt.${mode}`, {count: markerCount});
 
   useAnnouncement(

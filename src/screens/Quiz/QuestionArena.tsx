@@ -5,7 +5,6 @@ import {Arena} from 'components/arena/Arena';
 import {ArenaTapArea} from 'components/arena/Arena/ArenaTapArea';
 import {LineLayer} from 'components/arena/Arena/LineLayer';
 import {MarkerPicker} from 'components/arena/MarkerPicker';
-import {getStepLine} from 'domain/steps/stepPath';
 import {useLayoutSize} from 'hooks/useLayoutSize';
 import {layoutStyles} from 'theme';
 
@@ -20,8 +19,8 @@ interface Props {
 }
 
 export function QuestionArena({quiz, isRevealed}: Props): ReactElement {
-  const {test, mode, stepIndex} = quiz;
-  const step = test.steps[stepIndex];
+  const {test, steps, mode, stepIndex} = quiz;
+  const step = steps[stepIndex];
   const [frameSize, handleLayout] = useLayoutSize();
   const isTooSmall =
     mode === 'type' && frameSize && frameSize.height < MIN_FRAME_HEIGHT;
@@ -30,13 +29,8 @@ export function QuestionArena({quiz, isRevealed}: Props): ReactElement {
     <View onLayout={handleLayout} style={layoutStyles.fill}>
       {!isTooSmall && (
         <Arena arenaSize={test.arenaSize} hidesLetters={mode === 'tap'}>
-          <LineLayer
-            lines={test.steps.slice(0, stepIndex).map(getStepLine)}
-            variant="history"
-          />
-          {isRevealed && (
-            <LineLayer lines={[getStepLine(step)]} variant="current" />
-          )}
+          <LineLayer steps={steps.slice(0, stepIndex)} variant="history" />
+          {isRevealed && <LineLayer steps={[step]} variant="current" />}
           {mode === 'tap' ? (
             <MarkerPicker
               selectedLetters={isRevealed ? step.markers : quiz.given}

@@ -28,8 +28,7 @@ interface Props {
 
 export function QuestionView({quiz, answers}: Props): ReactElement {
   const {isTablet} = useScreenClass();
-  const {stepIndex} = quiz;
-  const {steps} = quiz.test;
+  const {steps, stepIndex} = quiz;
   const number = stepIndex + 1;
   const answer = answers.at(stepIndex);
   const isTyping = quiz.mode === 'type';

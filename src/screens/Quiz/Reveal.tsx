@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Text} from 'components/layout/Text';
-import type {StepContent} from 'domain/dressageTest/types';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import type {QuizAnswer} from 'domain/study/types';
 import {useAnnouncement} from 'hooks/useAnnouncement';
-import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';
+import {formatGaitSummary, formatStepText} from 'i18n/formatStep';
 import {layoutStyles} from 'theme';
 
 import {formatAnswerLabel, formatGiven, formatResult} from './formatAnswer';
@@ -17,7 +17,7 @@ const ICON_SIZE = 32;
 
 interface Props {
   answer: QuizAnswer;
-  step: StepContent;
+  step: ResolvedStep;
   number: number;
 }
 
@@ -41,7 +41,7 @@ export function Reveal({answer, step, number}: Props): ReactElement {
           </Text>
         )}
         <Text variant="caption" color="secondaryText">
-          {translate(`steps.gait.${step.gait}`)} · {step.text}
+          {formatGaitSummary(step)} · {formatStepText(step)}
         </Text>
       </View>
     </View>

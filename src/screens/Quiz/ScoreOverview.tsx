@@ -6,7 +6,7 @@ import {ProgressRing} from 'components/layout/ProgressRing';
 import {StageIndicator} from 'components/layout/StageIndicator';
 import {Text} from 'components/layout/Text';
 import type {DressageTest} from 'domain/dressageTest/types';
-import {getStepLine} from 'domain/steps/stepPath';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {getScorePct} from 'domain/study/getScorePct';
 import type {QuizAnswer} from 'domain/study/types';
 import {useAnnouncement} from 'hooks/useAnnouncement';
@@ -23,15 +23,15 @@ const RING_SIZES = {
 
 interface Props {
   test: DressageTest;
+  steps: ResolvedStep[];
   answers: QuizAnswer[];
 }
 
 /** The score, over a diagram that emphasises the missed steps, or the whole test when none was missed. */
-export function ScoreOverview({test, answers}: Props): ReactElement {
-  const lines = test.steps.map(getStepLine);
-  const correctLines = lines.filter((_line, index) => answers[index].correct);
-  const missedLines = lines.filter((_line, index) => !answers[index].correct);
-  const isPerfect = missedLines.length === 0;
+export function ScoreOverview({test, steps, answers}: Props): ReactElement {
+  const correctSteps = steps.filter((_step, index) => answers[index].correct);
+  const missedSteps = steps.filter((_step, index) => !answers[index].correct);
+  const isPerfect = missedSteps.length === 0;
   const isLarge = useScreenClass().isTablet || isPerfect;
 
   const scorePct = getScorePct(answers);
@@ -39,7 +39,7 @@ export function ScoreOverview({test, answers}: Props): ReactElement {
   const title = isPerfect
     ? translate('study.score.learned')
     : translate('study.score.correctCount', {
-        correctCount: correctLines.length,
+        correctCount: correctSteps.length,
         total: answers.length,
       });
   const imperfectOutcome =
@@ -47,11 +47,11 @@ export function ScoreOverview({test, answers}: Props): ReactElement {
   useAnnouncement(`${percentage}. ${title}`);
 
   const arenaLayers = isPerfect ? (
-    <LineLayer lines={lines} variant="diagram" />
+    <LineLayer steps={steps} variant="diagram" />
   ) : (
     <>
-      <LineLayer lines={correctLines} variant="background" />
-      <LineLayer lines={missedLines} variant="diagram" />
+      <LineLayer steps={correctSteps} variant="background" />
+      <LineLayer steps={missedSteps} variant="diagram" />
     </>
   );
 

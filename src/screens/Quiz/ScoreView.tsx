@@ -37,7 +37,9 @@ export function ScoreView({quiz, answers}: Props): ReactElement {
     onPress: () => quiz.reviewSteps(missedAnswers.map(({stepId}) => stepId)),
   };
 
-  const overview = <ScoreOverview test={quiz.test} answers={answers} />;
+  const overview = (
+    <ScoreOverview test={quiz.test} steps={quiz.steps} answers={answers} />
+  );
   const listHeader = (
     <>
       {!isTablet && overview}
@@ -59,7 +61,7 @@ export function ScoreView({quiz, answers}: Props): ReactElement {
         renderItem={({item}) => (
           <AnswerSummary
             answer={item}
-            steps={quiz.test.steps}
+            steps={quiz.steps}
             onPress={
               item.correct ? undefined : () => quiz.reviewSteps([item.stepId])
             }

@@ -1,7 +1,8 @@
-import type {StepContent} from 'domain/dressageTest/types';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import type {QuizAnswer} from 'domain/study/types';
 import {translate} from 'i18n';
-import {formatMarkers, formatStepLabel} from 'i18n/format';
+import {formatMarkers} from 'i18n/format';
+import {formatStepLabel} from 'i18n/formatStep';
 
 export function formatResult({correct, given}: QuizAnswer): string {
   if (correct) {
@@ -21,7 +22,7 @@ export function formatGiven({given}: QuizAnswer): string {
 /** What a screen reader says for a marked answer. */
 export function formatAnswerLabel(
   answer: QuizAnswer,
-  step: StepContent,
+  step: ResolvedStep,
   number: number,
 ): string {
   return [

@@ -3,6 +3,7 @@ import {v4 as generateId} from 'uuid';
 
 import {parseMarkers} from 'domain/arena/parseMarkers';
 import type {DressageTest} from 'domain/dressageTest/types';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {getScorePct} from 'domain/study/getScorePct';
 import {
   findAnswerProblem,
@@ -12,7 +13,12 @@ import {
 import type {QuizAttempt, QuizMode} from 'domain/study/types';
 import {useLeaveGuard, type LeaveGuard} from 'hooks/useLeaveGuard';
 import type {ScreenProps} from 'navigation/types';
-import {useAppDispatch, useAppSelector, useTest} from 'store/hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useResolvedSteps,
+  useTest,
+} from 'store/hooks';
 import {settingsChanged} from 'store/settingsSlice';
 import {saveQuizAttempt} from 'store/testThunks';
 
@@ -28,6 +34,7 @@ const EMPTY_INPUT: AnswerInput = {text: ''};
 
 export interface QuizViewModel {
   test: DressageTest;
+  steps: ResolvedStep[];
   mode: QuizMode;
   /** Undefined until the quiz starts. */
   attempt?: UnscoredAttempt;
@@ -56,6 +63,7 @@ export function useQuizViewModel({
   const {testId} = route.params;
   const dispatch = useAppDispatch();
   const test = useTest(testId);
+  const steps = useResolvedSteps(testId);
   const mode = useAppSelector(state => state.settings.quizMode);
   const [attempt, setAttempt] = useState<UnscoredAttempt>();
   const [stepIndex, setStepIndex] = useState(0);
@@ -65,9 +73,7 @@ export function useQuizViewModel({
   const answerCount = attempt?.answers.length ?? 0;
   const isRevealed = stepIndex < answerCount;
   const hasProgress = answerCount > 0 || given.length > 0;
-  const leaveGuard = useLeaveGuard(
-    hasProgress && answerCount < test.steps.length,
-  );
+  const leaveGuard = useLeaveGuard(hasProgress && answerCount < steps.length);
 
   function showStep(index: number): void {
     setStepIndex(index);
@@ -91,12 +97,9 @@ export function useQuizViewModel({
     if (!attempt) {
       return;
     }
-    const answers = [
-      ...attempt.answers,
-      markAnswer(test.steps[stepIndex], markers),
-    ];
+    const answers = [...attempt.answers, markAnswer(steps[stepIndex], markers)];
     setAttempt({...attempt, answers});
-    if (answers.length === test.steps.length) {
+    if (answers.length === steps.length) {
       const scorePct = getScorePct(answers);
       dispatch(saveQuizAttempt({...attempt, answers, scorePct}));
     }
@@ -126,6 +129,7 @@ export function useQuizViewModel({
 
   return {
     test,
+    steps,
     mode,
     attempt,
     stepIndex,
@@ -137,7 +141,7 @@ export function useQuizViewModel({
     changeText: text => changeInput({text}),
     addLetter: letter =>
       changeInput(
-        given.length < test.steps[stepIndex].markers.length
+        given.length < steps[stepIndex].markers.length
           ? {text: input.text + letter}
           : {...input, problem: {kind: 'tooLong'}},
       ),

@@ -8,7 +8,7 @@ import {Panel} from 'components/layout/Panel';
 import {ProgressRing} from 'components/layout/ProgressRing';
 import {StudyCard} from 'components/steps/StudyCard';
 import type {ArenaSize} from 'domain/arena/arenaLayout';
-import type {Step} from 'domain/dressageTest/types';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {layoutStyles} from 'theme';
 
 import {styles} from './styles';
@@ -19,7 +19,7 @@ const NUMBER_RING_SIZE = {diameter: 240, fontSize: 88};
 
 interface Props {
   arenaSize: ArenaSize;
-  steps: Step[];
+  steps: ResolvedStep[];
   stepIndex: number;
   cues: Cues;
   driveCount: number;

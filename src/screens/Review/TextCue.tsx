@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Text} from 'components/layout/Text';
-import type {StepContent} from 'domain/dressageTest/types';
-import {translate} from 'i18n';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {formatMarkers} from 'i18n/format';
+import {formatGaitSummary, formatStepText} from 'i18n/formatStep';
 import {layoutStyles} from 'theme';
 
 import {styles} from './styles';
@@ -13,7 +13,7 @@ import {styles} from './styles';
 const MAX_TITLE_LENGTH = 50;
 
 interface Props {
-  step: StepContent;
+  step: ResolvedStep;
   /** Centred and larger, for when the drawing is hidden. */
   isLarge?: boolean;
 }
@@ -38,15 +38,17 @@ export function TextCue({step, isLarge}: Props): ReactElement {
           {formatMarkers(step.markers)}
         </Text>
         <Text variant={detailVariant} color="secondaryText">
-          {translate(`steps.gait.${step.gait}`)}
+          {formatGaitSummary(step)}
         </Text>
       </View>
       <Text
         variant={
-          step.text.length > MAX_TITLE_LENGTH ? paragraphVariant : titleVariant
+          formatStepText(step).length > MAX_TITLE_LENGTH
+            ? paragraphVariant
+            : titleVariant
         }
         isCentered={isLarge}>
-        {step.text}
+        {formatStepText(step)}
       </Text>
       {step.notes !== undefined && (
         <Text

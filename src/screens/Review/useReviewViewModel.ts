@@ -2,14 +2,19 @@ import {useEffect, useMemo, useReducer, useState} from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import type {ArenaSize} from 'domain/arena/arenaLayout';
-import type {Step} from 'domain/dressageTest/types';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {getResumeIndex} from 'domain/study/getResumeIndex';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {translate} from 'i18n';
-import {formatStepWithNotes} from 'i18n/formatStudy';
+import {formatStepWithNotes} from 'i18n/formatStep';
 import type {ScreenProps} from 'navigation/types';
 import type {Settings} from 'repositories/settingsRepository';
-import {useAppDispatch, useAppSelector, useAppStore} from 'store/hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useAppStore,
+  useResolvedSteps,
+} from 'store/hooks';
 import {settingsChanged} from 'store/settingsSlice';
 import {selectTest} from 'store/testSelectors';
 import {saveStepReview} from 'store/testThunks';
@@ -21,9 +26,9 @@ export type Cues = Pick<Settings, 'showsDrawingCue' | 'showsTextCue'>;
 
 interface ReviewViewModel {
   arenaSize: ArenaSize;
-  allSteps: Step[];
+  allSteps: ResolvedStep[];
   /** The steps under review: `allSteps`, or those in `stepIds`. */
-  steps: Step[];
+  steps: ResolvedStep[];
   /** The number that each of `steps` has in the test. */
   stepNumbers: number[];
   /** An index into `steps`. */
@@ -46,7 +51,7 @@ export function useReviewViewModel({
   const dispatch = useAppDispatch();
   const store = useAppStore();
   // `useTest` would render the screen a second time for each step that is recorded as viewed.
-  const allSteps = useAppSelector(state => selectTest(state, testId).steps);
+  const allSteps = useResolvedSteps(testId);
   const arenaSize = useAppSelector(
     state => selectTest(state, testId).arenaSize,
   );

@@ -2,7 +2,8 @@ import type {ReactElement} from 'react';
 import {FlatList, useWindowDimensions, View} from 'react-native';
 
 import {Text} from 'components/layout/Text';
-import type {DressageTest} from 'domain/dressageTest/types';
+import type {TestDetails} from 'domain/dressageTest/types';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {formatArena} from 'i18n/format';
 import {useScreenClass} from 'theme';
 
@@ -13,7 +14,12 @@ import {styles} from './styles';
 const MIN_HEADER_HEIGHT = 164;
 const MIN_ROW_HEIGHTS = {phone: 67, tablet: 47};
 
-export function Page({test}: {test: DressageTest}): ReactElement {
+interface Props {
+  test: TestDetails;
+  steps: ResolvedStep[];
+}
+
+export function Page({test, steps}: Props): ReactElement {
   const {isTablet} = useScreenClass();
   const visibleRowCount = Math.ceil(
     (useWindowDimensions().height - MIN_HEADER_HEIGHT) /
@@ -37,7 +43,7 @@ export function Page({test}: {test: DressageTest}): ReactElement {
   return (
     <View style={styles.page}>
       <FlatList
-        data={test.steps}
+        data={steps}
         initialNumToRender={visibleRowCount}
         indicatorStyle="black"
         ListHeaderComponent={heading}

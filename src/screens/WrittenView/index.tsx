@@ -9,7 +9,6 @@ import {Panel} from 'components/layout/Panel';
 import {Screen} from 'components/layout/Screen';
 import {TwoPane} from 'components/layout/TwoPane';
 import {NoStepsScreen} from 'components/steps/NoStepsScreen';
-import {getStepLine} from 'domain/steps/stepPath';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 import {layoutStyles, useScreenClass} from 'theme';
@@ -21,10 +20,12 @@ export function WrittenViewScreen({
   route,
 }: ScreenProps<'WrittenView'>): ReactElement {
   const {isWide} = useScreenClass();
-  const {test, exportText} = useWrittenViewViewModel(route.params.testId);
+  const {test, steps, exportText} = useWrittenViewViewModel(
+    route.params.testId,
+  );
   const title = translate('study.written.title');
 
-  if (test.steps.length === 0) {
+  if (steps.length === 0) {
     return (
       <NoStepsScreen
         testId={test.id}
@@ -37,7 +38,7 @@ export function WrittenViewScreen({
   const diagram = (
     <Panel style={layoutStyles.fill}>
       <Arena arenaSize={test.arenaSize}>
-        <LineLayer lines={test.steps.map(getStepLine)} variant="diagram" />
+        <LineLayer steps={steps} variant="diagram" />
       </Arena>
     </Panel>
   );
@@ -55,7 +56,7 @@ export function WrittenViewScreen({
         }
       />
       <TwoPane side={isWide && diagram}>
-        <Page test={test} />
+        <Page test={test} steps={steps} />
       </TwoPane>
     </Screen>
   );

@@ -9,10 +9,7 @@ export const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.page,
   },
-  phoneMargins: {
-    paddingHorizontal: spacing.lg + spacing.xs,
-    paddingVertical: spacing.lg,
-  },
+  phoneMargins: {padding: spacing.lg},
   tabletMargins: {padding: spacing.xxl},
   heading: {paddingBottom: spacing.md},
   testNotes: {marginTop: spacing.sm},
@@ -25,13 +22,15 @@ export const styles = StyleSheet.create({
   },
   /** The number and the markers, so that the text starts at one position however long they are. */
   leadingColumns: {
-    width: '38%',
+    width: '35%',
     maxWidth: 190,
     flexDirection: 'row',
     gap: spacing.sm,
   },
   number: {minWidth: 20},
-  gaitColumn: {width: 150},
+  markers: {flex: 1, letterSpacing: 0},
+  textColumn: {flex: 1, gap: spacing.xs / 2},
+  gaitColumn: {width: '28%'},
   stepNotes: {
     marginTop: spacing.xs,
     paddingLeft: spacing.sm,
