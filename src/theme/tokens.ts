@@ -15,6 +15,7 @@ export const sizes = {
   /** The width of a single column of content on a tablet. */
   column: 600,
   sidePane: 330,
+  rail: 94,
 };
 
 export const lineWidths = {thumbnail: 1.3, thin: 2.5, regular: 3, bold: 4.5};
