@@ -10,6 +10,9 @@ export const sizes = {
   mainButton: 54,
   icon: 22,
   smallIcon: 18,
+  smallBadge: 22,
+  /** Split's gait summary and text field together: four lines, or three with text at 130%. */
+  stepText: 108,
   stopSymbol: 11,
   penSample: {width: 30, height: 12},
   /** The width of a single column of content on a tablet. */

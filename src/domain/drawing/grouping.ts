@@ -1,5 +1,5 @@
 import {exceedsStepLimit} from '../steps/findStepProblems';
-import {createStep, hasTypedText, isTravel} from '../steps/parts';
+import {createStep, hasTypedText, isTravel, listParts} from '../steps/parts';
 import type {Step, StepContent, StepPart} from '../steps/types';
 import type {Grouping} from './drawing';
 
@@ -75,4 +75,16 @@ export function regroupSteps(steps: Step[], grouping: Grouping): Step[] {
     }
     return oldStep ? {...content, id: oldStep.id} : createStep(content);
   });
+}
+
+/** Returns the index in `regroupedSteps` of the step that holds the first part of `steps[stepIndex]`. */
+export function findRegroupedIndex(
+  steps: Step[],
+  stepIndex: number,
+  regroupedSteps: Step[],
+): number {
+  const stepIndexByPart = regroupedSteps.flatMap((step, index) =>
+    step.parts.map(() => index),
+  );
+  return stepIndexByPart[listParts(steps.slice(0, stepIndex)).length];
 }

@@ -28,6 +28,13 @@ export function findPendingGait(drawing: Drawing): TravelGait | undefined {
     : undefined;
 }
 
+/** Returns `drawing` with its corrected `steps`. A pending gait stays pending, whatever their part count. */
+export function setDrawingSteps(drawing: Drawing, steps: Step[]): Drawing {
+  const gait = findPendingGait(drawing);
+  const gaitChoice = gait && {gait, travelIndex: countTravelParts(steps)};
+  return {...drawing, steps, gaitChoice};
+}
+
 export function getPen(drawing: Drawing, context: StepContext): Pen {
   const gait = findPendingGait(drawing) ?? getEndGait(drawing, context);
   return {gait, lineStyle: drawing.lineStyle ?? GAIT_PENS[gait]};

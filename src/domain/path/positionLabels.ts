@@ -1,25 +1,26 @@
 import {weakMapMemoize} from 'reselect';
 
 import type {ArenaLayout} from '../arena/arenaLayout';
-import {clampToArena} from '../arena/arenaPosition.worklet';
-import {getDistance, movePoint, type Point} from '../geometry/point.worklet';
-import {getCumulativeDistances} from '../geometry/polyline';
+import {getDistance, type Point} from '../geometry/point.worklet';
+import {getCumulativeDistances, resamplePolyline} from '../geometry/polyline';
 import {getPointAtDistance} from '../geometry/polyline.worklet';
 
 /** Positions along a path, in order of preference. */
-const CANDIDATE_FRACTIONS = [0.4, 0.55, 0.25, 0.85, 0.12];
+const CANDIDATE_FRACTIONS = [0.4, 0.6, 0.3, 0.7, 0.2, 0.8, 0.12, 0.88];
 
-const OFFSET_HEADINGS = [Math.PI / 2, -Math.PI / 2, 0, Math.PI];
+/** Of the spacing. It keeps the edge of a label off the selected path and its arrowheads. */
+const CLEARANCE_FRACTION = 0.7;
 
-/** More than 1, so that rounding never makes an offset label too close to the one that it avoids. */
-const OFFSET_FACTOR = 1.01;
+/** The lines of one step, in driving order. */
+type Path = {points: Point[]}[];
 
 export interface PathLabel {
   index: number;
   point: Point;
 }
 
-const listCandidates = weakMapMemoize((points: Point[]): Point[] => {
+const listCandidates = weakMapMemoize((path: Path): Point[] => {
+  const points = path.flatMap(line => line.points);
   const distancesM = getCumulativeDistances(points);
   return CANDIDATE_FRACTIONS.map(fraction =>
     getPointAtDistance(
@@ -30,39 +31,84 @@ const listCandidates = weakMapMemoize((points: Point[]): Point[] => {
   );
 });
 
-/**
- * Returns a point on, or else beside, each of the non-empty `paths` that is at least `spacingM` from
- * the others. A path without room gets no label, except the one at `requiredIndex`, which displaces
- * those in its way.
- */
-export function positionLabels(
-  paths: Point[][],
-  spacingM: number,
-  requiredIndex: number,
-  layout: ArenaLayout,
-): PathLabel[] {
-  const labels: PathLabel[] = [];
-  const isFree = (point: Point): boolean =>
-    labels.every(label => getDistance(label.point, point) >= spacingM);
-  const listOffsetPoints = (point: Point): Point[] =>
-    OFFSET_HEADINGS.map(heading =>
-      clampToArena(movePoint(point, heading, OFFSET_FACTOR * spacingM), layout),
+const listGridPoints = weakMapMemoize(
+  ({widthM, lengthM}: ArenaLayout, intervalM: number): Point[] => {
+    const listOffsets = (sizeM: number): number[] => {
+      const count = Math.ceil(sizeM / intervalM);
+      return Array.from(
+        {length: count + 1},
+        (_, index) => (index * sizeM) / count,
+      );
+    };
+    return listOffsets(widthM).flatMap(x =>
+      listOffsets(lengthM).map(y => ({x, y})),
     );
+  },
+);
 
-  paths.forEach((points, index) => {
-    const candidates = listCandidates(points);
+function findNearestPoint(points: Point[], target: Point): Point | undefined {
+  const distancesM = points.map(point => getDistance(point, target));
+  return points[distancesM.indexOf(Math.min(...distancesM))];
+}
+
+/** Returns `fixedLabels` and a label for each other path for which a point is left that passes `isAllowed`. */
+function addLabels(
+  fixedLabels: PathLabel[],
+  paths: Path[],
+  spacingM: number,
+  layout: ArenaLayout,
+  isAllowed: (point: Point) => boolean,
+): PathLabel[] {
+  const labels = [...fixedLabels];
+  const isFree = (point: Point): boolean =>
+    labels.every(label => getDistance(label.point, point) >= spacingM) &&
+    isAllowed(point);
+  let gridPoints = listGridPoints(layout, spacingM / 3).filter(isFree);
+  for (const [index, path] of paths.entries()) {
+    if (fixedLabels.some(label => label.index === index)) {
+      continue;
+    }
+    const candidates = listCandidates(path);
     const point =
-      candidates.find(isFree) ?? listOffsetPoints(candidates[0]).find(isFree);
+      candidates.find(isFree) ?? findNearestPoint(gridPoints, candidates[0]);
     if (point) {
       labels.push({index, point});
+      gridPoints = gridPoints.filter(
+        gridPoint => getDistance(gridPoint, point) >= spacingM,
+      );
     }
-  });
-  if (labels.some(({index}) => index === requiredIndex)) {
-    return labels;
   }
-  const [point] = listCandidates(paths[requiredIndex]);
-  return [
-    ...labels.filter(label => getDistance(label.point, point) >= spacingM),
-    {index: requiredIndex, point},
+  return labels.sort((first, second) => first.index - second.index);
+}
+
+/**
+ * Returns a point on, or else near, each of `paths` that is at least `spacingM` from the others.
+ * Selecting a path moves only the labels that would cover it. Once the arena is full, the remaining
+ * paths get no label, except the one at `selectedIndex`.
+ */
+export function positionLabels(
+  paths: Path[],
+  spacingM: number,
+  selectedIndex: number,
+  layout: ArenaLayout,
+): PathLabel[] {
+  const labels = addLabels([], paths, spacingM, layout, () => true);
+  const selectedLabel = labels.find(({index}) => index === selectedIndex) ?? {
+    index: selectedIndex,
+    point: listCandidates(paths[selectedIndex])[0],
+  };
+  const selectedPoints = paths[selectedIndex].flatMap(({points}) =>
+    resamplePolyline(points, spacingM / 2),
+  );
+  const isClear = (point: Point): boolean =>
+    getDistance(point, selectedLabel.point) >= spacingM &&
+    selectedPoints.every(
+      selectedPoint =>
+        getDistance(point, selectedPoint) >= CLEARANCE_FRACTION * spacingM,
+    );
+  const fixedLabels = [
+    selectedLabel,
+    ...labels.filter(({point}) => isClear(point)),
   ];
+  return addLabels(fixedLabels, paths, spacingM, layout, isClear);
 }

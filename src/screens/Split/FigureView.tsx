@@ -1,46 +1,57 @@
 import type {ReactElement} from 'react';
 
-import {LineLayer} from 'components/arena/Arena/LineLayer';
+import {ArenaSvg} from 'components/arena/Arena/ArenaSvg';
+import {MergedPaths} from 'components/arena/Arena/MergedPaths';
 import {Button} from 'components/controls/Button';
 import {Panel} from 'components/layout/Panel';
 import {FigurePicker} from 'components/steps/FigurePicker';
-import {buildMarkerPath} from 'domain/path/buildMarkerPath';
+import {PartChips} from 'components/steps/PartChips';
+import {mergeLines} from 'domain/path/mergeLines';
+import {getFigureLine} from 'domain/steps/partLine';
 import {translate} from 'i18n';
-import {colors} from 'theme';
+import {colors, lineWidths} from 'theme';
 
 import {SplitArena} from './SplitArena';
-import type {SplitViewModel} from './useSplitViewModel';
+import type {SubviewProps} from './types';
 
-/** Changes the selected step's figure, which is shown dotted over the drawn line. */
-export function FigureView({
-  viewModel,
-  onClose,
-}: {
-  viewModel: SplitViewModel;
-  onClose(): void;
-}): ReactElement {
-  const {steps, selectedIndex, stepContext, snapsToFigures} = viewModel;
-  const {markers, path} = steps[selectedIndex];
-  const figurePoints =
-    path?.figure && !snapsToFigures
-      ? buildMarkerPath(markers, stepContext.arenaSize, path.figure)
-      : [];
+/** Changes the figure of any section of the selected step. Its exact line is dotted over the drawn one. */
+export function FigureView({viewModel, onClose}: SubviewProps): ReactElement {
+  const {steps, stepIndex, snapsToFigures} = viewModel;
+  const {arenaSize} = viewModel.stepContext;
+  const {sections} = steps[stepIndex];
+  const section = viewModel.section ?? sections[0];
   return (
     <>
       <SplitArena viewModel={viewModel}>
-        <LineLayer
-          lines={[
-            {points: figurePoints, color: colors.pageText, dash: 'dotted'},
-          ]}
-          variant="diagram"
-        />
+        {section.part.figure && !snapsToFigures && (
+          <ArenaSvg testID="figure-line">
+            <MergedPaths
+              lines={mergeLines([
+                {
+                  points: getFigureLine(section.part, arenaSize),
+                  color: colors.pageText,
+                  dash: 'dotted',
+                },
+              ])}
+              width={lineWidths.thin}
+            />
+          </ArenaSvg>
+        )}
       </SplitArena>
       <Panel>
+        {sections.length > 1 && (
+          <PartChips
+            parts={sections.map(({part}) => part)}
+            selectedIndex={sections.indexOf(section)}
+            onSelect={index =>
+              viewModel.selectStep(stepIndex, sections[index].startIndex)
+            }
+          />
+        )}
         <FigurePicker
-          markers={markers}
-          context={stepContext}
-          value={path?.figure}
-          onChange={viewModel.setFigure}
+          part={section.part}
+          arenaSize={arenaSize}
+          onChange={part => viewModel.replaceSection(section, part)}
         />
         <Button
           variant="primary"

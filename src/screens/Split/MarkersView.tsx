@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
@@ -5,31 +6,24 @@ import {MarkerPicker} from 'components/arena/MarkerPicker';
 import {Button} from 'components/controls/Button';
 import {Panel} from 'components/layout/Panel';
 import {MarkerField} from 'components/steps/MarkerField';
-import {findStepProblems} from 'domain/steps/findStepProblems';
+import {findFirstStepProblem} from 'domain/steps/findStepProblems';
 import {translate} from 'i18n';
 import {formatStepProblem} from 'i18n/format';
 import {layoutStyles} from 'theme';
 
 import {SplitArena} from './SplitArena';
-import type {SplitViewModel} from './useSplitViewModel';
+import type {SubviewProps} from './types';
 
-/** Corrects the selected step's markers. Its line stays as drawn. */
-export function MarkersView({
-  viewModel,
-  onClose,
-}: {
-  viewModel: SplitViewModel;
-  onClose(): void;
-}): ReactElement {
-  const step = viewModel.steps[viewModel.selectedIndex];
+/** Respells the selected step, or moves its ends. */
+export function MarkersView({viewModel, onClose}: SubviewProps): ReactElement {
+  const step = viewModel.steps[viewModel.stepIndex];
   const [markers, setMarkers] = useState(step.markers);
-  const problem = findStepProblems({...step, markers}).markers;
+  const problem = findFirstStepProblem({parts: [{kind: 'travel', markers}]});
 
   function handleDone(): void {
-    if (markers !== step.markers) {
-      viewModel.setMarkers(markers);
+    if (isEqual(markers, step.markers) || viewModel.setMarkers(markers)) {
+      onClose();
     }
-    onClose();
   }
 
   return (

@@ -1,14 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 
 import {Arena} from 'components/arena/Arena';
-import {ArenaPin} from 'components/arena/Arena/ArenaPin';
-import {LineLayer} from 'components/arena/Arena/LineLayer';
-import {getStepLine} from 'domain/steps/stepPath';
+import {LineLayer, type StepLines} from 'components/arena/Arena/LineLayer';
 
-import {styles} from './styles';
 import type {SplitViewModel} from './useSplitViewModel';
-
-const END_DOT_SIZE = 12;
 
 interface Props {
   viewModel: SplitViewModel;
@@ -16,26 +11,33 @@ interface Props {
   children?: ReactNode;
 }
 
-/** The whole drawing faded, and the selected step highlighted with a dot at each end. */
+function getSelectedLines(viewModel: SplitViewModel): StepLines {
+  const {steps, previewSteps, stepIndex, section, snapsToFigures} = viewModel;
+  const step = previewSteps[stepIndex];
+  if (!section) {
+    return step;
+  }
+  return {
+    parts: snapsToFigures
+      ? [step.parts[steps[stepIndex].sections.indexOf(section)]]
+      : step.parts.slice(section.startIndex, section.endIndex),
+  };
+}
+
+/** The whole drawing faded, under the selected step or section. */
 export function SplitArena({
-  viewModel: {steps, selectedIndex, stepContext},
+  viewModel,
   hidesLetters,
   children,
 }: Props): ReactElement {
-  const lines = steps.map(getStepLine);
-  const {points} = lines[selectedIndex];
+  const {previewSteps, stepIndex, section, stepContext} = viewModel;
   return (
     <Arena arenaSize={stepContext.arenaSize} hidesLetters={hidesLetters}>
-      <LineLayer lines={lines} variant="background" />
-      <LineLayer lines={[lines[selectedIndex]]} variant="current" />
-      {[...points.slice(0, 1), ...points.slice(-1)].map((point, index) => (
-        <ArenaPin
-          key={index}
-          point={point}
-          size={END_DOT_SIZE}
-          style={styles.endDot}
-        />
-      ))}
+      <LineLayer steps={previewSteps} variant="background" />
+      {section && (
+        <LineLayer steps={[previewSteps[stepIndex]]} variant="upcoming" />
+      )}
+      <LineLayer steps={[getSelectedLines(viewModel)]} variant="current" />
       {children}
     </Arena>
   );

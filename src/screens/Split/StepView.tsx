@@ -1,114 +1,88 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import {useState, type ComponentProps, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Keyboard, View} from 'react-native';
 
 import {ArenaTapArea} from 'components/arena/Arena/ArenaTapArea';
 import {Button} from 'components/controls/Button';
-import {Chip} from 'components/controls/Chip';
 import {IconButton} from 'components/controls/IconButton';
-import {TextField} from 'components/controls/TextField';
 import {Panel} from 'components/layout/Panel';
-import {GaitPicker} from 'components/steps/GaitPicker';
-import {MAX_STEP_TEXT_LENGTH} from 'domain/limits';
-import {findStepProblems} from 'domain/steps/findStepProblems';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useLayoutSize} from 'hooks/useLayoutSize';
 import {translate} from 'i18n';
-import {formatMarkers, formatStepProblem} from 'i18n/format';
-import {layoutStyles} from 'theme';
+import {formatMarkers} from 'i18n/format';
+import {layoutStyles, useScreenClass} from 'theme';
 
 import {CorrectionsMenu} from './CorrectionsMenu';
-import {CorrectionsRow} from './CorrectionsRow';
+import {GroupingBar} from './GroupingBar';
+import {PartsRow} from './PartsRow';
+import {SelectionRail} from './SelectionRail';
 import {SplitArena} from './SplitArena';
 import {StepNumbers} from './StepNumbers';
+import {StepText} from './StepText';
 import {styles} from './styles';
+import type {MainViewProps} from './types';
 
-/** Separates what the keyboard leaves of a phone from the whole of a short one. */
-const MIN_FULL_HEIGHT = 440;
+/** Separates the height of a phone above its keyboard from the whole height of a short phone. */
+const MIN_FULL_HEIGHT = 490;
 
-/** Pages through the steps. With the keyboard open, only the highlighted step, its text and paging remain. */
-export function StepView(
-  props: ComponentProps<typeof CorrectionsMenu>,
-): ReactElement {
+/** Pages through the steps. Above a keyboard, only the selected step's line, its text and the buttons remain. */
+export function StepView(props: MainViewProps): ReactElement {
   const {viewModel} = props;
-  const {steps, selectedIndex, firstNumber, snapsToFigures, selectStep} =
-    viewModel;
+  const {steps, previewSteps, stepIndex, firstNumber, selectStep} = viewModel;
+  const {isShort} = useScreenClass();
   const [size, handleLayout] = useLayoutSize();
   const [isTyping, setIsTyping] = useState(false);
   const hasFullHeight =
     !isTyping || size === undefined || size.height >= MIN_FULL_HEIGHT;
-  const step = steps[selectedIndex];
-  const isLastStep = selectedIndex === steps.length - 1;
-  const textProblem = findStepProblems(step).text;
   useAnnouncement(
-    `${translate('steps.number', {number: firstNumber + selectedIndex})}, ${formatMarkers(step.markers)}`,
+    `${translate('steps.number', {number: firstNumber + stepIndex})}, ${formatMarkers(steps[stepIndex].markers)}`,
   );
 
   return (
-    <View onLayout={handleLayout} style={layoutStyles.fillColumn}>
-      <SplitArena viewModel={viewModel}>
-        {hasFullHeight ? (
-          <StepNumbers
-            steps={steps}
-            firstNumber={firstNumber}
-            selectedIndex={selectedIndex}
-            onSelect={selectStep}
-          />
-        ) : (
-          <ArenaTapArea onTap={() => Keyboard.dismiss()} />
-        )}
-      </SplitArena>
-      {hasFullHeight && (
-        <Chip
-          role="switch"
-          label={translate('split.tidy')}
-          icon={snapsToFigures ? Check : WandSparkles}
-          isChecked={snapsToFigures}
-          onPress={viewModel.toggleSnapping}
-          style={styles.tidy}
+    <View
+      testID="step-view"
+      onLayout={handleLayout}
+      style={layoutStyles.fillColumn}>
+      {hasFullHeight && <GroupingBar viewModel={viewModel} />}
+      <View style={styles.arenaRow}>
+        <SplitArena viewModel={viewModel}>
+          {hasFullHeight ? (
+            <StepNumbers
+              steps={previewSteps}
+              firstNumber={firstNumber}
+              selectedIndex={stepIndex}
+              onSelect={selectStep}
+            />
+          ) : (
+            <ArenaTapArea onTap={() => Keyboard.dismiss()} />
+          )}
+        </SplitArena>
+        {hasFullHeight && <SelectionRail viewModel={viewModel} />}
+      </View>
+      <Panel style={(isShort || !hasFullHeight) && styles.compactPanel}>
+        {hasFullHeight && <PartsRow {...props} />}
+        <StepText
+          viewModel={viewModel}
+          showsNumber={!hasFullHeight}
+          onFocusChange={setIsTyping}
         />
-      )}
-      <Panel>
-        {hasFullHeight && (
-          <CorrectionsRow
-            viewModel={viewModel}
-            onCorrectMarkers={props.onCorrectMarkers}
-          />
-        )}
-        <TextField
-          label={translate('steps.text')}
-          isLabelInline
-          value={viewModel.typedText ?? step.text}
-          placeholder={step.text}
-          error={textProblem && formatStepProblem(textProblem)}
-          lengthLimit={MAX_STEP_TEXT_LENGTH}
-          returnKeyType="done"
-          onFocus={() => setIsTyping(true)}
-          onBlur={() => setIsTyping(false)}
-          onChangeText={viewModel.setText}
-        />
-        {hasFullHeight && (
-          <GaitPicker value={step.gait} onChange={viewModel.setGait} />
-        )}
         <View style={layoutStyles.row}>
           <IconButton
             variant="outlined"
             label={translate('steps.previous')}
             isRepeatable
             icon={ChevronLeft}
-            isDisabled={selectedIndex === 0}
-            onPress={() => selectStep(selectedIndex - 1)}
+            isDisabled={stepIndex === 0}
+            onPress={() => selectStep(stepIndex - 1)}
           />
           <IconButton
             variant="outlined"
             label={translate('steps.next')}
             isRepeatable
             icon={ChevronRight}
-            isDisabled={isLastStep}
-            onPress={() => selectStep(selectedIndex + 1)}
+            isDisabled={stepIndex === steps.length - 1}
+            onPress={() => selectStep(stepIndex + 1)}
           />
           <CorrectionsMenu {...props} />
           <Button

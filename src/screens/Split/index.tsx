@@ -17,77 +17,75 @@ import {useScreenClass} from 'theme';
 import {FigureView} from './FigureView';
 import {MarkersView} from './MarkersView';
 import {StepView} from './StepView';
+import type {SubviewName} from './types';
 import {useSplitViewModel} from './useSplitViewModel';
 
 export function SplitScreen(props: ScreenProps<'Split'>): ReactElement {
   const {isTablet} = useScreenClass();
   const viewModel = useSplitViewModel(props);
-  const {steps, hasProposals} = viewModel;
-  const [correction, setCorrection] = useState<
-    'correctMarkers' | 'changeFigure'
-  >();
-  const closeCorrection = (): void => setCorrection(undefined);
-  useBackOverride(correction !== undefined, closeCorrection);
-
-  if (correction) {
-    const CorrectionView =
-      correction === 'correctMarkers' ? MarkersView : FigureView;
-    return (
-      <Screen isNarrow>
-        <Header title={translate(`split.${correction}`)} />
-        <CorrectionView viewModel={viewModel} onClose={closeCorrection} />
-      </Screen>
-    );
-  }
+  const {steps, stepIndex, firstNumber} = viewModel;
+  const [subviewName, setSubviewName] = useState<SubviewName>();
+  const closeSubview = (): void => setSubviewName(undefined);
+  // `DrawStepView` handles Back itself, to ask before it discards strokes.
+  const isDrawing = subviewName === 'redraw' || subviewName === 'drawAfter';
+  useBackOverride(subviewName !== undefined && !isDrawing, closeSubview);
 
   const stepList = (
     <StepList
       steps={steps}
-      firstNumber={viewModel.firstNumber}
-      selectedIndex={viewModel.selectedIndex}
-      onSelect={viewModel.selectStep}
+      firstNumber={firstNumber}
+      selectedIndex={stepIndex}
+      onSelect={index => {
+        viewModel.selectStep(index);
+        closeSubview();
+      }}
     />
   );
+  const undoButton = (
+    <IconButton
+      label={translate('common.undo')}
+      isRepeatable
+      icon={Undo}
+      isDisabled={!viewModel.canUndo}
+      onPress={viewModel.undoChange}
+    />
+  );
+
+  if (subviewName) {
+    const subviewProps = {viewModel, onClose: closeSubview};
+    return (
+      <Screen isNarrow>
+        <Header
+          title={translate(`split.${subviewName}`)}
+          action={subviewName === 'changeFigure' && undoButton}
+        />
+        {subviewName === 'allSteps' && stepList}
+        {subviewName === 'correctMarkers' && <MarkersView {...subviewProps} />}
+        {subviewName === 'changeFigure' && <FigureView {...subviewProps} />}
+      </Screen>
+    );
+  }
+
   return (
     <Screen avoidsKeyboard>
       <Header
         title={translate('split.title', {count: steps.length})}
-        action={
-          <IconButton
-            label={translate('common.undo')}
-            isRepeatable
-            icon={Undo}
-            isDisabled={!viewModel.canUndo}
-            onPress={viewModel.undo}
-          />
-        }
+        action={undoButton}
       />
       {steps.length > 0 ? (
         <TwoPane side={isTablet && stepList}>
-          <StepView
-            viewModel={viewModel}
-            onCorrectMarkers={() => setCorrection('correctMarkers')}
-            onChangeFigure={() => setCorrection('changeFigure')}
-          />
+          <StepView viewModel={viewModel} onOpen={setSubviewName} />
         </TwoPane>
       ) : (
         <EmptyState
           icon={Scissors}
           title={translate('split.emptyTitle')}
-          message={translate(
-            hasProposals ? 'split.allRemovedMessage' : 'split.tooShortMessage',
-          )}>
+          message={translate('split.emptyMessage')}>
           <Button
             variant="primary"
             label={translate('split.backToDrawing')}
             onPress={props.navigation.goBack}
           />
-          {hasProposals && (
-            <Button
-              label={translate('split.restart')}
-              onPress={viewModel.restart}
-            />
-          )}
         </EmptyState>
       )}
     </Screen>

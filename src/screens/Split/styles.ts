@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {colors, radius, sizes, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
-  tidy: {position: 'absolute', top: 0, right: 0},
+  arenaRow: {flex: 1, flexDirection: 'row'},
   numberPin: {pointerEvents: 'box-none'},
   number: {
     borderRadius: radius.round,
@@ -16,19 +16,19 @@ export const styles = StyleSheet.create({
     borderColor: colors.pageText,
     backgroundColor: colors.arenaBorder,
   },
-  endDot: {
-    pointerEvents: 'none',
-    borderRadius: radius.round,
-    borderWidth: 2,
-    borderColor: colors.pageText,
-    backgroundColor: colors.arenaBorder,
+  compactPanel: {
+    gap: spacing.xs,
+    padding: 0,
+    borderWidth: 0,
+    backgroundColor: colors.transparent,
   },
-  markersButton: {
-    flex: 1,
-    minWidth: 68,
+  partsRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  numberButton: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
   },
+  // A fixed height keeps the arena's size from step to step.
+  stepText: {height: sizes.stepText, gap: spacing.xs},
 });

@@ -1,57 +1,61 @@
-import {useMemo} from 'react';
+import {useState} from 'react';
 
 import {useToast} from 'components/layout/Toast';
-import type {Gait, StepContent} from 'domain/dressageTest/types';
-import type {Figure} from 'domain/figures/types';
+import type {Drawing} from 'domain/drawing/drawing';
+import {snapToFigures} from 'domain/editing/snapToFigures';
 import {MAX_STEPS_PER_TEST} from 'domain/limits';
 import {
-  addDraftStepAfter,
-  joinDraftStepWithPrevious,
-  removeDraftStep,
-  setDraftFigure,
-  setDraftMarkers,
-  splitDraftStep,
-  updateDraftStep,
-} from 'domain/splitDraft/corrections';
-import {resolveDraftSteps} from 'domain/splitDraft/resolveDraftSteps';
-import {findFirstStepProblem} from 'domain/steps/findStepProblems';
+  findFirstStepProblem,
+  findTestProblem,
+  type StepProblem,
+} from 'domain/steps/findStepProblems';
+import type {Section} from 'domain/steps/listSections';
+import {resolveSteps, type ResolvedStep} from 'domain/steps/resolveSteps';
 import type {StepContext} from 'domain/steps/types';
 import {translate} from 'i18n';
 import {formatStepProblem} from 'i18n/format';
+import {suggestStepText} from 'i18n/suggestStepText';
 import type {ScreenProps} from 'navigation/types';
-import {useAppDispatch, useAppSelector} from 'store/hooks';
+import {useAppDispatch, useAppSelector, useAppStore} from 'store/hooks';
 import {settingsChanged} from 'store/settingsSlice';
+import {selectTest} from 'store/testSelectors';
 import {saveDrawingAsSteps} from 'store/testThunks';
 
-import {useSplitDraft} from './useSplitDraft';
+import {useCorrections, type Corrections} from './useCorrections';
+import {useDrawingHistory} from './useDrawingHistory';
 
-/** Each correction acts on the selected step. */
-export interface SplitViewModel {
-  /** The steps as Save would add them. */
-  steps: StepContent[];
-  selectedIndex: number;
-  /** The number of the first new step, which follows the test's saved steps. */
-  firstNumber: number;
+export interface SplitViewModel extends Corrections {
+  drawing: Drawing;
+  /** The steps of `drawing`, as drawn. */
+  steps: ResolvedStep[];
+  /** The steps as Save would add them. With Tidy they have one part for each section of `steps`. */
+  previewSteps: ResolvedStep[];
+  stepIndex: number;
+  /** Undefined while the whole step is selected. */
+  section: Section | undefined;
   /** The context of the selected step. */
   stepContext: StepContext;
-  /** Undefined while the selected step has its suggested text. */
-  typedText: string | undefined;
+  /** The number of the first new step, which follows the test's saved steps. */
+  firstNumber: number;
+  /** The text field's content while the user types. */
+  inputText: string | undefined;
   snapsToFigures: boolean;
-  hasProposals: boolean;
   canUndo: boolean;
-  selectStep(index: number): void;
+  selectStep(stepIndex: number, partIndex?: number): void;
   toggleSnapping(): void;
   setText(text: string): void;
-  setGait(gait: Gait): void;
-  setMarkers(markers: string[]): void;
-  setFigure(figure: Figure | undefined): void;
-  joinWithPrevious(): void;
-  splitAtPass(passIndex: number): void;
-  addStepAfter(gait: 'halt' | 'reinBack'): void;
-  removeStep(): void;
-  undo(): void;
-  restart(): void;
+  endTyping(): void;
+  undoChange(): void;
   saveSteps(): void;
+}
+
+function formatSaveProblem(problem: StepProblem, stepCount: number): string {
+  return problem === 'tooManySteps'
+    ? translate('split.tooManySteps', {
+        limit: MAX_STEPS_PER_TEST,
+        excessCount: stepCount - MAX_STEPS_PER_TEST,
+      })
+    : formatStepProblem(problem);
 }
 
 export function useSplitViewModel({
@@ -59,111 +63,80 @@ export function useSplitViewModel({
   route,
 }: ScreenProps<'Split'>): SplitViewModel {
   const {testId} = route.params;
+  const store = useAppStore();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const snapsToFigures = useAppSelector(state => state.settings.snapsToFigures);
-  const {draftSteps, selectedIndex, context, applyChange, ...draftControls} =
-    useSplitDraft(testId);
-  const steps = useMemo(
-    () => resolveDraftSteps(draftSteps, context, snapsToFigures),
-    [draftSteps, context, snapsToFigures],
+  // Read once, because Save changes the test while the screen is still closing.
+  const [{arenaSize, steps: previousSteps}] = useState(() =>
+    selectTest(store.getState(), testId),
   );
-  const savedCount = context.previousSteps.length;
-  const stepContext = {
-    ...context,
-    previousSteps: [...context.previousSteps, ...steps.slice(0, selectedIndex)],
-  };
+  const {revision, applyChange, ...history} = useDrawingHistory(testId);
+  const {drawing, stepIndex, partIndex, inputText} = revision;
+  const steps = resolveSteps(drawing.steps, arenaSize, previousSteps);
+  const newSteps = snapsToFigures
+    ? snapToFigures(drawing.steps, {arenaSize, previousSteps})
+    : drawing.steps;
+  const section =
+    partIndex === undefined
+      ? undefined
+      : steps[stepIndex].sections.find(({endIndex}) => partIndex < endIndex);
+  const corrections = useCorrections(
+    revision,
+    section,
+    {arenaSize, previousSteps},
+    applyChange,
+  );
 
-  function joinWithPrevious(): void {
-    const joinedSteps = joinDraftStepWithPrevious(
-      draftSteps,
-      selectedIndex,
-      context,
-    );
-    const problem = findFirstStepProblem(
-      resolveDraftSteps(joinedSteps, context)[selectedIndex - 1],
-    );
-    if (problem) {
-      showToast(formatStepProblem(problem));
-    } else {
-      applyChange({draftSteps: joinedSteps, selectedIndex: selectedIndex - 1});
-    }
+  function setText(text: string): void {
+    const suggestion = suggestStepText(steps[stepIndex].movements);
+    const typedText = ['', suggestion].includes(text.trim()) ? undefined : text;
+    const step = {...drawing.steps[stepIndex], typedText};
+    applyChange({
+      drawing: {...drawing, steps: drawing.steps.with(stepIndex, step)},
+      inputText: text,
+    });
   }
 
   function saveSteps(): void {
-    const excessCount = savedCount + steps.length - MAX_STEPS_PER_TEST;
-    const invalidIndex = steps.findIndex(step => findFirstStepProblem(step));
-    if (excessCount > 0) {
-      showToast(
-        translate('split.tooManySteps', {
-          limit: MAX_STEPS_PER_TEST,
-          excessCount,
-        }),
-      );
-    } else if (invalidIndex >= 0) {
-      draftControls.selectStep(invalidIndex);
-    } else {
-      dispatch(saveDrawingAsSteps(testId, steps));
-      showToast(translate('split.saved', {count: steps.length}), {
-        confirmsSave: true,
-      });
-      navigation.popTo('TestSketchboard', {testId, savedStepIndex: savedCount});
+    const testSteps = [...previousSteps, ...newSteps];
+    const problem = findTestProblem(testSteps);
+    if (problem) {
+      const invalidIndex = newSteps.findIndex(findFirstStepProblem);
+      history.selectStep(invalidIndex < 0 ? stepIndex : invalidIndex);
+      showToast(formatSaveProblem(problem, testSteps.length));
+      return;
     }
+    dispatch(saveDrawingAsSteps(testId, newSteps));
+    showToast(translate('split.saved', {count: newSteps.length}), {
+      confirmsSave: true,
+    });
+    navigation.popTo('TestSketchboard', {
+      testId,
+      savedStepIndex: previousSteps.length,
+    });
   }
 
   return {
-    ...draftControls,
+    ...history,
+    ...corrections,
+    drawing,
     steps,
-    selectedIndex,
-    firstNumber: savedCount + 1,
-    stepContext,
-    typedText: draftSteps.at(selectedIndex)?.typedText,
+    previewSteps: snapsToFigures
+      ? resolveSteps(newSteps, arenaSize, previousSteps)
+      : steps,
+    stepIndex,
+    section,
+    stepContext: {
+      arenaSize,
+      previousSteps: [...previousSteps, ...drawing.steps.slice(0, stepIndex)],
+    },
+    firstNumber: previousSteps.length + 1,
+    inputText,
     snapsToFigures,
     toggleSnapping: () =>
       dispatch(settingsChanged({snapsToFigures: !snapsToFigures})),
-    setText: typedText =>
-      applyChange({
-        draftSteps: updateDraftStep(draftSteps, selectedIndex, {typedText}),
-        isTyping: true,
-      }),
-    setGait: chosenGait =>
-      applyChange({
-        draftSteps: updateDraftStep(draftSteps, selectedIndex, {chosenGait}),
-      }),
-    setMarkers: markers =>
-      applyChange({
-        draftSteps: setDraftMarkers(
-          draftSteps,
-          selectedIndex,
-          markers,
-          stepContext,
-        ),
-      }),
-    setFigure: figure =>
-      applyChange({
-        draftSteps: setDraftFigure(draftSteps, selectedIndex, figure),
-      }),
-    joinWithPrevious,
-    splitAtPass: passIndex =>
-      applyChange({
-        draftSteps: splitDraftStep(
-          draftSteps,
-          selectedIndex,
-          passIndex,
-          context,
-          snapsToFigures,
-        ),
-      }),
-    addStepAfter: gait =>
-      applyChange({
-        draftSteps: addDraftStepAfter(draftSteps, selectedIndex, gait),
-        selectedIndex: selectedIndex + 1,
-      }),
-    removeStep: () =>
-      applyChange({
-        draftSteps: removeDraftStep(draftSteps, selectedIndex),
-        selectedIndex: Math.max(0, Math.min(selectedIndex, steps.length - 2)),
-      }),
+    setText,
     saveSteps,
   };
 }

@@ -8,6 +8,8 @@ import {colors, radius, sizes, spacing} from 'theme';
 
 interface Props<Value> {
   label: string;
+  /** `label` is smaller, for long options. */
+  textVariant?: 'strong' | 'label';
   options: {value: Value; label: string; icon?: LucideIcon}[];
   value: Value;
   onChange(value: Value): void;
@@ -16,6 +18,7 @@ interface Props<Value> {
 
 export function SegmentedControl<Value extends string | number>({
   label,
+  textVariant = 'strong',
   options,
   value,
   onChange,
@@ -36,7 +39,7 @@ export function SegmentedControl<Value extends string | number>({
             style={[styles.segment, isChecked && styles.checked]}>
             {Icon && <Icon size={sizes.smallIcon} color={colors[colorName]} />}
             <Text
-              variant="strong"
+              variant={textVariant}
               color={colorName}
               numberOfLines={1}
               style={styles.label}>

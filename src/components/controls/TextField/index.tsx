@@ -17,7 +17,14 @@ import {
 import {DOUBLE_TAP_TIMEOUT_MS} from 'components/controls/Touchable/acceptTap';
 import {ErrorText} from 'components/layout/ErrorText';
 import {Text} from 'components/layout/Text';
-import {colors, fieldStyles, sizes, spacing, textVariants} from 'theme';
+import {
+  colors,
+  fieldStyles,
+  layoutStyles,
+  sizes,
+  spacing,
+  textVariants,
+} from 'theme';
 
 /** The character count appears once the text has this fraction of its limit. */
 const COUNTER_THRESHOLD = 0.75;
@@ -30,6 +37,8 @@ interface Props extends TextInputProps {
   error?: string;
   /** Shown as a count. Longer text is kept, so that a paste loses nothing. */
   lengthLimit?: number;
+  /** Gives a `multiline` field the height that its parent leaves, whatever its text. */
+  fillsHeight?: boolean;
   icon?: LucideIcon;
   accessory?: ReactNode;
   ref?: Ref<TextInput>;
@@ -40,6 +49,7 @@ export function TextField({
   isLabelInline,
   error,
   lengthLimit = Infinity,
+  fillsHeight,
   icon: Icon,
   accessory,
   style,
@@ -67,7 +77,7 @@ export function TextField({
   }
 
   return (
-    <View style={fieldStyles.field}>
+    <View style={[fieldStyles.field, fillsHeight && layoutStyles.fill]}>
       {!isLabelInline && (
         <Text variant="caption" color="secondaryText" aria-hidden>
           {label}
@@ -76,6 +86,7 @@ export function TextField({
       <View
         style={[
           fieldStyles.frame,
+          fillsHeight && layoutStyles.fill,
           isFocused && fieldStyles.focused,
           error !== undefined && fieldStyles.invalid,
         ]}>
@@ -104,6 +115,7 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            fillsHeight && styles.fullHeight,
             style,
           ]}
         />
@@ -139,5 +151,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },
+  fullHeight: {height: '100%', paddingVertical: spacing.sm},
   counter: {paddingRight: spacing.md},
 });
