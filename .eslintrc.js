@@ -19,7 +19,7 @@ const ALLOWED_IMPORTS = {
   components: [...SERVICE_TYPES, ...UI_IMPORTS],
   hooks: ['navigation/types.ts', 'services', ...UI_IMPORTS],
   store: ['repositories', 'services', 'i18n', 'domain'],
-  repositories: ['services', 'domain'],
+  repositories: ['services', 'i18n/formatStep.ts', 'domain'],
   services: ['domain'],
   native: SERVICE_TYPES,
   i18n: [...SERVICE_TYPES, 'domain'],

@@ -171,7 +171,14 @@ export class FakeShareApi implements ShareApi {
     if (this.getOwnedShares(ownerId).length >= MAX_LIVE_SHARES) {
       throw new ShareApiError('shareLimitReached');
     }
-    return {code: this.insertShare({snapshot: parsedSnapshot, ownerId})};
+    const {schemaVersion} = parsedSnapshot;
+    return {
+      code: this.insertShare({
+        snapshot: parsedSnapshot,
+        schemaVersion,
+        ownerId,
+      }),
+    };
   }
 
   async getShare(token: string, code: string): Promise<Share> {

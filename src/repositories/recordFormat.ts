@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
-/** The version of every record on the device. docs/data-formats.md describes it. */
-const STORAGE_SCHEMA_VERSION = 1;
+/** The version of every record that is written. docs/data-formats.md describes it. */
+const STORAGE_SCHEMA_VERSION = 2;
 
 export type RecordProblem = 'corrupt' | 'newerVersion';
 

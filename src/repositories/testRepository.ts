@@ -1,21 +1,19 @@
 import {EMPTY_DRAWING, type Drawing} from 'domain/drawing/drawing';
 import type {TestSummary} from 'domain/dressageTest/testSummary';
-import {fromStepRecords, toStepRecords} from 'domain/snapshot/stepRecords';
+import {toStepRecords} from 'domain/snapshot/toStepRecords';
 import type {Step} from 'domain/steps/types';
 import type {QuizAttempt} from 'domain/study/types';
+import {formatStepText} from 'i18n/formatStep';
 
+import {buildDrawingSchema, buildUndoneSchema} from './drawingSchemas';
 import {
   parseRecord,
   type ParseResult,
   type RecordProblem,
 } from './recordFormat';
 import type {RecordStore} from './RecordStore';
-import {
-  buildStepsSchema,
-  drawingSchema,
-  splitDraftSchema,
-  summarySchema,
-} from './testSchemas';
+import {buildStepsSchema, summarySchema} from './testSchemas';
+import {toDrawingRecords} from './toDrawingRecords';
 
 const SUMMARY_KEY_PATTERN = /^test:[^:]+:summary$/;
 
@@ -62,39 +60,45 @@ export async function readTestBody(
   recordStore: RecordStore,
   {id, arenaSize}: TestSummary,
 ): Promise<ParseResult<TestBody>> {
-  const [stepsJson, drawingJson, splitJson] = await recordStore.read(
-    ['steps', 'drawing', 'split'].map(name => getKeyPrefix(id) + name),
+  const [stepsJson, drawingJson, undoneJson] = await recordStore.read(
+    ['steps', 'drawing', 'undone'].map(name => getKeyPrefix(id) + name),
   );
-  const stepRecords = parseRecord(stepsJson, buildStepsSchema(arenaSize));
-  if (stepRecords.problem) {
-    return stepRecords;
+  const steps = parseRecord(stepsJson, buildStepsSchema(arenaSize));
+  if (steps.problem) {
+    return steps;
   }
   const drawing =
-    drawingJson === null ? undefined : parseRecord(drawingJson, drawingSchema);
-  const splitDraft =
-    splitJson === null ? undefined : parseRecord(splitJson, splitDraftSchema);
+    drawingJson === null
+      ? undefined
+      : parseRecord(drawingJson, buildDrawingSchema(arenaSize));
+  const undone = parseRecord(undoneJson, buildUndoneSchema(arenaSize));
   return {
     value: {
-      steps: fromStepRecords(stepRecords.value),
-      strokes: drawing?.value?.strokes ?? [],
-      splitDraft: splitDraft?.value ?? EMPTY_DRAFT,
-      drawingProblem: drawing?.problem ?? splitDraft?.problem,
+      steps: steps.value,
+      drawing: {...EMPTY_DRAWING, ...drawing?.value, ...undone.value},
+      drawingProblem: drawing?.problem,
     },
   };
 }
 
 export function writeTestChange(
   recordStore: RecordStore,
-  {summary, steps, strokes, splitDraft, attempt}: TestChange,
+  {summary, steps, drawing, attempt}: TestChange,
 ): Promise<void> {
-  const prefix = getKeyPrefix(summary.id);
-  return recordStore.write({
-    [`${prefix}summary`]: summary,
-    ...(steps && {[`${prefix}steps`]: toStepRecords({id: summary.id, steps})}),
-    ...(strokes && {[`${prefix}drawing`]: {strokes}}),
-    ...(splitDraft && {[`${prefix}split`]: splitDraft}),
-    ...(attempt && {[`${prefix}attempt:${attempt.id}`]: attempt}),
-  });
+  const recordsByName = {
+    summary,
+    ...(steps && {steps: toStepRecords({...summary, steps}, formatStepText)}),
+    ...(drawing && toDrawingRecords(drawing)),
+    ...(attempt && {[`attempt:${attempt.id}`]: attempt}),
+  };
+  return recordStore.write(
+    Object.fromEntries(
+      Object.entries(recordsByName).map(([name, record]) => [
+        getKeyPrefix(summary.id) + name,
+        record,
+      ]),
+    ),
+  );
 }
 
 export function removeTestRecords(

@@ -1,21 +1,17 @@
 import {z} from 'zod';
 
-import {
-  ARENA_LAYOUTS,
-  hasMarker,
-  type ArenaSize,
-} from 'domain/arena/arenaLayout';
-import type {Sample, Stroke} from 'domain/drawing/types';
+import type {ArenaSize} from 'domain/arena/arenaLayout';
 import type {TestSummary} from 'domain/dressageTest/testSummary';
-import {GAITS, STAGES} from 'domain/dressageTest/types';
+import {STAGES} from 'domain/dressageTest/types';
+import {lineStyleSchema} from 'domain/snapshot/fieldSchemas';
+import {findBrokenReference} from 'domain/snapshot/findBrokenReference';
+import {fromStepRecords} from 'domain/snapshot/fromStepRecords';
 import {
-  lineStyleSchema,
-  pathRecordSchema,
+  format1RecordsSchema,
   sharedTestSchema,
-  stepRecordSchema,
-} from 'domain/snapshot/snapshotSchema';
-import type {StepRecords} from 'domain/snapshot/stepRecords';
-import type {SplitDraft} from 'domain/splitDraft/types';
+  stepRecordsSchema,
+} from 'domain/snapshot/recordSchemas';
+import type {Step} from 'domain/steps/types';
 
 export const summarySchema: z.ZodType<TestSummary> = z.object({
   ...sharedTestSchema.shape,
@@ -25,67 +21,21 @@ export const summarySchema: z.ZodType<TestSummary> = z.object({
   reviewedStepIds: z.array(z.string()),
   lastScorePct: z.number().optional(),
   stepCount: z.int(),
-  thumbnail: z.array(
-    lineStyleSchema.extend({pathData: z.string().regex(/^M[ML\d. ]+$/)}),
-  ),
+  drawnStepCount: z.int().default(0),
+  // The next save builds it again, so an invalid thumbnail does not make the test unreadable.
+  thumbnail: z
+    .array(lineStyleSchema.extend({pathData: z.string().regex(/^M[ML\d. ]+$/)}))
+    .catch([]),
   lastUsedAt: z.string(),
 });
 
-const stepRecordsSchema = z.object({
-  steps: z.array(stepRecordSchema),
-  paths: z.array(pathRecordSchema),
-});
+const storedStepsSchema = z.discriminatedUnion('schemaVersion', [
+  stepRecordsSchema,
+  format1RecordsSchema,
+]);
 
-export function buildStepsSchema(arenaSize: ArenaSize): z.ZodType<StepRecords> {
-  return stepRecordsSchema.refine(({steps, paths}) => {
-    const pathIds = new Set(paths.map(path => path.id));
-    return steps.every(
-      ({markers, pathId}) =>
-        markers.every(letter => hasMarker(letter, ARENA_LAYOUTS[arenaSize])) &&
-        (pathId === undefined || pathIds.has(pathId)),
-    );
-  });
+export function buildStepsSchema(arenaSize: ArenaSize): z.ZodType<Step[]> {
+  return storedStepsSchema
+    .refine(records => !findBrokenReference(records, arenaSize))
+    .transform(records => fromStepRecords(records, arenaSize));
 }
-
-/** Validates in a plain loop, which is several times faster than a zod object per sample. */
-const samplesSchema = z.custom<Sample[]>(
-  samples =>
-    Array.isArray(samples) &&
-    samples.length > 0 &&
-    samples.every(
-      sample =>
-        Number.isFinite(sample?.x) &&
-        Number.isFinite(sample.y) &&
-        Number.isFinite(sample.timeMs),
-    ),
-);
-
-export const drawingSchema: z.ZodType<{strokes: Stroke[]}> = z.object({
-  strokes: z.array(
-    lineStyleSchema.extend({
-      points: samplesSchema,
-      zoomScale: z.number().positive().optional(),
-    }),
-  ),
-});
-
-const draftRouteSchema = z.object({
-  markers: stepRecordSchema.shape.markers,
-  path: pathRecordSchema
-    .pick({points: true, source: true, figure: true})
-    .optional(),
-  chosenGait: z.enum(GAITS).optional(),
-});
-
-export const splitDraftSchema: z.ZodType<SplitDraft> = z.object({
-  proposalKeys: z.array(z.string()),
-  steps: z.array(
-    lineStyleSchema.extend({
-      ...draftRouteSchema.shape,
-      typedText: z.string().optional(),
-      parts: z.array(draftRouteSchema).min(2).optional(),
-      firstProposalIndex: z.int(),
-      lastProposalIndex: z.int(),
-    }),
-  ),
-});

@@ -1,6 +1,7 @@
 import type {TestContent} from 'domain/dressageTest/createTest';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {createSnapshot} from 'domain/snapshot/convertSnapshot';
+import {formatStepText} from 'i18n/formatStep';
 import {
   ShareApiError,
   type Share,
@@ -24,7 +25,7 @@ export function publishTest(
   test: DressageTest,
 ): AppThunk<Promise<{code: string}>> {
   return sendWithToken((shareApi, token) =>
-    shareApi.publishShare(token, createSnapshot(test)),
+    shareApi.publishShare(token, createSnapshot(test, formatStepText)),
   );
 }
 

@@ -1,29 +1,37 @@
+import type {
+  Format1Path,
+  Format1Step,
+  PathRecord,
+  StepRecord,
+} from '../../src/domain/snapshot/recordSchemas';
 import {
   SNAPSHOT_SCHEMA_VERSION,
-  type PathRecord,
+  type CurrentSnapshot,
   type Snapshot,
-  type StepRecord,
 } from '../../src/domain/snapshot/snapshotSchema';
 
 const LINE_STYLE = {color: '#E5484D', dash: 'solid'} as const;
 
-interface SnapshotOptions {
+interface SnapshotOptions<Step, Path> {
   stepCount?: number;
   test?: Partial<Snapshot['test']>;
-  step?: Partial<StepRecord>;
-  path?: Partial<PathRecord>;
+  step?: Partial<Step>;
+  path?: Partial<Path>;
 }
 
-/** Returns a valid snapshot. `step` and `path` override the fields of every step and path. */
-export function buildSnapshot({
+/** Returns a valid format 1 snapshot. `step` and `path` override the fields of every step and path. */
+export function buildFormat1Snapshot({
   stepCount = 2,
   test,
   step,
   path,
-}: SnapshotOptions = {}): Snapshot {
+}: SnapshotOptions<Format1Step, Format1Path> = {}): Extract<
+  Snapshot,
+  {schemaVersion: 1}
+> {
   const orders = Array.from({length: stepCount}, (_, index) => index + 1);
   return {
-    schemaVersion: SNAPSHOT_SCHEMA_VERSION,
+    schemaVersion: 1,
     test: {
       id: 'test-1',
       name: 'Level 1 Test A',
@@ -53,6 +61,22 @@ export function buildSnapshot({
       source: 'markers',
       ...LINE_STYLE,
       ...path,
+    })),
+  };
+}
+
+/** Returns the same test in the current format. */
+export function buildSnapshot(
+  options: SnapshotOptions<StepRecord, PathRecord> = {},
+): CurrentSnapshot {
+  const snapshot = buildFormat1Snapshot(options);
+  return {
+    ...snapshot,
+    schemaVersion: SNAPSHOT_SCHEMA_VERSION,
+    steps: snapshot.steps.map(step => ({
+      isTextSuggested: false,
+      parts: [{kind: 'travel', markers: ['A', 'X'], chosenGait: 'walk'}],
+      ...step,
     })),
   };
 }

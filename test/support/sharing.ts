@@ -2,6 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {createSnapshot} from 'domain/snapshot/convertSnapshot';
+import {formatStepText} from 'i18n/formatStep';
 import {signIn} from 'store/accountThunks';
 import {createStore} from 'store/createStore';
 
@@ -32,7 +33,7 @@ export async function createSignedInServices() {
 /** Publishes `test` as `TEST_LOGIN` without the app, and returns the code. */
 export function insertShare({shareApi}, test) {
   return shareApi.insertShare({
-    snapshot: createSnapshot(test),
+    snapshot: createSnapshot(test, formatStepText),
     ownerId: shareApi.createSession(TEST_LOGIN.email).userId,
   });
 }

@@ -1,5 +1,6 @@
 import type {ArenaSize} from '../arena/arenaLayout';
-import {fitsArena, mapPartToArena} from '../editing/mapPartToArena';
+import {mapPartToArena} from '../editing/mapPartToArena';
+import {fitsArena} from '../steps/fitsArena';
 import type {Step, StepPart} from '../steps/types';
 import type {Drawing} from './drawing';
 

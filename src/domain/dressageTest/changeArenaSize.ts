@@ -1,5 +1,6 @@
 import {ARENA_LAYOUTS, hasMarker, type ArenaSize} from '../arena/arenaLayout';
-import {fitsArena, mapPartToArena} from '../editing/mapPartToArena';
+import {mapPartToArena} from '../editing/mapPartToArena';
+import {fitsArena} from '../steps/fitsArena';
 import {isCurvedFigure, type CurvedFigure} from '../figures/figureParameters';
 import type {Step} from '../steps/types';
 import {resolveSteps, type ResolvedStep} from '../steps/resolveSteps';

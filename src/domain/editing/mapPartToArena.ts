@@ -1,5 +1,3 @@
-import isEqual from 'fast-deep-equal';
-
 import {
   ARENA_LAYOUTS,
   getMarker,
@@ -8,34 +6,11 @@ import {
 } from '../arena/arenaLayout';
 import {clampToArena, findNearestMarker} from '../arena/arenaPosition.worklet';
 import {mapToArena} from '../arena/mapToArena';
-import {getFigureParameters, isCurvedFigure} from '../figures/figureParameters';
-import {listFigures} from '../figures/listFigures';
 import {moveLineEnds} from '../geometry/joints';
 import {roundPoint, type Point} from '../geometry/point.worklet';
-import {getPolylineLength} from '../geometry/polyline';
-import {getEndLetter, joinMarkers, listEndLetters} from '../steps/markers';
-import {getFigureLine} from '../steps/partLine';
+import {fitsArena} from '../steps/fitsArena';
+import {getEndLetter, joinMarkers} from '../steps/markers';
 import type {StepPart} from '../steps/types';
-
-/** Separates the chords of a whole circle from one that the boundary cuts short. */
-const MIN_CIRCUMFERENCE_FRACTION = 0.998;
-
-/** Returns whether the figure of `part`, if it is curved, fits the arena at its size. */
-export function fitsArena(part: StepPart, arenaSize: ArenaSize): boolean {
-  const {figure, markers} = part;
-  if (!isCurvedFigure(figure)) {
-    return true;
-  }
-  if (figure.kind === 'circle') {
-    return (
-      getPolylineLength(getFigureLine(part, arenaSize)) >
-      MIN_CIRCUMFERENCE_FRACTION * Math.PI * figure.diameterM
-    );
-  }
-  return listFigures(listEndLetters(markers), arenaSize).some(other =>
-    isEqual(getFigureParameters(other), getFigureParameters(figure)),
-  );
-}
 
 /**
  * Maps `part` between the marker rows. A drawn circle or half circle moves with its ends and keeps

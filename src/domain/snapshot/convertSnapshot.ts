@@ -1,23 +1,26 @@
 import type {TestContent} from '../dressageTest/createTest';
 import type {DressageTest} from '../dressageTest/types';
+import {fromStepRecords} from './fromStepRecords';
 import {
   SNAPSHOT_SCHEMA_VERSION,
   snapshotSchema,
-  type Snapshot,
+  type CurrentSnapshot,
 } from './snapshotSchema';
-import {fromStepRecords, toStepRecords} from './stepRecords';
+import {toStepRecords, type FormatStepText} from './toStepRecords';
 
 type SnapshotResult =
   | {content: TestContent; problem?: undefined}
   | {content?: undefined; problem: 'newerVersion' | 'corrupt'};
 
 /** Omits the study progress, which never leaves the device. */
-export function createSnapshot(test: DressageTest): Snapshot {
+export function createSnapshot(
+  test: DressageTest,
+  formatStepText: FormatStepText,
+): CurrentSnapshot {
   const {id, name, arenaSize, notes, createdAt, updatedAt} = test;
   return {
-    schemaVersion: SNAPSHOT_SCHEMA_VERSION,
     test: {id, name, arenaSize, notes, createdAt, updatedAt},
-    ...toStepRecords(test),
+    ...toStepRecords(test, formatStepText),
   };
 }
 
@@ -34,5 +37,6 @@ export function parseSnapshot(
     return {problem: 'corrupt'};
   }
   const {name, arenaSize, notes} = data.test;
-  return {content: {name, arenaSize, notes, steps: fromStepRecords(data)}};
+  const steps = fromStepRecords(data, arenaSize);
+  return {content: {name, arenaSize, notes, steps}};
 }

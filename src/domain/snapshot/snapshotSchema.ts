@@ -1,152 +1,55 @@
 import {z} from 'zod';
 
-import {
-  ARENA_LAYOUTS,
-  ARENA_SIZES,
-  getMarker,
-  hasMarker,
-  type ArenaLayout,
-} from '../arena/arenaLayout';
-import {GAITS} from '../dressageTest/types';
+import {ARENA_LAYOUTS, getMarker, type ArenaSize} from '../arena/arenaLayout';
 import {buildFigure} from '../figures/buildFigure';
-import {figureSchema} from '../figures/figureSchema';
-import type {Figure} from '../figures/types';
+import {isCurvedFigure} from '../figures/figureParameters';
 import {roundPoint, type Point} from '../geometry/point.worklet';
+import {MAX_MARKERS_PER_STEP, MAX_PARTS_PER_TEST} from '../limits';
+import {countMarkers} from '../steps/markers';
+import {fitsArena} from '../steps/fitsArena';
+import {findBrokenReference} from './findBrokenReference';
 import {
-  MAX_MARKERS_PER_STEP,
-  MAX_NAME_LENGTH,
-  MAX_NOTES_LENGTH,
-  MAX_POINTS_PER_PATH,
-  MAX_STEP_TEXT_LENGTH,
-  MAX_STEPS_PER_TEST,
-} from '../limits';
-import {DASHES, PATH_SOURCES} from '../path/types';
+  format1RecordsSchema,
+  sharedTestSchema,
+  stepRecordsSchema,
+  type Format1Records,
+  type StepRecord,
+} from './recordSchemas';
 
-export const SNAPSHOT_SCHEMA_VERSION = 1;
+export const SNAPSHOT_SCHEMA_VERSION =
+  stepRecordsSchema.shape.schemaVersion.value;
 
-const MAX_ID_LENGTH = 64;
-const MAX_TIMESTAMP_LENGTH = 40;
+const snapshotShapeSchema = z.discriminatedUnion('schemaVersion', [
+  stepRecordsSchema.extend({test: sharedTestSchema}),
+  format1RecordsSchema.extend({test: sharedTestSchema}),
+]);
 
-/** Counts UTF-16 code units, as the `maxLength` of a text input does. */
-function buildTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .refine(
-      text => text.length <= maxLength,
-      `expected at most ${maxLength} characters`,
-    );
-}
-
-function buildRequiredTextSchema(maxLength: number): z.ZodString {
-  return buildTextSchema(maxLength).regex(/\S/, 'expected a non-blank string');
-}
-
-const idSchema = buildRequiredTextSchema(MAX_ID_LENGTH);
-const notesSchema = buildTextSchema(MAX_NOTES_LENGTH).optional();
-const timestampSchema = z.iso
-  .datetime({offset: true})
-  .max(MAX_TIMESTAMP_LENGTH);
-
-export const lineStyleSchema = z.object({
-  color: z.string().regex(/^#[0-9a-f]{6}$/i, 'expected #RRGGBB'),
-  dash: z.enum(DASHES),
-});
-
-/** Validates in a plain loop, which is several times faster than a zod object per point. */
-const pointsSchema = z.unknown().transform((input, context): Point[] => {
-  if (
-    !Array.isArray(input) ||
-    input.length === 0 ||
-    input.length > MAX_POINTS_PER_PATH
-  ) {
-    context.addIssue(`expected an array of 1 to ${MAX_POINTS_PER_PATH} points`);
-    return z.NEVER;
-  }
-  const points: Point[] = [];
-  for (const point of input) {
-    if (!Number.isFinite(point?.x) || !Number.isFinite(point?.y)) {
-      context.addIssue(`expected finite x and y at index ${points.length}`);
-      return z.NEVER;
-    }
-    points.push({x: point.x, y: point.y});
-  }
-  return points;
-});
-
-/** Parsing strips the private fields of a test, such as its stage and `lastStudiedAt`. */
-export const sharedTestSchema = z.object({
-  id: idSchema,
-  name: buildRequiredTextSchema(MAX_NAME_LENGTH),
-  arenaSize: z.enum(ARENA_SIZES),
-  notes: notesSchema,
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
-
-export const stepRecordSchema = z.object({
-  id: idSchema,
-  testId: idSchema,
-  order: z.int().min(1),
-  text: buildRequiredTextSchema(MAX_STEP_TEXT_LENGTH),
-  gait: z.enum(GAITS),
-  markers: z.array(z.string().length(1)).min(1).max(MAX_MARKERS_PER_STEP),
-  pathId: idSchema.optional(),
-  ...lineStyleSchema.shape,
-  notes: notesSchema,
-});
-
-export const pathRecordSchema = z.object({
-  id: idSchema,
-  points: pointsSchema,
-  source: z.enum(PATH_SOURCES),
-  ...lineStyleSchema.shape,
-  figure: figureSchema.optional(),
-});
-
-const snapshotShapeSchema = z.object({
-  schemaVersion: z.literal(SNAPSHOT_SCHEMA_VERSION),
-  test: sharedTestSchema,
-  steps: z.array(stepRecordSchema).max(MAX_STEPS_PER_TEST),
-  paths: z.array(pathRecordSchema).max(MAX_STEPS_PER_TEST),
-});
-
-export type StepRecord = z.infer<typeof stepRecordSchema>;
-export type PathRecord = z.infer<typeof pathRecordSchema>;
+/** A shared test in any format that has been released. */
 export type Snapshot = z.infer<typeof snapshotShapeSchema>;
+
+export type CurrentSnapshot = Extract<
+  Snapshot,
+  {schemaVersion: typeof SNAPSHOT_SCHEMA_VERSION}
+>;
 
 function hasUniqueIds(records: {id: string}[]): boolean {
   return new Set(records.map(record => record.id)).size === records.length;
 }
 
-function isInsideArena({x, y}: Point, layout: ArenaLayout): boolean {
-  return x >= 0 && x <= layout.widthM && y >= 0 && y <= layout.lengthM;
-}
-
-/** Rounding removes the floating-point error where a figure touches the boundary. */
-function isFigureInsideArena(
-  figure: Figure,
-  markers: string[],
-  layout: ArenaLayout,
-): boolean {
-  if (figure.kind === 'line' || figure.kind === 'track') {
-    return true;
-  }
-  const positions = markers.map(letter => getMarker(letter, layout));
-  return buildFigure(positions, layout, figure).every(point =>
-    isInsideArena(roundPoint(point), layout),
+function areInsideArena(points: Point[], arenaSize: ArenaSize): boolean {
+  const {widthM, lengthM} = ARENA_LAYOUTS[arenaSize];
+  return points.every(
+    ({x, y}) => x >= 0 && x <= widthM && y >= 0 && y <= lengthM,
   );
 }
 
-/** Returns a description of the first rule between fields that the snapshot violates. */
-function findInconsistency({test, steps, paths}: Snapshot): string | undefined {
+function findInvalidRecord({test, steps, paths}: Snapshot): string | undefined {
   if (!hasUniqueIds(steps)) {
     return 'step ids are not unique';
   }
   if (!hasUniqueIds(paths)) {
     return 'path ids are not unique';
   }
-  const layout = ARENA_LAYOUTS[test.arenaSize];
-  const pathsById = new Map(paths.map(path => [path.id, path]));
   for (const [index, step] of steps.entries()) {
     if (step.order !== index + 1) {
       return `steps.${index}.order is ${step.order}, expected ${index + 1}`;
@@ -154,26 +57,71 @@ function findInconsistency({test, steps, paths}: Snapshot): string | undefined {
     if (step.testId !== test.id) {
       return `steps.${index}.testId differs from test.id`;
     }
-    if (step.pathId !== undefined && !pathsById.has(step.pathId)) {
-      return `steps.${index}.pathId matches no path`;
-    }
-    if (!step.markers.every(letter => hasMarker(letter, layout))) {
-      return `steps.${index}.markers has a letter that is not in the ${layout.size} arena`;
-    }
-    const figure = step.pathId && pathsById.get(step.pathId)?.figure;
-    if (figure && !isFigureInsideArena(figure, step.markers, layout)) {
-      return `the ${figure.kind} at steps.${index}.markers leaves the ${layout.size} arena`;
-    }
   }
   for (const [index, path] of paths.entries()) {
-    if (!path.points.every(point => isInsideArena(point, layout))) {
-      return `paths.${index}.points has a point outside the ${layout.size} arena`;
+    if (!areInsideArena(path.points, test.arenaSize)) {
+      return `paths.${index}.points has a point outside the ${test.arenaSize} arena`;
     }
   }
   return undefined;
 }
 
-/** A shared test. The app and the backend both validate with this schema. */
+function findInvalidPart(
+  steps: StepRecord[],
+  arenaSize: ArenaSize,
+): string | undefined {
+  if (steps.flatMap(step => step.parts).length > MAX_PARTS_PER_TEST) {
+    return `steps have over ${MAX_PARTS_PER_TEST} parts`;
+  }
+  for (const [index, {parts}] of steps.entries()) {
+    if (countMarkers(parts) > MAX_MARKERS_PER_STEP) {
+      return `steps.${index}.parts have over ${MAX_MARKERS_PER_STEP} markers`;
+    }
+    const ends = parts
+      .flatMap(part => [part.startPoint, part.endPoint])
+      .filter(point => point !== undefined);
+    if (!areInsideArena(ends, arenaSize)) {
+      return `steps.${index}.parts has an end outside the ${arenaSize} arena`;
+    }
+    if (!parts.every(part => fitsArena(part, arenaSize))) {
+      return `steps.${index}.parts has a figure that does not fit its markers in the ${arenaSize} arena`;
+    }
+  }
+  return undefined;
+}
+
+function findInvalidFormat1Figure(
+  {steps, paths}: Format1Records,
+  arenaSize: ArenaSize,
+): string | undefined {
+  const layout = ARENA_LAYOUTS[arenaSize];
+  for (const [index, {markers, pathId}] of steps.entries()) {
+    const figure = paths.find(({id}) => id === pathId)?.figure;
+    const positions = markers.map(letter => getMarker(letter, layout));
+    const line = isCurvedFigure(figure)
+      ? buildFigure(positions, layout, figure)
+      : [];
+    // Rounding removes the floating-point error where a figure touches the boundary.
+    if (!areInsideArena(line.map(roundPoint), arenaSize)) {
+      return `the figure at steps.${index}.markers leaves the ${arenaSize} arena`;
+    }
+  }
+  return undefined;
+}
+
+/** Describes the first rule between fields that `snapshot` violates. */
+function findInconsistency(snapshot: Snapshot): string | undefined {
+  const {arenaSize} = snapshot.test;
+  return (
+    findInvalidRecord(snapshot) ??
+    findBrokenReference(snapshot, arenaSize) ??
+    (snapshot.schemaVersion === 1
+      ? findInvalidFormat1Figure(snapshot, arenaSize)
+      : findInvalidPart(snapshot.steps, arenaSize))
+  );
+}
+
+/** The app and the backend both validate with this schema. It rounds every point to 0.01 m. */
 export const snapshotSchema = snapshotShapeSchema.superRefine(
   (snapshot, context) => {
     const inconsistency = findInconsistency(snapshot);
@@ -181,6 +129,6 @@ export const snapshotSchema = snapshotShapeSchema.superRefine(
       context.addIssue(inconsistency);
     }
   },
-  // By default zod also refines after a failed length check, such as empty markers.
+  // By default zod also refines after a failed check, such as a point that is null.
   {when: ({issues}) => issues.length === 0},
 );

@@ -7,7 +7,7 @@ import {
   MAX_STEP_TEXT_LENGTH,
   MAX_STEPS_PER_TEST,
 } from '../limits';
-import {joinMarkers, listShownMarkers} from './markers';
+import {countMarkers} from './markers';
 import {countDrawnPoints, listParts} from './parts';
 import type {StepContent, StepPart} from './types';
 
@@ -36,10 +36,7 @@ export function findStepProblems({
   notes = '',
 }: StepContent): StepProblems {
   const problems: StepProblems = {};
-  const markerCount = Math.max(
-    joinMarkers(parts.map(part => part.markers)).length,
-    listShownMarkers(parts).length,
-  );
+  const markerCount = countMarkers(parts);
   if (markerCount === 0 || parts.some(part => part.markers.length === 0)) {
     problems.markers = 'noMarkers';
   } else if (markerCount > MAX_MARKERS_PER_STEP) {

@@ -51,6 +51,14 @@ export function listShownMarkers(parts: StepPart[]): string[] {
   ]);
 }
 
+/** Counts the markers of consecutive `parts`, or the user's letters for them if those are more. */
+export function countMarkers(parts: StepPart[]): number {
+  return Math.max(
+    joinMarkers(parts.map(part => part.markers)).length,
+    listShownMarkers(parts).length,
+  );
+}
+
 /**
  * Divides `markers` among consecutive routes, each given as every letter that it passes. A marker
  * that none passes stays with the marker before it.

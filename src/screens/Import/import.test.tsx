@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {createSnapshot} from 'domain/snapshot/convertSnapshot';
+import {formatStepText} from 'i18n/formatStep';
 import {translate} from 'i18n';
 
 import format1Snapshot from '../../../test/fixtures/format-1/snapshot.json';
@@ -19,7 +20,7 @@ import {
 const CODE = 'K7M2QX';
 const LINK = `wheeltrack://import/${CODE}`;
 const SHARED_TEST = buildDressageTest({stage: 'learned'});
-const SNAPSHOT = createSnapshot(SHARED_TEST);
+const SNAPSHOT = createSnapshot(SHARED_TEST, formatStepText);
 
 let services;
 
