@@ -13,38 +13,27 @@ interface ShareSummaryRow {
   createdAt: Date;
 }
 
-interface InsertResult {
-  isInserted: boolean;
-  /** The owner's live shares before the insert, or null if the account is deleted. */
-  previousShareCount: number | null;
+export interface Publication {
+  ownerId: string;
+  snapshot: Snapshot;
+  /** Leaves the snapshot's test with one live share, reusing one of the same version. */
+  replaces: boolean;
 }
 
-const REVOKE_OWNED_SHARES_SQL = `
-  UPDATE shares
-  SET revoked = true, owner_id = NULL, test_snapshot = NULL, test_id = NULL,
-      test_name = NULL, test_updated_at = NULL, arena_size = NULL, step_count = NULL
-  WHERE owner_id = $1`;
+type InsertResult =
+  | {code: string; failure: null}
+  | {code: null; failure: 'accountDeleted' | 'limitReached' | 'codeCollided'};
 
-/** Stores nothing if `code` has been issued before, or the owner is deleted or has `MAX_LIVE_SHARES`. */
+/** Runs the SQL function `publish_share`, which is atomic and takes one round trip. */
 export async function insertShare(
   pool: Pool,
-  ownerId: string,
   code: string,
-  snapshot: Snapshot,
+  {ownerId, snapshot, replaces}: Publication,
 ): Promise<InsertResult> {
   const {schemaVersion, test, steps} = snapshot;
   const {rows} = await pool.query<InsertResult>(
-    `WITH owner AS (SELECT lock_and_count_shares($2) AS share_count),
-     inserted AS (
-       INSERT INTO shares (code, owner_id, test_snapshot, test_id, test_name,
-                           test_updated_at, arena_size, step_count, schema_version)
-       SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9 FROM owner WHERE share_count < $10
-       ON CONFLICT (code) DO NOTHING
-       RETURNING code
-     )
-     SELECT EXISTS (SELECT FROM inserted) AS "isInserted",
-            share_count AS "previousShareCount"
-     FROM owner`,
+    `SELECT live_code AS code, failure
+     FROM publish_share($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
     [
       code,
       ownerId,
@@ -55,6 +44,7 @@ export async function insertShare(
       test.arenaSize,
       steps.length,
       schemaVersion,
+      replaces,
       MAX_LIVE_SHARES,
     ],
   );
@@ -106,7 +96,7 @@ export async function revokeShare(
   code: string,
 ): Promise<boolean> {
   const {rowCount} = await pool.query(
-    `${REVOKE_OWNED_SHARES_SQL} AND code = $2`,
+    'SELECT revoke_share(code) FROM shares WHERE owner_id = $1 AND code = $2',
     [ownerId, code],
   );
   return rowCount === 1;
@@ -116,5 +106,8 @@ export async function revokeAllShares(
   client: PoolClient,
   ownerId: string,
 ): Promise<void> {
-  await client.query(REVOKE_OWNED_SHARES_SQL, [ownerId]);
+  await client.query(
+    'SELECT revoke_share(code) FROM shares WHERE owner_id = $1',
+    [ownerId],
+  );
 }

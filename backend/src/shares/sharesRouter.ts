@@ -39,8 +39,11 @@ export function createSharesRouter(pool: Pool): Router {
     readJsonBody(MAX_REQUEST_BODY_BYTES),
     async (request, response) => {
       const snapshot = parseBody(request, snapshotSchema);
-      const {accountId} = response.locals.session;
-      const code = await publishShare(pool, accountId, snapshot);
+      const code = await publishShare(pool, {
+        ownerId: response.locals.session.accountId,
+        snapshot,
+        replaces: request.query.replace === 'true',
+      });
       response.status(201).json({code});
     },
   );
