@@ -2,7 +2,6 @@ import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 
-import {REQUEST_TIMEOUT_MS} from '../../src/domain/sharing/protocol';
 import type {Config} from './config';
 import {createApp} from './createApp';
 import {deleteExpiredRows} from './database/deleteExpiredRows';
@@ -38,10 +37,6 @@ export async function startServer(config: Config): Promise<RunningServer> {
     async stop() {
       clearInterval(cleanupTimer);
       server.close();
-      setTimeout(
-        () => server.closeAllConnections(),
-        REQUEST_TIMEOUT_MS,
-      ).unref();
       await once(server, 'close');
       await pool.end();
     },

@@ -1,8 +1,7 @@
-import {connect} from 'node:net';
-import {pipeline} from 'node:stream';
-
+import {connectClient} from './support/createTestDatabase';
+import {sendConcurrently} from './support/sendConcurrently';
 import {startBlockedPublish} from './support/startBlockedPublish';
-import {startTcpServer} from './support/startTcpServer';
+import {startDatabaseProxy} from './support/startDatabaseProxy';
 import {
   backend,
   createSignedInClient,
@@ -17,15 +16,8 @@ let url;
 let client;
 
 beforeAll(async () => {
-  const databaseUrl = new URL(backend.database.url);
-  const {hostname, port} = databaseUrl;
-  databaseProxy = await startTcpServer(socket =>
-    pipeline(socket, connect(Number(port || 5432), hostname), socket, () =>
-      socket.destroy(),
-    ),
-  );
-  databaseUrl.host = databaseProxy.host;
-  ({url} = await backend.startInstance({DATABASE_URL: databaseUrl.href}));
+  databaseProxy = await startDatabaseProxy(backend.database.url);
+  ({url} = await backend.startInstance({DATABASE_URL: databaseProxy.url}));
 });
 
 beforeEach(async () => {
@@ -79,4 +71,34 @@ it('survives the termination of a connection inside a transaction', async () => 
 
   expect((await response).status).toBe(500);
   expect((await client.postShare()).status).toBe(201);
+});
+
+describe('20 publishes that time out on a locked table', () => {
+  let owner;
+  let statusCounts;
+  let waitingStatements;
+
+  beforeAll(async () => {
+    owner = await createSignedInClient();
+    const lockHolder = await connectClient(backend.database.url);
+    await lockHolder.query('BEGIN; LOCK TABLE shares');
+    statusCounts = await sendConcurrently(20, () => owner.postShare());
+    waitingStatements = await runQuery(
+      `SELECT query FROM pg_stat_activity
+       WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+    );
+    await lockHolder.end();
+  });
+
+  it('get 500', () => {
+    expect(statusCounts).toEqual({500: 20});
+  });
+
+  it('leave no statement waiting on the server', () => {
+    expect(waitingStatements).toEqual([]);
+  });
+
+  it('store no share once the lock is released', async () => {
+    expect((await owner.listShares()).body).toEqual([]);
+  });
 });

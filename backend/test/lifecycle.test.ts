@@ -1,4 +1,5 @@
 import {startBlockedPublish} from './support/startBlockedPublish';
+import {startDatabaseProxy} from './support/startDatabaseProxy';
 import {
   advanceTime,
   backend,
@@ -44,6 +45,19 @@ describe('SIGTERM', () => {
 
     expect((await response).status).toBe(201);
     expect(await exitCode).toBe(0);
+  });
+
+  it('exits with code 0 at the stop timeout while the database hangs', async () => {
+    const databaseProxy = await startDatabaseProxy(backend.database.url);
+    const instance = await backend.startInstance({
+      DATABASE_URL: databaseProxy.url,
+    });
+    databaseProxy.hang();
+
+    const exitCode = await instance.stop().finally(databaseProxy.stop);
+
+    expect(exitCode).toBe(0);
+    expect(instance.getLogs()).toContain('stop timeout of 9000 ms exceeded');
   });
 });
 

@@ -3,13 +3,20 @@ import {Pool, type PoolClient} from 'pg';
 import {logger} from '../logger';
 
 export const CONNECTION_TIMEOUT_MS = 4000;
-const QUERY_TIMEOUT_MS = 5000;
+
+/** PostgreSQL cancels and rolls back the statement, so a request that got 500 has no later effect. */
+const SERVER_TIMEOUT_MS = 4000;
+
+/** Applies only when PostgreSQL does not respond at all. */
+const CLIENT_TIMEOUT_MS = SERVER_TIMEOUT_MS + 1000;
 
 export function createPool(databaseUrl: string): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
+    statement_timeout: SERVER_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: SERVER_TIMEOUT_MS,
+    query_timeout: CLIENT_TIMEOUT_MS,
   });
   // A lost connection emits `error` on the pool while it is idle, and only on
   // the client while it is checked out. Either ends the process if unhandled.
