@@ -7,11 +7,10 @@ const ENVIRONMENT = {
   PORT: '3000',
 };
 
-it('trusts no proxy by default', () => {
+it('leaves the optional variables unset', () => {
   expect(parseConfig(ENVIRONMENT)).toEqual({
     ...ENVIRONMENT,
     PORT: 3000,
-    TRUST_PROXY_HOPS: 0,
   });
 });
 

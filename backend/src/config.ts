@@ -19,7 +19,10 @@ const configSchema = z.object({
     .pipe(wholeNumberSchema)
     .pipe(z.number().max(65535, 'must be at most 65535')),
   HOST: z.string().optional(),
-  TRUST_PROXY_HOPS: wholeNumberSchema.default(0),
+  TRUST_PROXY_HOPS: z.preprocess(
+    value => value || undefined,
+    wholeNumberSchema.optional(),
+  ),
 });
 
 export type Config = z.infer<typeof configSchema>;

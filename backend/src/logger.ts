@@ -2,6 +2,13 @@ import type {Request, Response} from 'express';
 import pino from 'pino';
 import {pinoHttp} from 'pino-http';
 
+const EMAIL_PATTERN = /[\w&'+=.-]{1,254}@[\w.-]+/g;
+
+/** An SMTP server's reply often quotes the recipient. */
+function redactEmails(text: string | undefined): string | undefined {
+  return text?.replace(EMAIL_PATTERN, '[email]');
+}
+
 /** Omits the other properties, since those of a PostgreSQL error can hold row values. */
 function serializeError({
   name,
@@ -9,7 +16,12 @@ function serializeError({
   code,
   stack,
 }: NodeJS.ErrnoException): object {
-  return {name, message, code, stack};
+  return {
+    name,
+    message: redactEmails(message),
+    code,
+    stack: redactEmails(stack),
+  };
 }
 
 export const logger = pino({serializers: {err: serializeError}});

@@ -143,20 +143,6 @@ describe('POST /auth/verify', () => {
     expect((await otherUser.verifyCode(code)).status).toBe(401);
   });
 
-  it("rejects another client address's code", async () => {
-    const otherDevice = createClient({email: client.email});
-
-    expect((await otherDevice.verifyCode(code)).status).toBe(401);
-  });
-
-  it('accepts the code from another IPv6 address of the same subnet', async () => {
-    const address = client.address.replace(/1$/, '2');
-
-    expect((await client.cloneWith({address}).verifyCode(code)).status).toBe(
-      200,
-    );
-  });
-
   it('accepts the code after 9 minutes', async () => {
     await advanceTime('9 minutes');
 

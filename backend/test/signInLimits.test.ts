@@ -48,6 +48,28 @@ describe('code requests', () => {
     expect((await client.requestCode()).status).toBe(204);
   });
 
+  it("serves a neighbour after one client's 110 requests", async () => {
+    const client = createClient();
+    const neighbor = createClient({address: client.address});
+
+    await sendConcurrently(110, () => client.requestCode());
+
+    expect((await neighbor.requestCode()).status).toBe(204);
+  });
+
+  it('does not count the requests that the email limit refused', async () => {
+    const client = createClient();
+    await sendConcurrently(50, () =>
+      createClient({email: client.email}).requestCode(),
+    );
+    await advanceTime('10 minutes');
+    await sendConcurrently(5, () => client.requestCode().expect(429));
+
+    await advanceTime('5 minutes');
+
+    expect((await client.requestCode()).status).toBe(204);
+  });
+
   it("lets the owner sign in after a stranger's 60 requests", async () => {
     const owner = createClient();
     const stranger = createClient({email: owner.email});
@@ -122,6 +144,41 @@ describe('the client address', () => {
       client
         .cloneWith({address: `192.0.2.${index}, ${client.address}`})
         .requestCode(),
+    );
+
+    expect(statusCounts).toEqual({204: 5, 429: 1});
+  });
+});
+
+describe('the client address without TRUST_PROXY_HOPS', () => {
+  let url;
+
+  beforeAll(async () => {
+    ({url} = await backend.startInstance({TRUST_PROXY_HOPS: ''}));
+  });
+
+  function requestSixCodes(buildForwardedFor) {
+    const {email} = createClient();
+    return sendConcurrently(6, index =>
+      createClient({
+        url,
+        email,
+        address: buildForwardedFor(index),
+      }).requestCode(),
+    );
+  }
+
+  it('is read through proxies on loopback and a private network', async () => {
+    const statusCounts = await requestSixCodes(
+      index => `192.0.2.${index}, 10.0.0.1`,
+    );
+
+    expect(statusCounts).toEqual({204: 6});
+  });
+
+  it('cannot be chosen by a client on a public network', async () => {
+    const statusCounts = await requestSixCodes(
+      index => `192.0.2.${index}, 198.51.100.1`,
     );
 
     expect(statusCounts).toEqual({204: 5, 429: 1});

@@ -1,3 +1,4 @@
+import {sendConcurrently} from './support/sendConcurrently';
 import {backend, createClient, setUpBackend} from './support/suiteBackend';
 import {startTcpServer} from './support/startTcpServer';
 
@@ -63,4 +64,28 @@ it('keeps the previous code valid when a resend fails', async () => {
   await client.cloneWith({url}).requestCode().expect(500);
 
   expect((await client.verifyCode(code)).status).toBe(200);
+});
+
+describe('once mail is back', () => {
+  beforeEach(() => {
+    handleConnection = refuseService;
+  });
+
+  it('allows a sender whose 20 requests failed all 5 requests', async () => {
+    const client = createClient();
+    await sendConcurrently(20, () => client.cloneWith({url}).requestCode());
+
+    const statusCounts = await sendConcurrently(6, () => client.requestCode());
+
+    expect(statusCounts).toEqual({204: 5, 429: 1});
+  });
+
+  it('serves a client address whose 100 requests failed', async () => {
+    const client = createClient();
+    await sendConcurrently(100, () =>
+      createClient({url, address: client.address}).requestCode(),
+    );
+
+    expect((await client.requestCode()).status).toBe(204);
+  });
 });

@@ -6,14 +6,20 @@ import {SMTPServer} from 'smtp-server';
 const SUBJECT_CODE_PATTERN = /^Subject: .*?(\d+)/m;
 const CLOSE_TIMEOUT_MS = 100;
 
-/** Starts an SMTP server on a free loopback port. It passes each sign-in mail to `onMail` and delivers nothing. */
+/**
+ * Starts an SMTP server on a free loopback port. It passes each sign-in mail to `onMail` and delivers nothing.
+ * It refuses a recipient for whom `getRecipientError` returns an error.
+ */
 export async function startSmtpServer(
   onMail: (mail: {to: string; signInCode: string}) => void,
+  getRecipientError?: (address: string) => Error | undefined,
 ): Promise<{url: string; close(): Promise<void>}> {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: CLOSE_TIMEOUT_MS,
+    onRcptTo: ({address}, _session, callback) =>
+      callback(getRecipientError?.(address)),
     onData(stream, session, callback) {
       readText(stream)
         .then(message => {

@@ -8,6 +8,15 @@ const QUOTAS = {
   verify: {windowMinutes: 60, perScope: 10, perEmail: 100, perAddress: 500},
 };
 
+interface Counter {
+  limit: RateLimit;
+  key: string;
+}
+
+async function refundCounters(counters: Counter[]): Promise<void> {
+  await Promise.all(counters.map(({limit, key}) => limit.refundQuota(key)));
+}
+
 /** The rate limits of one sign-in action. */
 export class SignInLimit {
   private readonly addressLimit: RateLimit;
@@ -27,10 +36,30 @@ export class SignInLimit {
     this.emailLimit = createLimit('email', perEmail);
   }
 
-  /** The email limit comes last, so one client's rejected requests cannot exhaust it. */
-  async consumeQuota({email, clientAddress}: SignInScope): Promise<void> {
-    await this.addressLimit.consumeQuota(clientAddress);
-    await this.scopeLimit.consumeQuota(`${email} ${clientAddress}`);
-    await this.emailLimit.consumeQuota(email);
+  /** Counts the action in every limit, or throws a 429 and counts it in none. */
+  async consumeQuota(scope: SignInScope): Promise<void> {
+    const consumedCounters: Counter[] = [];
+    try {
+      for (const counter of this.listCounters(scope)) {
+        await counter.limit.consumeQuota(counter.key);
+        consumedCounters.push(counter);
+      }
+    } catch (error) {
+      await refundCounters(consumedCounters);
+      throw error;
+    }
+  }
+
+  refundQuota(scope: SignInScope): Promise<void> {
+    return refundCounters(this.listCounters(scope));
+  }
+
+  /** The scope comes first, so one client's excess requests never reach the counters that it shares. */
+  private listCounters({email, clientAddress}: SignInScope): Counter[] {
+    return [
+      {limit: this.scopeLimit, key: `${email} ${clientAddress}`},
+      {limit: this.emailLimit, key: email},
+      {limit: this.addressLimit, key: clientAddress},
+    ];
   }
 }

@@ -49,17 +49,24 @@ export function createAuthRouter(pool: Pool, mailer: Mailer): Router {
     const scope = {email, clientAddress: getClientAddress(request)};
     await requestLimit.consumeQuota(scope);
     const code = generateSignInCode();
-    // Sending first keeps the previous code valid when a resend fails.
-    await mailer.sendSignInCode(email, code);
-    await storeSignInCode(pool, scope, code);
+    try {
+      // Sending first keeps the previous code valid when a resend fails.
+      await mailer.sendSignInCode(email, code);
+      await storeSignInCode(pool, scope, code);
+    } catch (error) {
+      await requestLimit.refundQuota(scope);
+      throw error;
+    }
     response.status(204).end();
   });
 
   router.post('/auth/verify', readBody, async (request, response) => {
     const {email, code} = parseBody(request, verifyBodySchema);
     const scope = {email, clientAddress: getClientAddress(request)};
-    await verifyLimit.consumeQuota(scope);
-    if (!(await redeemSignInCode(pool, scope, code))) {
+    const isRedeemed = await redeemSignInCode(pool, scope, code, () =>
+      verifyLimit.consumeQuota(scope),
+    );
+    if (!isRedeemed) {
       throw new ClientError('unauthorized', 'code is wrong or expired');
     }
     const {token, accountId} = await createSession(pool, email);

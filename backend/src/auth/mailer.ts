@@ -1,9 +1,23 @@
 import {createTransport} from 'nodemailer';
 
 import {SIGN_IN_CODE_LIFETIME_MINUTES} from '../../../src/domain/sharing/signInCode';
+import {ClientError} from '../http/errors';
+import {logger} from '../logger';
 
 /** Leaves time for the error response to arrive within the app's request timeout. */
 const SEND_TIMEOUT_MS = 7000;
+
+/** The replies to RCPT TO for a malformed, unknown, moved or full mailbox, or a domain without mail. */
+const REJECTED_RECIPIENT_CODES = [501, 550, 551, 552, 553, 556];
+
+/** The enhanced status 5.7.x, such as "relaying denied", is a fault of the sender's configuration. */
+const POLICY_STATUS_PATTERN = /^\d{3}[ -]5\.7\./;
+
+interface SmtpError extends Error {
+  command?: string;
+  response?: string;
+  responseCode?: number;
+}
 
 export interface Mailer {
   sendSignInCode(email: string, code: string): Promise<void>;
@@ -18,6 +32,26 @@ function limitSendDuration(delivery: Promise<unknown>): Promise<unknown> {
     );
     delivery.then(resolve, reject).finally(() => clearTimeout(timer));
   });
+}
+
+function isRecipientRejected({
+  command,
+  response = '',
+  responseCode = 0,
+}: SmtpError): boolean {
+  return (
+    command === 'RCPT TO' &&
+    REJECTED_RECIPIENT_CODES.includes(responseCode) &&
+    !POLICY_STATUS_PATTERN.test(response)
+  );
+}
+
+function throwSendError(error: SmtpError): never {
+  if (isRecipientRejected(error)) {
+    logger.warn(error, 'SMTP server rejected the recipient');
+    throw new ClientError('invalid', 'body.email: rejected by the mail server');
+  }
+  throw error;
 }
 
 export function createMailer(smtpUrl: string, from: string): Mailer {
@@ -41,7 +75,7 @@ export function createMailer(smtpUrl: string, from: string): Mailer {
             "If you didn't ask for a code, you can ignore this email.",
           ].join('\n\n'),
         }),
-      );
+      ).catch(throwSendError);
     },
   };
 }

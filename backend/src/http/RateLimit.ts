@@ -42,15 +42,22 @@ export class RateLimit {
     });
   }
 
-  /** Increments the count of `key` atomically, and throws a 429 if it exceeds `maxCount`. */
+  /** Increments the count of `key` atomically, or throws a 429 if it would exceed `maxCount`. */
   async consumeQuota(key: string): Promise<void> {
     try {
       await this.limiter.consume(hashKey(key));
     } catch (rejection) {
-      throw rejection instanceof RateLimiterRes
-        ? buildRateLimitError(rejection)
-        : rejection;
+      if (rejection instanceof RateLimiterRes) {
+        await this.refundQuota(key);
+        throw buildRateLimitError(rejection);
+      }
+      throw rejection;
     }
+  }
+
+  /** Decrements the count of `key`. */
+  async refundQuota(key: string): Promise<void> {
+    await this.limiter.reward(hashKey(key));
   }
 
   /** Throws a 429 if the count of `key` has reached `maxCount`. */

@@ -3,7 +3,7 @@ import {normalizeTypedText, removeCodeSeparators} from '../typedInput';
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
-/** The number of verifications after which a sign-in code is invalid. */
+/** The number of times that one client can try a sign-in code. */
 export const MAX_SIGN_IN_CODE_ATTEMPTS = 5;
 
 /**
