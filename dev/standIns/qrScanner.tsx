@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {QrScanner, ScannerViewProps} from 'services/types';
-import {colors} from 'theme';
+import {colors, spacing} from 'theme';
 
 const INPUT_LABEL = 'Text of the QR code';
 
@@ -33,8 +33,8 @@ export function createQrScanner(isPermissionGranted: boolean): QrScanner {
 const styles = StyleSheet.create({
   viewfinder: {
     flex: 1,
-    alignItems: 'center',
     justifyContent: 'center',
+    padding: spacing.lg,
     backgroundColor: colors.raised,
   },
 });

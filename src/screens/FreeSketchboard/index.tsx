@@ -9,7 +9,6 @@ import {TestNameField} from 'components/controls/TestDetailsFields';
 import {Dialog, type DialogContent} from 'components/layout/Dialog';
 import {translate} from 'i18n';
 
-import {styles} from './styles';
 import {useFreeSketchboardViewModel} from './useFreeSketchboardViewModel';
 
 export function FreeSketchboardScreen(): ReactElement {
@@ -59,7 +58,7 @@ export function FreeSketchboardScreen(): ReactElement {
           <ArenaSizePicker
             value={arenaSize}
             onChange={viewModel.changeArenaSize}
-            style={styles.sizePicker}
+            isCompact
           />
         }
         drawAction={

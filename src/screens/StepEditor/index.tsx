@@ -55,7 +55,7 @@ export function StepEditorScreen(
         variant="primary"
         label={translate('common.save')}
         onPress={viewModel.saveAndClose}
-        style={styles.footerButton}
+        style={styles.saveButton}
       />
     </View>
   );

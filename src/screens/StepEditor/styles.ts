@@ -20,6 +20,7 @@ export const styles = StyleSheet.create({
   phoneSwatches: {width: 3 * sizes.touchTarget},
   // The hint takes the height of the figure chips, so the fields below stay still between taps.
   figure: {minHeight: sizes.touchTarget, justifyContent: 'center'},
-  footerButton: {flexGrow: 1, flexShrink: 1, minWidth: 96},
+  footerButton: {flexGrow: 1, flexShrink: 1},
+  saveButton: {flexGrow: 1, flexBasis: 96},
   redrawPanel: {width: '100%', maxWidth: sizes.column, alignSelf: 'center'},
 });

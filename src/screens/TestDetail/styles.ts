@@ -9,7 +9,6 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
-    minWidth: '22%',
   },
   stagePanel: {padding: spacing.lg, paddingBottom: spacing.md},
   stageRow: {

@@ -64,7 +64,11 @@ export function PlaybackPanel({playback, caption}: Props): ReactElement {
           onPress={() => seekToLeg(legIndex + 1)}
         />
         <View style={layoutStyles.fill} />
-        <SpeedPicker value={playback.speed} onChange={playback.setSpeed} />
+        <SpeedPicker
+          isCompact
+          value={playback.speed}
+          onChange={playback.setSpeed}
+        />
       </View>
     </Panel>
   );

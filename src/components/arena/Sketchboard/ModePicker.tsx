@@ -2,10 +2,10 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 
 import {SegmentedControl} from 'components/controls/SegmentedControl';
 import {translate} from 'i18n';
+import {layoutStyles} from 'theme';
 
 import type {SketchboardMode} from './useSketchboard';
 
@@ -15,6 +15,7 @@ interface Props {
   modes: SketchboardMode[];
   value: SketchboardMode;
   onChange(mode: SketchboardMode): void;
+  isCompact: boolean;
 }
 
 export function ModePicker({modes, ...controlProps}: Props): ReactElement {
@@ -28,11 +29,7 @@ export function ModePicker({modes, ...controlProps}: Props): ReactElement {
       {...controlProps}
       label={translate('sketchboard.mode.title')}
       options={options}
-      style={styles.picker}
+      style={!controlProps.isCompact && layoutStyles.fill}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  picker: {flexGrow: 1, flexShrink: 1},
-});

@@ -58,8 +58,13 @@ export function Sketchboard({
     onStroke: board.history.addStroke,
   };
   const pickers = (
-    <View style={layoutStyles.wrappingRow}>
-      <ModePicker modes={modes} value={mode} onChange={board.setMode} />
+    <View style={[layoutStyles.wrappingRow, styles.pickers]}>
+      <ModePicker
+        modes={modes}
+        value={mode}
+        onChange={board.setMode}
+        isCompact={accessory !== undefined}
+      />
       {accessory}
     </View>
   );
@@ -149,5 +154,6 @@ export function Sketchboard({
 }
 
 const styles = StyleSheet.create({
+  pickers: {justifyContent: 'space-between'},
   board: {flex: 1, flexDirection: 'row'},
 });

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
 
 import {SegmentedControl} from 'components/controls/SegmentedControl';
 import {ARENA_SIZES, type ArenaSize} from 'domain/arena/arenaLayout';
@@ -13,7 +12,7 @@ const OPTIONS = ARENA_SIZES.map(size => ({
 interface Props {
   value: ArenaSize;
   onChange(arenaSize: ArenaSize): void;
-  style?: StyleProp<ViewStyle>;
+  isCompact?: boolean;
 }
 
 export function ArenaSizePicker(props: Props): ReactElement {

@@ -11,6 +11,11 @@ interface Props<Value> {
   options: {value: Value; label: string; icon?: LucideIcon}[];
   value: Value;
   onChange(value: Value): void;
+  /**
+   * Sizes the control to its labels. Otherwise a phone gives it all the available width, also
+   * beside other views in a row, because its segments grow.
+   */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,6 +24,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  isCompact,
   style,
 }: Props<Value>): ReactElement {
   return (
@@ -33,7 +39,11 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isChecked}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isChecked && styles.checked]}>
+            style={[
+              styles.segment,
+              isCompact ? styles.compactSegment : styles.growingSegment,
+              isChecked && styles.checked,
+            ]}>
             {Icon && <Icon size={sizes.smallIcon} color={colors[colorName]} />}
             <Text
               variant="strong"
@@ -56,19 +66,17 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: sizes.control,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
     borderRadius: radius.round,
     borderWidth: 3,
     borderColor: colors.card,
   },
+  compactSegment: {minWidth: sizes.control, paddingHorizontal: spacing.sm},
+  growingSegment: {flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs},
   checked: {backgroundColor: colors.accent},
   label: {flexShrink: 1},
 });

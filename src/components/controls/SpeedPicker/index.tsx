@@ -12,6 +12,7 @@ const OPTIONS = PLAYBACK_SPEEDS.map(speed => ({
 export function SpeedPicker(props: {
   value: PlaybackSpeed;
   onChange(speed: PlaybackSpeed): void;
+  isCompact?: boolean;
 }): ReactElement {
   return (
     <SegmentedControl
