@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import type {Browser} from 'playwright-core';
 
 import type {Size} from 'domain/arena/viewport.worklet';
@@ -14,7 +12,7 @@ import {
 import {PreviewPage} from '../browser/PreviewPage';
 import {SAMPLE_TESTS} from '../sampleTests';
 import {enlargeText} from './enlargeText';
-import type {Scene} from './types';
+import type {CaptureHandler, Scene, Variant} from './types';
 
 const LAYOUT_DELAY_MS = 400;
 const MAX_KEYBOARD_HEIGHT = 400;
@@ -23,11 +21,11 @@ const KEYBOARD_HEIGHT_FRACTION = 0.4;
 /** Android's status bar and three-button bar. A keyboard covers the second. */
 const SYSTEM_BAR_INSETS = {top: 24, bottom: 48};
 
-interface Variant {
-  size: Size;
-  /** Text at 130%, and every text at its maximum length. */
-  isEnlarged: boolean;
-  outputDirectory: string;
+interface SceneRun {
+  browser: Browser;
+  url: string;
+  variant: Variant;
+  onCapture: CaptureHandler;
 }
 
 function repeatToLength(text: string, length: number): string {
@@ -56,13 +54,12 @@ function buildSceneTest(isEnlarged: boolean): DressageTest {
   };
 }
 
-/** Resolves to the errors and warnings that the scene left on the console. */
+/** Rejects if the scene leaves an error or a warning on the console. */
 export async function runScene(
   scene: Scene,
-  browser: Browser,
-  url: string,
-  {size, isEnlarged, outputDirectory}: Variant,
-): Promise<string[]> {
+  {browser, url, variant, onCapture}: SceneRun,
+): Promise<void> {
+  const {size, isEnlarged} = variant;
   const previews: PreviewPage[] = [];
 
   async function captureAtSize(
@@ -87,7 +84,7 @@ export async function runScene(
         .querySelector('input:focus, textarea:focus')
         ?.scrollIntoView({block: 'nearest'}),
     );
-    await page.screenshot({path: path.join(outputDirectory, `${name}.png`)});
+    await onCapture(page, `${variant.name}/${name}`);
     await page.setViewportSize(size);
   }
 
@@ -112,5 +109,11 @@ export async function runScene(
     },
   });
   await previews.at(-1)?.close();
-  return previews.flatMap(preview => preview.consoleProblems);
+
+  const problems = new Set(
+    previews.flatMap(preview => preview.consoleProblems),
+  );
+  if (problems.size > 0) {
+    throw new Error(`The console shows:\n${[...problems].join('\n')}`);
+  }
 }

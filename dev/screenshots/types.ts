@@ -1,3 +1,6 @@
+import type {Page} from 'playwright-core';
+
+import type {Size} from 'domain/arena/viewport.worklet';
 import type {DressageTest} from 'domain/dressageTest/types';
 
 import type {PreviewPage, PreviewPageOptions} from '../browser/PreviewPage';
@@ -13,3 +16,13 @@ export interface SceneContext {
 }
 
 export type Scene = (context: SceneContext) => Promise<void>;
+
+export interface Variant {
+  name: string;
+  size: Size;
+  /** Text at 130%, and every text at its maximum length. */
+  isEnlarged: boolean;
+}
+
+/** Receives each screen that a scene captures. `captureName` has the form `phone/quiz-start`. */
+export type CaptureHandler = (page: Page, captureName: string) => Promise<void>;
