@@ -1,0 +1,84 @@
+import {EMPTY_DRAWING, type Drawing} from 'domain/drawing/drawing';
+import {MAX_STEP_TEXT_LENGTH} from 'domain/limits';
+
+import {buildDrawing, buildLongTest} from '../../../test/support/builders';
+import {chooseGait, drawStrokes, toggleHalt} from '../../../test/support/drawingActions';
+import type {PreviewPage} from '../../browser/PreviewPage';
+import type {Scene} from '../types';
+
+const CIRCLE = {
+  letters: 'A',
+  figure: {kind: 'circle', direction: 'left', diameterM: 30},
+} as const;
+const LONG_TEXT = 'Walk to B, halt and stand for five seconds, then trot on. ';
+
+function buildSceneDrawing(): Drawing {
+  let drawing = buildDrawing(['AX'], 'large', {...EMPTY_DRAWING, grouping: 'lifts'});
+  drawing = drawStrokes(toggleHalt(drawing), 'XCM');
+  drawing = drawStrokes(chooseGait(drawing, 'extendedTrot'), 'MXK');
+  drawing = drawStrokes(chooseGait(drawing, 'collectedTrot'), ['KA', CIRCLE, 'AF']);
+  drawing = toggleHalt(drawStrokes(chooseGait(drawing, 'walk'), 'FB'));
+  drawing = drawStrokes(chooseGait(drawing, 'workingTrot'), 'BMCH');
+  return drawStrokes(chooseGait(drawing, 'mediumTrot'), 'HXF');
+}
+
+export const captureScene: Scene = async ({test, openPreview, captureScreen, captureWithKeyboard}) => {
+  async function openSplit(drawing: Drawing): Promise<PreviewPage> {
+    const device = await openPreview({tests: [{...test, steps: [], drawing}]});
+    await device.openTest(test.name);
+    await device.tapControl('Sketchboard');
+    await device.tapControl('Split into steps');
+    return device;
+  }
+
+  let preview = await openSplit(buildSceneDrawing());
+
+  async function chooseCorrection(name: string): Promise<void> {
+    await preview.tapControl('More corrections');
+    await preview.tapControl(name);
+  }
+
+  await preview.tapControl('Step 6');
+  await preview.tapControl('Join previous');
+  await captureScreen('split-gaits');
+  await preview.tapControl('Previous step');
+  await captureScreen('split');
+  await preview.tapControl('Split');
+  await captureScreen('split-at-letter');
+  await preview.tapControl('Cancel');
+  await preview.tapControl('More corrections');
+  await captureScreen('split-menu');
+  await preview.tapControl('Change figure');
+  await preview.tapControl('20 m', 'radio');
+  await captureScreen('split-figure');
+  await preview.tapControl('Done');
+  await preview.tapControl('Tidy', 'switch');
+  await captureScreen('split-part');
+  await chooseCorrection('Pen');
+  await captureScreen('split-pen');
+  await preview.tapControl('Done');
+  await chooseCorrection('Correct markers');
+  await captureScreen('split-markers');
+  await preview.tapControl('Cancel');
+  await chooseCorrection('Redraw');
+  await captureScreen('split-redraw');
+  await preview.tapControl('Back');
+  await chooseCorrection('Draw a step after');
+  await captureScreen('split-draw-after');
+  await preview.tapControl('Back');
+  await preview.tapControl('Next step');
+  await preview.fillField('Step text', LONG_TEXT.repeat(2));
+  await captureWithKeyboard('split');
+  await preview.fillField('Step text', ''.padEnd(MAX_STEP_TEXT_LENGTH + 1, LONG_TEXT));
+  await captureWithKeyboard('split-text-limit');
+
+  preview = await openSplit({...EMPTY_DRAWING, steps: buildLongTest(30).steps});
+  await preview.tapControl('Step 8');
+  await captureScreen('split-30-steps');
+  await preview.tapControl('All steps');
+  await captureScreen('split-all-steps');
+
+  preview = await openSplit(buildDrawing(['AX']));
+  await chooseCorrection('Remove step');
+  await captureScreen('split-empty');
+};
