@@ -1,13 +1,16 @@
+import type {Drawing} from 'domain/drawing/drawing';
 import {buildSummary} from 'domain/dressageTest/testSummary';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {RecordStore} from 'repositories/RecordStore';
 import {writeTestChange} from 'repositories/testRepository';
 import type {KeyValueStore} from 'services/types';
 
+export type TestWithDrawing = DressageTest & {drawing?: Drawing};
+
 /** Writes `tests` as the app stores them, for an app that starts afterwards. */
 export async function storeTests(
   keyValueStore: KeyValueStore,
-  tests: DressageTest[],
+  tests: TestWithDrawing[],
 ): Promise<void> {
   const recordStore = new RecordStore(keyValueStore, hasFailed => {
     if (hasFailed) {
@@ -15,10 +18,11 @@ export async function storeTests(
     }
   });
   await Promise.all(
-    tests.map(test =>
+    tests.map(({drawing, ...test}) =>
       writeTestChange(recordStore, {
-        summary: buildSummary(test, [], test.updatedAt),
+        summary: buildSummary(test, drawing?.steps ?? [], test.updatedAt),
         steps: test.steps,
+        drawing,
       }),
     ),
   );

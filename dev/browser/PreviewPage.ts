@@ -6,11 +6,10 @@ import {
 } from 'components/controls/Touchable/acceptTap';
 import type {Size} from 'domain/arena/viewport.worklet';
 import type {Sample} from 'domain/drawing/types';
-import type {DressageTest} from 'domain/dressageTest/types';
 import {getDistance, type Point} from 'domain/geometry/point.worklet';
 
 import {FakeKeyValueStore} from '../../test/FakeKeyValueStore';
-import {storeTests} from '../storeTests';
+import {storeTests, type TestWithDrawing} from '../storeTests';
 import {
   readFromIndexedDb,
   recordTapTarget,
@@ -30,7 +29,7 @@ export interface PreviewPageOptions {
   size?: Size;
   deviceScaleFactor?: number;
   /** Stored before the app starts. */
-  tests?: DressageTest[];
+  tests?: TestWithDrawing[];
   /** Raw storage entries, written over those of `tests`. */
   records?: Record<string, string>;
   path?: string;

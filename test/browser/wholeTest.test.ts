@@ -1,8 +1,17 @@
+import isEqual from 'fast-deep-equal';
+
+import {ARENA_LAYOUTS} from 'domain/arena/arenaLayout';
+import {getDistance} from 'domain/geometry/point.worklet';
+
 import {startTestBackend} from '../../backend/test/startTestBackend';
 import {buildDressageTest, buildSamples} from '../support/builders';
 import {buildCircle, buildHalfCircle} from '../support/describeSteps';
 import {simulateFinger} from '../support/simulateFinger';
-import {createShareCode, importQrCode, openDevice} from './support/sharingActions';
+import {
+  createShareCode,
+  importQrCode,
+  openDevice,
+} from './support/sharingActions';
 
 const EMPTY_TEST = buildDressageTest({arenaSize: 'small', steps: []});
 const MAX_TAP_COUNT = 15;
@@ -58,7 +67,9 @@ async function enterTest(device) {
     if (gait) {
       await device.tapControl(gait, 'radio');
     }
-    await device.drawStroke(simulateFinger(buildSamples([route], 'small'), seed));
+    await device.drawStroke(
+      simulateFinger(buildSamples([route], 'small'), seed),
+    );
     if (halts) {
       await device.tapControl('Halt', 'switch');
     }
@@ -90,15 +101,60 @@ async function readWrittenView(device) {
   return rows.evaluateAll(elements => elements.map(row => row.ariaLabel));
 }
 
+/** Plays the test on a fake clock. Resolves to the carriage's screen position after each second. */
+async function recordPlayback(device) {
+  const {page} = device;
+  await page.clock.pauseAt(Date.now() + 1000);
+  await device.tapControl('Play');
+  const positions = [];
+  do {
+    await page.clock.fastForward(1000);
+    const {x, y, width, height} = await page
+      .getByTestId('carriage')
+      .boundingBox();
+    positions.push({x: x + width / 2, y: y + height / 2});
+  } while (await device.getControl('Pause').isVisible());
+  return positions;
+}
+
+/** Resolves to the nearest letter for each run of equal `positions`. */
+async function listHaltLetters(device, positions) {
+  const {markers} = ARENA_LAYOUTS.small;
+  const markerPositions = await device.toScreenPositions(markers);
+  const isStationary = index => isEqual(positions[index], positions[index + 1]);
+  return positions
+    .filter(
+      (_position, index) => isStationary(index) && !isStationary(index - 1),
+    )
+    .map(position => {
+      const distances = markerPositions.map(other =>
+        getDistance(position, other),
+      );
+      return markers[distances.indexOf(Math.min(...distances))].letter;
+    });
+}
+
 it('takes at most 15 taps and no typing, from the empty Sketchboard to the Written View of 11 movements', async () => {
   const device = await openEmptySketchboard();
 
-  const {touchCount, textChangeCount} = await countInputs(device, () => enterTest(device));
+  const {touchCount, textChangeCount} = await countInputs(device, () =>
+    enterTest(device),
+  );
 
   expect(touchCount - STROKES.length).toBeLessThanOrEqual(MAX_TAP_COUNT);
   expect(textChangeCount).toBe(0);
   await device.tapControl('Back');
   expect(await readWrittenView(device)).toEqual(EXPECTED_ROWS);
+});
+
+it('plays with its three halts', async () => {
+  const device = await openEmptySketchboard();
+  await enterTest(device);
+  await device.tapControl('Animate', 'radio');
+
+  const positions = await recordPlayback(device);
+
+  expect(await listHaltLetters(device, positions)).toEqual(['X', 'C', 'X']);
 });
 
 it('survives a restart, a share and an import', async () => {
@@ -109,7 +165,12 @@ it('survives a restart, a share and an import', async () => {
   await sender.openTest(EMPTY_TEST.name);
   const code = await createShareCode(sender, backend, 'driver@wheeltrack.test');
   const recipient = await openDevice(backend);
-  await importQrCode(recipient, backend, 'coach@wheeltrack.test', `wheeltrack://import/${code}`);
+  await importQrCode(
+    recipient,
+    backend,
+    'coach@wheeltrack.test',
+    `wheeltrack://import/${code}`,
+  );
 
   expect(await readWrittenView(recipient)).toEqual(EXPECTED_ROWS);
 });

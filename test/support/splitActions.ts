@@ -10,7 +10,10 @@ import {
 let services;
 
 /** Opens Split into steps for a `test` whose unfinished drawing is `drawing`. */
-export async function openSplit(drawing, test = buildDressageTest({steps: []})) {
+export async function openSplit(
+  drawing,
+  test = buildDressageTest({steps: []}),
+) {
   services = await renderTestScreen({...test, drawing}, 'Sketchboard');
   await pressControl('Split into steps');
 }

@@ -2,7 +2,11 @@ import {EMPTY_DRAWING, type Drawing} from 'domain/drawing/drawing';
 import {MAX_STEP_TEXT_LENGTH} from 'domain/limits';
 
 import {buildDrawing, buildLongTest} from '../../../test/support/builders';
-import {chooseGait, drawStrokes, toggleHalt} from '../../../test/support/drawingActions';
+import {
+  chooseGait,
+  drawStrokes,
+  toggleHalt,
+} from '../../../test/support/drawingActions';
 import type {PreviewPage} from '../../browser/PreviewPage';
 import type {Scene} from '../types';
 
@@ -13,16 +17,28 @@ const CIRCLE = {
 const LONG_TEXT = 'Walk to B, halt and stand for five seconds, then trot on. ';
 
 function buildSceneDrawing(): Drawing {
-  let drawing = buildDrawing(['AX'], 'large', {...EMPTY_DRAWING, grouping: 'lifts'});
+  let drawing = buildDrawing(['AX'], 'large', {
+    ...EMPTY_DRAWING,
+    grouping: 'lifts',
+  });
   drawing = drawStrokes(toggleHalt(drawing), 'XCM');
   drawing = drawStrokes(chooseGait(drawing, 'extendedTrot'), 'MXK');
-  drawing = drawStrokes(chooseGait(drawing, 'collectedTrot'), ['KA', CIRCLE, 'AF']);
+  drawing = drawStrokes(chooseGait(drawing, 'collectedTrot'), [
+    'KA',
+    CIRCLE,
+    'AF',
+  ]);
   drawing = toggleHalt(drawStrokes(chooseGait(drawing, 'walk'), 'FB'));
   drawing = drawStrokes(chooseGait(drawing, 'workingTrot'), 'BMCH');
   return drawStrokes(chooseGait(drawing, 'mediumTrot'), 'HXF');
 }
 
-export const captureScene: Scene = async ({test, openPreview, captureScreen, captureWithKeyboard}) => {
+export const captureScene: Scene = async ({
+  test,
+  openPreview,
+  captureScreen,
+  captureWithKeyboard,
+}) => {
   async function openSplit(drawing: Drawing): Promise<PreviewPage> {
     const device = await openPreview({tests: [{...test, steps: [], drawing}]});
     await device.openTest(test.name);
@@ -69,7 +85,10 @@ export const captureScene: Scene = async ({test, openPreview, captureScreen, cap
   await preview.tapControl('Next step');
   await preview.fillField('Step text', LONG_TEXT.repeat(2));
   await captureWithKeyboard('split');
-  await preview.fillField('Step text', ''.padEnd(MAX_STEP_TEXT_LENGTH + 1, LONG_TEXT));
+  await preview.fillField(
+    'Step text',
+    ''.padEnd(MAX_STEP_TEXT_LENGTH + 1, LONG_TEXT),
+  );
   await captureWithKeyboard('split-text-limit');
 
   preview = await openSplit({...EMPTY_DRAWING, steps: buildLongTest(30).steps});

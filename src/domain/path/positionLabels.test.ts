@@ -6,15 +6,29 @@ import {positionLabels} from './positionLabels';
 const SPACING_M = 7.5;
 
 function buildPath(x, lengthM = 100) {
-  return [{points: [{x, y: 0}, {x, y: lengthM}]}];
+  return [
+    {
+      points: [
+        {x, y: 0},
+        {x, y: lengthM},
+      ],
+    },
+  ];
 }
 
 function listPoints(paths, selectedIndex) {
-  return positionLabels(paths, SPACING_M, selectedIndex, ARENA_LAYOUTS.large).map(label => label.point);
+  return positionLabels(
+    paths,
+    SPACING_M,
+    selectedIndex,
+    ARENA_LAYOUTS.large,
+  ).map(label => label.point);
 }
 
 it('puts each label on its path', () => {
-  expect(listPoints([buildPath(0), buildPath(20)], 0).map(({x}) => x)).toEqual([0, 20]);
+  expect(listPoints([buildPath(0), buildPath(20)], 0).map(({x}) => x)).toEqual([
+    0, 20,
+  ]);
 });
 
 it('labels all of 30 equal paths', () => {
@@ -43,7 +57,12 @@ it('does not move a label that is clear of the selected path', () => {
 });
 
 it('labels the selected path in a full arena', () => {
-  const labels = positionLabels(Array(120).fill(buildPath(0)), SPACING_M, 119, ARENA_LAYOUTS.large);
+  const labels = positionLabels(
+    Array(120).fill(buildPath(0)),
+    SPACING_M,
+    119,
+    ARENA_LAYOUTS.large,
+  );
 
   expect(labels.at(-1).index).toBe(119);
 });

@@ -4,10 +4,17 @@ import {EMPTY_DRAWING} from 'domain/drawing/drawing';
 import {STROKE_COLORS} from 'domain/steps/pens';
 
 import {addStroke, buildDrawing} from '../../../test/support/builders';
-import {listGaitSummaries, listMarkers} from '../../../test/support/describeSteps';
+import {
+  listGaitSummaries,
+  listMarkers,
+} from '../../../test/support/describeSteps';
 import {chooseGait, toggleHalt} from '../../../test/support/drawingActions';
 import {pressControl} from '../../../test/support/renderApp';
-import {chooseCorrection, openSplit, saveSteps} from '../../../test/support/splitActions';
+import {
+  chooseCorrection,
+  openSplit,
+  saveSteps,
+} from '../../../test/support/splitActions';
 
 async function saveGaitSummaries() {
   return listGaitSummaries(await saveSteps());
@@ -40,7 +47,9 @@ describe('the steps A X, X C and C M', () => {
     await pressControl('Rein back', 'switch');
     await pressControl('Halt', 'switch');
 
-    expect((await saveGaitSummaries())[0]).toBe('Working trot · Halt · Rein back');
+    expect((await saveGaitSummaries())[0]).toBe(
+      'Working trot · Halt · Rein back',
+    );
   });
 
   it('lose a halt at the second tap', async () => {
@@ -76,14 +85,18 @@ describe('a step with the parts X C and C M', () => {
     await pressControl('Walk', 'radio');
     await pressControl('Part 2, C M');
 
-    expect(screen.queryByRole('radio', {name: /Walk|trot/, checked: true})).toBeNull();
+    expect(
+      screen.queryByRole('radio', {name: /Walk|trot/, checked: true}),
+    ).toBeNull();
   });
 
   it('halts after its selected part', async () => {
     await pressControl('Part 1, X C');
     await pressControl('Halt', 'switch');
 
-    expect(await saveGaitSummaries()).toEqual(['Working trot to C · Halt · Working trot']);
+    expect(await saveGaitSummaries()).toEqual([
+      'Working trot to C · Halt · Working trot',
+    ]);
   });
 
   it('is selected as a whole once its selected halt is removed', async () => {

@@ -4,8 +4,19 @@ import {EMPTY_DRAWING} from 'domain/drawing/drawing';
 import {toggleEndStop} from 'domain/drawing/toggleEndStop';
 
 import {buildDrawing, buildSteps} from '../../../test/support/builders';
-import {buildCircle, getPlaybackDistance, LARGE_CONTEXT, listGaitSummaries, listMarkers, listTexts} from '../../../test/support/describeSteps';
-import {changeStep, setStepGait, toggleHalt} from '../../../test/support/drawingActions';
+import {
+  buildCircle,
+  getPlaybackDistance,
+  LARGE_CONTEXT,
+  listGaitSummaries,
+  listMarkers,
+  listTexts,
+} from '../../../test/support/describeSteps';
+import {
+  changeStep,
+  setStepGait,
+  toggleHalt,
+} from '../../../test/support/drawingActions';
 import {pressControl, typeText} from '../../../test/support/renderApp';
 import {openSplit, saveSteps} from '../../../test/support/splitActions';
 
@@ -22,19 +33,29 @@ describe('Join', () => {
 
     await joinSecondStep();
 
-    expect(listGaitSummaries(await saveSteps())).toEqual(['Working trot · Halt']);
+    expect(listGaitSummaries(await saveSteps())).toEqual([
+      'Working trot · Halt',
+    ]);
   });
 
   it('keeps both gaits', async () => {
-    await openSplit(setStepGait(buildDrawing(['FAK', 'KXM']), 1, 'extendedTrot'));
+    await openSplit(
+      setStepGait(buildDrawing(['FAK', 'KXM']), 1, 'extendedTrot'),
+    );
 
     await joinSecondStep();
 
-    expect(listGaitSummaries(await saveSteps())).toEqual(['Working trot to K · Extended trot']);
+    expect(listGaitSummaries(await saveSteps())).toEqual([
+      'Working trot to K · Extended trot',
+    ]);
   });
 
   it('keeps the playback of a halt and its rein back', async () => {
-    const {drawing} = toggleEndStop(toggleHalt(buildDrawing(['BX'])), 'reinBack', LARGE_CONTEXT);
+    const {drawing} = toggleEndStop(
+      toggleHalt(buildDrawing(['BX'])),
+      'reinBack',
+      LARGE_CONTEXT,
+    );
     await openSplit(drawing);
     await pressControl('Split');
     await pressControl('Split before the rein back at X');
@@ -49,16 +70,22 @@ describe('Join', () => {
 
     await joinSecondStep();
 
-    expect(listTexts(await saveSteps())).toEqual(['Circle right 30 m at B, twice']);
+    expect(listTexts(await saveSteps())).toEqual([
+      'Circle right 30 m at B, twice',
+    ]);
   });
 
   it('names the text limit and keeps both steps', async () => {
-    await openSplit(changeStep(buildDrawing(['AX', 'XC']), 1, {typedText: 'b'.repeat(200)}));
+    await openSplit(
+      changeStep(buildDrawing(['AX', 'XC']), 1, {typedText: 'b'.repeat(200)}),
+    );
     await typeText('Step text', 'a'.repeat(200));
 
     await joinSecondStep();
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/at most 300 characters/);
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /at most 300 characters/,
+    );
     expect(await saveSteps()).toHaveLength(2);
   });
 });
@@ -75,7 +102,10 @@ describe('Split', () => {
   });
 
   it('leaves the typed text with the first piece', async () => {
-    expect((await saveSteps()).map(step => step.typedText)).toEqual(['Enter', undefined]);
+    expect((await saveSteps()).map(step => step.typedText)).toEqual([
+      'Enter',
+      undefined,
+    ]);
   });
 });
 
@@ -84,7 +114,10 @@ describe('a step of 20 parts', () => {
     ['a join', joinSecondStep],
     ['a halt', () => pressControl('Halt', 'switch')],
   ])('refuses %s and names the limit', async (_name, correctStep) => {
-    await openSplit({...EMPTY_DRAWING, steps: buildSteps([Array(20).fill(CIRCLE), 'BF'])});
+    await openSplit({
+      ...EMPTY_DRAWING,
+      steps: buildSteps([Array(20).fill(CIRCLE), 'BF']),
+    });
 
     await correctStep();
 

@@ -3,11 +3,29 @@ import {screen} from '@testing-library/react-native';
 import {EMPTY_DRAWING} from 'domain/drawing/drawing';
 
 import {getRenderedLines} from '../../../test/support/arenaQueries';
-import {addStroke, buildDrawing, buildSamples, buildSteps} from '../../../test/support/builders';
+import {
+  addStroke,
+  buildDrawing,
+  buildSamples,
+  buildSteps,
+} from '../../../test/support/builders';
 import {drawStroke} from '../../../test/support/canvasTouches';
-import {buildCircle, buildSerpentine, listGaitSummaries, listLines, listMarkers, listTexts} from '../../../test/support/describeSteps';
+import {
+  buildCircle,
+  buildSerpentine,
+  listGaitSummaries,
+  listLines,
+  listMarkers,
+  listTexts,
+} from '../../../test/support/describeSteps';
 import {pressControl, typeText} from '../../../test/support/renderApp';
-import {chooseCorrection, openSplit, reopenSplitAfterRestart, runInDraw, saveSteps} from '../../../test/support/splitActions';
+import {
+  chooseCorrection,
+  openSplit,
+  reopenSplitAfterRestart,
+  runInDraw,
+  saveSteps,
+} from '../../../test/support/splitActions';
 
 const CIRCLE = buildCircle('B', 'right', 20);
 
@@ -72,21 +90,26 @@ describe('Correct markers', () => {
 });
 
 describe('Change figure', () => {
-  it.each(['left', 'right'])('does not mirror a serpentine that was drawn to the %s', async direction => {
-    const serpentine = buildSerpentine(direction);
-    await openSplit(buildDrawing([serpentine]));
+  it.each(['left', 'right'])(
+    'does not mirror a serpentine that was drawn to the %s',
+    async direction => {
+      const serpentine = buildSerpentine(direction);
+      await openSplit(buildDrawing([serpentine]));
 
-    await chooseCorrection('Change figure');
-    await pressControl('None', 'radio');
-    await pressControl('Serpentine', 'radio');
-    await pressControl('Done');
+      await chooseCorrection('Change figure');
+      await pressControl('None', 'radio');
+      await pressControl('Serpentine', 'radio');
+      await pressControl('Done');
 
-    expect((await saveSteps())[0].parts[0].figure).toEqual(serpentine.figure);
-  });
+      expect((await saveSteps())[0].parts[0].figure).toEqual(serpentine.figure);
+    },
+  );
 
   describe('in a step of three parts', () => {
     beforeEach(async () => {
-      await openSplit(addStroke({...EMPTY_DRAWING, grouping: 'lifts'}, ['MB', CIRCLE, 'BF']));
+      await openSplit(
+        addStroke({...EMPTY_DRAWING, grouping: 'lifts'}, ['MB', CIRCLE, 'BF']),
+      );
       await chooseCorrection('Change figure');
     });
 
@@ -102,7 +125,9 @@ describe('Change figure', () => {
       await pressControl('Deviation', 'radio');
       await pressControl('Done');
 
-      expect((await saveSteps())[0].parts.map(part => part.figure.kind)).toEqual(['track', 'circle', 'deviation']);
+      expect(
+        (await saveSteps())[0].parts.map(part => part.figure.kind),
+      ).toEqual(['track', 'circle', 'deviation']);
     });
   });
 });
@@ -122,7 +147,10 @@ describe('Redraw', () => {
 
     await drawStep('Redraw', 'HXF');
 
-    expect((await saveSteps())[0]).toMatchObject({typedText: 'Lengthen', parts: [{chosenGait: 'extendedTrot'}]});
+    expect((await saveSteps())[0]).toMatchObject({
+      typedText: 'Lengthen',
+      parts: [{chosenGait: 'extendedTrot'}],
+    });
   });
 });
 
@@ -136,7 +164,10 @@ describe('Draw a step after', () => {
   });
 
   it('names the limit of a full drawing and keeps the new stroke', async () => {
-    await openSplit({...EMPTY_DRAWING, steps: buildSteps(Array(12).fill(Array(20).fill(CIRCLE)))});
+    await openSplit({
+      ...EMPTY_DRAWING,
+      steps: buildSteps(Array(12).fill(Array(20).fill(CIRCLE))),
+    });
 
     await drawStep('Draw a step after', 'BF');
 
@@ -152,7 +183,9 @@ describe('Remove step', () => {
     await chooseCorrection('Remove step');
 
     await pressControl('Back');
-    expect(getRenderedLines('drawing').map(line => line.d)).toEqual(['M20 50L20 100']);
+    expect(getRenderedLines('drawing').map(line => line.d)).toEqual([
+      'M20 50L20 100',
+    ]);
   });
 
   it('leaves the next step its gait', async () => {
@@ -176,7 +209,11 @@ describe('Remove step', () => {
 describe.each([
   ['Correct markers', () => correctMarkers('MRB'), ['MRB', 'BF']],
   ['Redraw', () => drawStep('Redraw', 'XB'), ['XB', 'BF']],
-  ['Draw a step after', () => drawStep('Draw a step after', CIRCLE), ['MB', 'B', 'BF']],
+  [
+    'Draw a step after',
+    () => drawStep('Draw a step after', CIRCLE),
+    ['MB', 'B', 'BF'],
+  ],
   ['Remove step', () => chooseCorrection('Remove step'), ['BF']],
 ])('the result of %s', (_name, correctStep, expectedMarkers) => {
   beforeEach(async () => {

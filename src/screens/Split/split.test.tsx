@@ -2,12 +2,22 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {EMPTY_DRAWING} from 'domain/drawing/drawing';
 
-import {addStroke, buildDrawing, buildDressageTest, buildLongTest, buildSamples} from '../../../test/support/builders';
+import {
+  addStroke,
+  buildDrawing,
+  buildDressageTest,
+  buildLongTest,
+  buildSamples,
+} from '../../../test/support/builders';
 import {drawStroke} from '../../../test/support/canvasTouches';
 import {buildCircle, listMarkers} from '../../../test/support/describeSteps';
 import {pressControl} from '../../../test/support/renderApp';
 import {setScreenSize} from '../../../test/support/setScreenSize';
-import {openSplit, reopenSplitAfterRestart, saveSteps} from '../../../test/support/splitActions';
+import {
+  openSplit,
+  reopenSplitAfterRestart,
+  saveSteps,
+} from '../../../test/support/splitActions';
 
 function expectSelectedStep(number) {
   expect(screen.getByRole('button', {name: `Step ${number}`})).toBeSelected();

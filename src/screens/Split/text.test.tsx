@@ -2,9 +2,18 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildDrawing, buildSamples} from '../../../test/support/builders';
 import {drawStroke} from '../../../test/support/canvasTouches';
-import {buildCircle, listGaitSummaries, listTexts} from '../../../test/support/describeSteps';
+import {
+  buildCircle,
+  listGaitSummaries,
+  listTexts,
+} from '../../../test/support/describeSteps';
 import {pressControl, typeText} from '../../../test/support/renderApp';
-import {openSplit, reopenSplitAfterRestart, runInDraw, saveSteps} from '../../../test/support/splitActions';
+import {
+  openSplit,
+  reopenSplitAfterRestart,
+  runInDraw,
+  saveSteps,
+} from '../../../test/support/splitActions';
 
 function getTextField() {
   return screen.getByLabelText('Step text');
@@ -24,14 +33,17 @@ describe('suggested text', () => {
     expect((await saveSteps())[0].typedText).toBeUndefined();
   });
 
-  it.each(['Enter at A', 'Enter at A ', ' '])('stays suggested when an edit ends as "%s"', async text => {
-    await typeText('Step text', 'Enter at');
-    await typeText('Step text', text);
+  it.each(['Enter at A', 'Enter at A ', ' '])(
+    'stays suggested when an edit ends as "%s"',
+    async text => {
+      await typeText('Step text', 'Enter at');
+      await typeText('Step text', text);
 
-    await pressControl('Halt', 'switch');
+      await pressControl('Halt', 'switch');
 
-    expect(getTextField()).toHaveDisplayValue('Enter at A, halt at X');
-  });
+      expect(getTextField()).toHaveDisplayValue('Enter at A, halt at X');
+    },
+  );
 
   it('does not refill the field while the user clears it', async () => {
     await typeText('Step text', '');
@@ -94,7 +106,9 @@ describe('the names and the gait of M B and B F', () => {
 
   it('survive drawing 2 m more', async () => {
     await runInDraw(() =>
-      drawStroke([10, 9, 8].map((y, index) => ({x: 40, y, timeMs: 33 * index}))),
+      drawStroke(
+        [10, 9, 8].map((y, index) => ({x: 40, y, timeMs: 33 * index})),
+      ),
     );
 
     await expectSavedSteps(['First', 'Second'], ['Working trot', 'Walk']);

@@ -15,7 +15,10 @@ export async function openDevice(backend, tests = []) {
 async function signIn(device, backend, email) {
   await device.fillField('Email address', email);
   await device.tapControl('Email me a code');
-  await device.fillField('6-digit code', await backend.waitForSignInCode(email));
+  await device.fillField(
+    '6-digit code',
+    await backend.waitForSignInCode(email),
+  );
 }
 
 /** Signs in and shares the test whose detail screen is open. Resolves to the code. */
