@@ -1,14 +1,12 @@
-import {memo, useEffect, useRef, type ReactElement} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {useEffect, useRef, type ReactElement} from 'react';
+import {FlatList, useWindowDimensions} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import {Touchable} from 'components/controls/Touchable';
-import {Text} from 'components/layout/Text';
-import {StepSummary} from 'components/steps/StepSummary';
 import type {ResolvedStep} from 'domain/steps/resolveSteps';
-import {translate} from 'i18n';
-import {formatStepLabel} from 'i18n/formatStep';
-import {cardStyles, spacing, textVariants} from 'theme';
+import {spacing, textVariants} from 'theme';
+
+import {getScrollOffset, type ScrollWindow} from './getScrollOffset';
+import {ROW_GAP, StepRow} from './StepRow';
 
 interface Props {
   steps: ResolvedStep[];
@@ -20,49 +18,6 @@ interface Props {
   onSelect(stepIndex: number): void;
 }
 
-interface RowProps {
-  step: ResolvedStep;
-  index: number;
-  number: number;
-  height: number;
-  isSelected: boolean;
-  showsNumberOnly?: boolean;
-  onSelect(stepIndex: number): void;
-}
-
-const StepRow = memo(
-  ({
-    step,
-    index,
-    number,
-    height,
-    isSelected,
-    showsNumberOnly,
-    onSelect,
-  }: RowProps): ReactElement => (
-    <Touchable
-      aria-label={
-        showsNumberOnly
-          ? translate('steps.number', {number})
-          : formatStepLabel(step, number)
-      }
-      aria-selected={isSelected}
-      onPress={() => onSelect(index)}
-      style={[
-        cardStyles.card,
-        styles.row,
-        {height},
-        isSelected && cardStyles.selected,
-      ]}>
-      {showsNumberOnly ? (
-        <Text variant="heading">{translate('steps.number', {number})}</Text>
-      ) : (
-        <StepSummary step={step} number={number} maxTextLines={1} />
-      )}
-    </Touchable>
-  ),
-);
-
 /** The tablet's list beside the arena. It keeps the selected step in view. */
 export function StepList({
   steps,
@@ -73,27 +28,29 @@ export function StepList({
   onSelect,
 }: Props): ReactElement {
   const listRef = useRef<FlatList<ResolvedStep>>(null);
-  const handleSelect = useLatestCallback(onSelect);
+  const scrollWindowRef = useRef<ScrollWindow>({offset: 0, height: 0});
+  const {height: screenHeight, fontScale} = useWindowDimensions();
   // A fixed height lets the list scroll to a row that it has not rendered.
   const rowHeight =
-    2 * textVariants.body.lineHeight * useWindowDimensions().fontScale +
-    2 * spacing.md;
-  const rowInterval = rowHeight + spacing.sm;
-  const scrollIndex =
-    selectedIndex !== undefined && selectedIndex < steps.length
-      ? selectedIndex
-      : undefined;
+    Math.ceil(2 * textVariants.body.lineHeight * fontScale) + 2 * spacing.md;
+  const rowInterval = rowHeight + ROW_GAP;
 
-  useEffect(() => {
-    if (scrollIndex !== undefined) {
-      listRef.current?.scrollToIndex({index: scrollIndex, viewPosition: 0.5});
+  const scrollToSelection = useLatestCallback((animated: boolean) => {
+    const scrollWindow = scrollWindowRef.current;
+    if (selectedIndex !== undefined && scrollWindow.height > 0) {
+      const offset = getScrollOffset(selectedIndex, rowInterval, scrollWindow);
+      listRef.current?.scrollToOffset({offset, animated});
     }
-  }, [scrollIndex]);
+  });
+
+  useEffect(() => scrollToSelection(true), [scrollToSelection, selectedIndex]);
 
   return (
     <FlatList
       ref={listRef}
+      testID="step-list"
       data={steps}
+      initialNumToRender={Math.floor(screenHeight / rowInterval)}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyExtractor={(_step, index) => String(index)}
@@ -102,26 +59,25 @@ export function StepList({
         length: rowInterval,
         offset: rowInterval * index,
       })}
+      onLayout={({nativeEvent}) => {
+        scrollWindowRef.current.height = nativeEvent.layout.height;
+        scrollToSelection(false);
+      }}
+      onScroll={({nativeEvent}) => {
+        scrollWindowRef.current.offset = nativeEvent.contentOffset.y;
+      }}
+      // The list cannot scroll to an added step until its content has grown.
+      onContentSizeChange={() => scrollToSelection(false)}
       renderItem={({item, index}) => (
         <StepRow
           step={item}
-          index={index}
           number={stepNumbers?.[index] ?? firstNumber + index}
           showsNumberOnly={showsNumbersOnly}
           height={rowHeight}
           isSelected={index === selectedIndex}
-          onSelect={handleSelect}
+          onPress={() => onSelect(index)}
         />
       )}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: 0,
-    marginBottom: spacing.sm,
-  },
-});

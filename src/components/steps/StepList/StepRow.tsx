@@ -1,0 +1,61 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {Touchable} from 'components/controls/Touchable';
+import {Text} from 'components/layout/Text';
+import {StepSummary} from 'components/steps/StepSummary';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
+import {translate} from 'i18n';
+import {formatStepLabel} from 'i18n/formatStep';
+import {cardStyles, spacing} from 'theme';
+
+export const ROW_GAP = spacing.sm;
+
+interface Props {
+  step: ResolvedStep;
+  number: number;
+  height: number;
+  isSelected: boolean;
+  showsNumberOnly?: boolean;
+  onPress(): void;
+}
+
+export function StepRow({
+  step,
+  number,
+  height,
+  isSelected,
+  showsNumberOnly,
+  onPress,
+}: Props): ReactElement {
+  const label = showsNumberOnly
+    ? translate('steps.number', {number})
+    : formatStepLabel(step, number);
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[
+        cardStyles.card,
+        styles.row,
+        {height},
+        isSelected && cardStyles.selected,
+      ]}>
+      {showsNumberOnly ? (
+        <Text variant="heading">{label}</Text>
+      ) : (
+        <StepSummary step={step} number={number} maxTextLines={1} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 0,
+    marginBottom: ROW_GAP,
+  },
+});
