@@ -19,6 +19,7 @@ export const summarySchema: z.ZodType<TestSummary> = z.object({
   lastStudiedAt: z.string().optional(),
   importedFromCode: z.string().optional(),
   reviewedStepIds: z.array(z.string()),
+  resumeStepId: z.string().optional(),
   lastScorePct: z.number().optional(),
   stepCount: z.int(),
   drawnStepCount: z.int().default(0),

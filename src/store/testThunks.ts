@@ -11,7 +11,7 @@ import {getUniqueName, normalizeDetails} from 'domain/dressageTest/testDetails';
 import {buildSummary} from 'domain/dressageTest/testSummary';
 import type {DressageTest, TestDetails} from 'domain/dressageTest/types';
 import type {Step} from 'domain/steps/types';
-import type {QuizAttempt} from 'domain/study/types';
+import type {QuizAttempt, ReviewScope} from 'domain/study/types';
 import type {TestBody, TestChange} from 'repositories/testRepository';
 
 import {openTest} from './loadThunks';
@@ -150,13 +150,18 @@ export function saveDrawingAsSteps(testId: string, steps: Step[]): AppThunk {
   );
 }
 
-export function saveStepReview(testId: string, stepId: string): AppThunk {
+export function saveStepReview(
+  testId: string,
+  stepId: string,
+  scope: ReviewScope,
+): AppThunk {
   return (dispatch, getState) =>
     dispatch(
       saveTest(
         recordStepReview(
           selectTest(getState(), testId),
           stepId,
+          scope,
           getTimestamp(),
         ),
       ),

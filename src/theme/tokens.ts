@@ -8,6 +8,7 @@ export const sizes = {
   touchTarget: 44,
   control: 48,
   mainButton: 54,
+  largeIcon: 26,
   icon: 22,
   smallIcon: 18,
   smallBadge: 22,
@@ -18,6 +19,13 @@ export const sizes = {
   /** The width of a single column of content on a tablet. */
   column: 600,
   sidePane: 330,
+  thumbnailWidth: 42,
+  studyCard: {minHeight: 110, maxHeight: 156},
+  progressRing: {
+    small: {diameter: 108, fontSize: 28},
+    medium: {diameter: 168, fontSize: 42},
+    large: {diameter: 240, fontSize: 88},
+  },
   rail: 94,
 };
 

@@ -39,6 +39,7 @@ function setSteps(test: DressageTest, steps: Step[]): DressageTest {
     ...test,
     steps,
     reviewedStepIds: [],
+    resumeStepId: undefined,
     lastScorePct: undefined,
   };
   return {...editedTest, stage: getNextStage(editedTest, 'stepsEdited')};
@@ -99,8 +100,17 @@ export function revertSteps(
   test: DressageTest,
   earlierTest: DressageTest,
 ): DressageTest {
-  const {steps, stage, reviewedStepIds, lastScorePct, updatedAt} = earlierTest;
-  return {...test, steps, stage, reviewedStepIds, lastScorePct, updatedAt};
+  const {steps, stage, reviewedStepIds, resumeStepId, lastScorePct, updatedAt} =
+    earlierTest;
+  return {
+    ...test,
+    steps,
+    stage,
+    reviewedStepIds,
+    resumeStepId,
+    lastScorePct,
+    updatedAt,
+  };
 }
 
 /** Undoes `removeStep(testBeforeRemoval, stepId)`. The stage returns too, unless another edit came between. */

@@ -1,9 +1,20 @@
-import {getNextStage} from './getNextStage';
+import {getResumeIndex} from '../study/getResumeIndex';
+import type {ReviewScope} from '../study/types';
+import {getNextStage, isEveryStepReviewed} from './getNextStage';
 import type {DressageTest} from './types';
 
+/** A pass ends on the last step once every step has been viewed. The next one starts at the first. */
+function getResumeStepId(test: DressageTest, viewedStepId: string): string {
+  const isPassFinished =
+    viewedStepId === test.steps.at(-1)?.id && isEveryStepReviewed(test);
+  return isPassFinished ? test.steps[0].id : viewedStepId;
+}
+
+/** Counts the step as viewed. Only a review of the whole test changes where Review resumes. */
 export function recordStepReview(
   test: DressageTest,
   stepId: string,
+  scope: ReviewScope,
   now: string,
 ): DressageTest {
   const studiedTest = {
@@ -11,7 +22,14 @@ export function recordStepReview(
     lastStudiedAt: now,
     reviewedStepIds: [...new Set([...test.reviewedStepIds, stepId])],
   };
-  return {...studiedTest, stage: getNextStage(studiedTest, 'stepReviewed')};
+  return {
+    ...studiedTest,
+    stage: getNextStage(studiedTest, 'stepReviewed'),
+    resumeStepId:
+      scope === 'wholeTest'
+        ? getResumeStepId(studiedTest, stepId)
+        : test.steps[getResumeIndex(test)].id,
+  };
 }
 
 export function recordQuizScore(

@@ -22,6 +22,8 @@ export interface TestMetadata extends TestDetails {
   importedFromCode?: string;
   /** The steps viewed in Review since the last edit to the steps. */
   reviewedStepIds: string[];
+  /** The step at which Review opens. `getResumeIndex` has the default. */
+  resumeStepId?: string;
   lastScorePct?: number;
 }
 

@@ -1,3 +1,5 @@
+export type ReviewScope = 'wholeTest' | 'missedSteps';
+
 export const QUIZ_MODES = ['type', 'tap'] as const;
 export type QuizMode = (typeof QUIZ_MODES)[number];
 

@@ -9,12 +9,14 @@ export const study = {
     notesPrefix: 'Note:',
   },
   progress: 'Progress',
+  readAll: 'Read the whole step',
   review: {
     title: 'Review',
     noSteps:
       'Review shows a test one step at a time, so it needs at least one step.',
-    showDrawing: 'Show drawing',
-    showText: 'Show text',
+    switch: {showsDrawingCue: 'Show drawing', showsTextCue: 'Show text'},
+    reveal: {showsDrawingCue: 'Reveal drawing', showsTextCue: 'Reveal text'},
+    revealHint: 'This step only',
     restart: 'Go to the first step',
     missedPosition: 'Missed steps: %{number} of %{total}',
     openQuiz: 'Go to quiz',
@@ -52,6 +54,9 @@ export const study = {
     result: {correct: 'Correct', wrong: 'Wrong', skipped: 'Missed'},
     given: 'You gave %{markers}',
     notGiven: 'You didn’t know',
+    onlyLettersDiffer: 'Only the letters differ',
+    lettersHint:
+      'Right route, only the letters differ: you can change them in Edit\u00a0steps',
     answers: 'Your answers',
     noAnswers: 'Each step appears here once you have answered it.',
     leave: {

@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Arena} from 'components/arena/Arena';
 import {ArenaTapArea} from 'components/arena/Arena/ArenaTapArea';
 import {LineLayer} from 'components/arena/Arena/LineLayer';
 import {MarkerPicker} from 'components/arena/MarkerPicker';
+import {StepLayers} from 'components/arena/StepLayers';
 import {useLayoutSize} from 'hooks/useLayoutSize';
 import {layoutStyles} from 'theme';
 
@@ -18,26 +19,34 @@ interface Props {
   isRevealed: boolean;
 }
 
+/** A revealed step has no letter buttons, since they would cover its halts and the carriage. */
 export function QuestionArena({quiz, isRevealed}: Props): ReactElement {
   const {test, steps, mode, stepIndex} = quiz;
-  const step = steps[stepIndex];
   const [frameSize, handleLayout] = useLayoutSize();
   const isTooSmall =
     mode === 'type' && frameSize && frameSize.height < MIN_FRAME_HEIGHT;
+  const hasLetterButtons = mode === 'tap' && !isRevealed;
 
   return (
     <View onLayout={handleLayout} style={layoutStyles.fill}>
       {!isTooSmall && (
-        <Arena arenaSize={test.arenaSize} hidesLetters={mode === 'tap'}>
-          <LineLayer steps={steps.slice(0, stepIndex)} variant="history" />
-          {isRevealed && <LineLayer steps={[step]} variant="current" />}
-          {mode === 'tap' ? (
+        <Arena arenaSize={test.arenaSize} hidesLetters={hasLetterButtons}>
+          {isRevealed ? (
+            <StepLayers
+              steps={steps}
+              stepIndex={stepIndex}
+              driveCount={quiz.driveCount}
+            />
+          ) : (
+            <LineLayer steps={steps.slice(0, stepIndex)} variant="history" />
+          )}
+          {hasLetterButtons ? (
             <MarkerPicker
-              selectedLetters={isRevealed ? step.markers : quiz.given}
+              selectedLetters={quiz.given}
               onPick={quiz.addLetter}
             />
           ) : (
-            <ArenaTapArea onTap={() => Keyboard.dismiss()} />
+            <ArenaTapArea onTap={quiz.driveStep} />
           )}
         </Arena>
       )}

@@ -1,14 +1,16 @@
+import CirclePlay from 'lucide-react-native/icons/circle-play';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'components/controls/Button';
+import {IconButton} from 'components/controls/IconButton';
 import {DiscardChangesDialog} from 'components/layout/DiscardChangesDialog';
 import {Header} from 'components/layout/Header';
 import {Screen} from 'components/layout/Screen';
 import {TwoPane} from 'components/layout/TwoPane';
 import {StepProgress} from 'components/steps/StepProgress';
 import {StudyCard} from 'components/steps/StudyCard';
-import type {QuizAnswer} from 'domain/study/types';
+import type {MarkedAnswer} from 'domain/study/markAnswer';
 import {translate} from 'i18n';
 import {layoutStyles, useScreenClass, type ColorName} from 'theme';
 
@@ -23,7 +25,7 @@ import type {QuizViewModel} from './useQuizViewModel';
 
 interface Props {
   quiz: QuizViewModel;
-  answers: QuizAnswer[];
+  answers: MarkedAnswer[];
 }
 
 export function QuestionView({quiz, answers}: Props): ReactElement {
@@ -45,25 +47,31 @@ export function QuestionView({quiz, answers}: Props): ReactElement {
 
   return (
     <Screen avoidsKeyboard={isTyping}>
-      <TwoPane
-        side={isTablet && <AnswerHistory answers={answers} steps={steps} />}>
+      <TwoPane side={isTablet && <AnswerHistory answers={answers} />}>
         <Header
           title={translate('steps.position', {number, total: steps.length})}
+          action={
+            answer && (
+              <IconButton
+                label={translate('steps.drive')}
+                icon={CirclePlay}
+                onPress={quiz.driveStep}
+              />
+            )
+          }
         />
         <StepProgress
           stepColors={steps.map((_step, index) => getStepColor(index))}
           currentIndex={stepIndex}
         />
         <QuestionArena quiz={quiz} isRevealed={answer !== undefined} />
-        <StudyCard
-          contentKey={answer ? 'reveal' : 'question'}
-          borderColor={answer && getResultColor(answer)}>
-          {answer ? (
-            <Reveal answer={answer} step={steps[stepIndex]} number={number} />
-          ) : (
+        {answer ? (
+          <Reveal answer={answer} />
+        ) : (
+          <StudyCard>
             <Question quiz={quiz} />
-          )}
-        </StudyCard>
+          </StudyCard>
+        )}
         <View style={layoutStyles.buttonRow}>
           {isTyping && <AnswerField quiz={quiz} />}
           <Button

@@ -2,48 +2,45 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Text} from 'components/layout/Text';
-import type {ResolvedStep} from 'domain/steps/resolveSteps';
-import type {QuizAnswer} from 'domain/study/types';
+import {StepDescription} from 'components/steps/StepDescription';
+import {StudyCard} from 'components/steps/StudyCard';
+import type {MarkedAnswer} from 'domain/study/markAnswer';
 import {useAnnouncement} from 'hooks/useAnnouncement';
-import {formatMarkers} from 'i18n/format';
-import {formatGaitSummary, formatStepText} from 'i18n/formatStep';
-import {layoutStyles} from 'theme';
+import {translate} from 'i18n';
+import {layoutStyles, sizes, useScreenClass} from 'theme';
 
 import {formatAnswerLabel, formatGiven, formatResult} from './formatAnswer';
-import {ResultIcon} from './ResultIcon';
+import {getResultColor, ResultIcon} from './ResultIcon';
 import {styles} from './styles';
 
-const ICON_SIZE = 32;
-
-interface Props {
-  answer: QuizAnswer;
-  step: ResolvedStep;
-  number: number;
-}
-
-export function Reveal({answer, step, number}: Props): ReactElement {
-  const label = formatAnswerLabel(answer, step, number);
+/** The card with the result of an answer and the whole step. */
+export function Reveal({answer}: {answer: MarkedAnswer}): ReactElement {
+  const {isShort} = useScreenClass();
+  const color = getResultColor(answer);
+  const label = formatAnswerLabel(answer);
   useAnnouncement(label);
 
   return (
-    <View accessible aria-label={label} style={styles.reveal}>
-      <ResultIcon answer={answer} size={ICON_SIZE} />
-      <View style={layoutStyles.fill}>
+    <StudyCard
+      borderColor={color}
+      dialogTitle={translate('steps.number', {number: answer.stepNumber})}>
+      <View accessible aria-label={label} style={!isShort && styles.reveal}>
         <View style={[layoutStyles.wrappingRow, styles.revealHeading]}>
-          <Text variant="heading">{formatResult(answer)}</Text>
-          <Text variant="title" color="highlight" style={styles.revealMarkers}>
-            {formatMarkers(step.markers)}
+          <ResultIcon answer={answer} size={sizes.icon} />
+          <Text variant="heading" color={color}>
+            {formatResult(answer)}
           </Text>
+          {!answer.correct && answer.given.length > 0 && (
+            <Text variant="label" color="secondaryText" style={styles.given}>
+              {formatGiven(answer)}
+            </Text>
+          )}
         </View>
-        {!answer.correct && answer.given.length > 0 && (
-          <Text variant="label" color="error">
-            {formatGiven(answer)}
-          </Text>
+        {answer.differsOnlyInLetters && (
+          <Text variant="caption">{translate('study.quiz.lettersHint')}</Text>
         )}
-        <Text variant="caption" color="secondaryText">
-          {formatGaitSummary(step)} · {formatStepText(step)}
-        </Text>
+        <StepDescription step={answer.step} />
       </View>
-    </View>
+    </StudyCard>
   );
 }

@@ -6,29 +6,23 @@ import {ProgressRing} from 'components/layout/ProgressRing';
 import {StageIndicator} from 'components/layout/StageIndicator';
 import {Text} from 'components/layout/Text';
 import type {DressageTest} from 'domain/dressageTest/types';
-import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {getScorePct} from 'domain/study/getScorePct';
-import type {QuizAnswer} from 'domain/study/types';
+import type {MarkedAnswer} from 'domain/study/markAnswer';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {translate} from 'i18n';
-import {useScreenClass} from 'theme';
+import {sizes, useScreenClass} from 'theme';
 
 import {Overview} from './Overview';
 import {styles} from './styles';
 
-const RING_SIZES = {
-  regular: {diameter: 108, fontSize: 28},
-  large: {diameter: 168, fontSize: 42},
-};
-
 interface Props {
   test: DressageTest;
-  steps: ResolvedStep[];
-  answers: QuizAnswer[];
+  answers: MarkedAnswer[];
 }
 
 /** The score, over a diagram that emphasises the missed steps, or the whole test when none was missed. */
-export function ScoreOverview({test, steps, answers}: Props): ReactElement {
+export function ScoreOverview({test, answers}: Props): ReactElement {
+  const steps = answers.map(answer => answer.step);
   const correctSteps = steps.filter((_step, index) => answers[index].correct);
   const missedSteps = steps.filter((_step, index) => !answers[index].correct);
   const isPerfect = missedSteps.length === 0;
@@ -62,7 +56,7 @@ export function ScoreOverview({test, steps, answers}: Props): ReactElement {
           text={percentage}
           fraction={scorePct / 100}
           color={isPerfect ? 'success' : 'highlight'}
-          {...RING_SIZES[isLarge ? 'large' : 'regular']}
+          {...sizes.progressRing[isLarge ? 'medium' : 'small']}
         />
         <View style={[styles.scoreText, isLarge && styles.largeScoreText]}>
           <Text

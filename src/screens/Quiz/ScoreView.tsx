@@ -6,7 +6,7 @@ import {Header} from 'components/layout/Header';
 import {Screen} from 'components/layout/Screen';
 import {Text} from 'components/layout/Text';
 import {TwoPane} from 'components/layout/TwoPane';
-import type {QuizAnswer} from 'domain/study/types';
+import type {MarkedAnswer} from 'domain/study/markAnswer';
 import {translate} from 'i18n';
 import {layoutStyles, useScreenClass} from 'theme';
 
@@ -19,7 +19,7 @@ const INITIAL_ROW_COUNTS = {phone: 4, tablet: 8};
 
 interface Props {
   quiz: QuizViewModel;
-  answers: QuizAnswer[];
+  answers: MarkedAnswer[];
 }
 
 /** Lists the missed steps, or every step when none was missed. */
@@ -37,9 +37,7 @@ export function ScoreView({quiz, answers}: Props): ReactElement {
     onPress: () => quiz.reviewSteps(missedAnswers.map(({stepId}) => stepId)),
   };
 
-  const overview = (
-    <ScoreOverview test={quiz.test} steps={quiz.steps} answers={answers} />
-  );
+  const overview = <ScoreOverview test={quiz.test} answers={answers} />;
   const listHeader = (
     <>
       {!isTablet && overview}
@@ -61,7 +59,6 @@ export function ScoreView({quiz, answers}: Props): ReactElement {
         renderItem={({item}) => (
           <AnswerSummary
             answer={item}
-            steps={quiz.steps}
             onPress={
               item.correct ? undefined : () => quiz.reviewSteps([item.stepId])
             }

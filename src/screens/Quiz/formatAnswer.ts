@@ -1,8 +1,8 @@
-import type {ResolvedStep} from 'domain/steps/resolveSteps';
+import type {MarkedAnswer} from 'domain/study/markAnswer';
 import type {QuizAnswer} from 'domain/study/types';
 import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';
-import {formatStepLabel} from 'i18n/formatStep';
+import {formatStepWithNotes} from 'i18n/formatStep';
 
 export function formatResult({correct, given}: QuizAnswer): string {
   if (correct) {
@@ -20,14 +20,13 @@ export function formatGiven({given}: QuizAnswer): string {
 }
 
 /** What a screen reader says for a marked answer. */
-export function formatAnswerLabel(
-  answer: QuizAnswer,
-  step: ResolvedStep,
-  number: number,
-): string {
+export function formatAnswerLabel(answer: MarkedAnswer): string {
   return [
     formatResult(answer),
-    ...(answer.correct ? [] : [formatGiven(answer)]),
-    formatStepLabel(step, number),
-  ].join('. ');
+    !answer.correct && formatGiven(answer),
+    answer.differsOnlyInLetters && translate('study.quiz.lettersHint'),
+    formatStepWithNotes(answer.step, answer.stepNumber),
+  ]
+    .filter(Boolean)
+    .join('. ');
 }

@@ -8,11 +8,8 @@ export const styles = StyleSheet.create({
   modeCard: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   modeIcon: {borderRadius: radius.round, backgroundColor: colors.background},
 
-  question: {
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-    paddingBottom: spacing.sm,
-  },
+  // The buttons at the trailing edge have their own padding.
+  question: {marginRight: -spacing.md, marginTop: -spacing.xs},
   skipButton: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
@@ -34,14 +31,9 @@ export const styles = StyleSheet.create({
   extraSlot: {borderStyle: 'dashed', borderColor: colors.error},
   inlineButton: {minWidth: 120},
 
-  reveal: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs + 2,
-  },
-  revealHeading: {justifyContent: 'space-between', rowGap: 0},
-  revealMarkers: {flexShrink: 1, letterSpacing: 1},
+  reveal: {gap: spacing.xs},
+  revealHeading: {rowGap: 0},
+  given: {flexShrink: 1},
 
   listHeading: {paddingHorizontal: spacing.xs, paddingTop: spacing.md},
   listMessage: {paddingHorizontal: spacing.xs},

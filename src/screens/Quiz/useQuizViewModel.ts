@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {Keyboard} from 'react-native';
 import {v4 as generateId} from 'uuid';
 
 import {parseMarkers} from 'domain/arena/parseMarkers';
@@ -8,7 +9,9 @@ import {getScorePct} from 'domain/study/getScorePct';
 import {
   findAnswerProblem,
   markAnswer,
+  toQuizAnswer,
   type AnswerProblem,
+  type MarkedAnswer,
 } from 'domain/study/markAnswer';
 import type {QuizAttempt, QuizMode} from 'domain/study/types';
 import {useLeaveGuard, type LeaveGuard} from 'hooks/useLeaveGuard';
@@ -22,7 +25,9 @@ import {
 import {settingsChanged} from 'store/settingsSlice';
 import {saveQuizAttempt} from 'store/testThunks';
 
-type UnscoredAttempt = Omit<QuizAttempt, 'scorePct'>;
+interface UnscoredAttempt extends Omit<QuizAttempt, 'scorePct'> {
+  answers: MarkedAnswer[];
+}
 
 interface AnswerInput {
   /** As typed, or the tapped letters. */
@@ -43,6 +48,8 @@ export interface QuizViewModel {
   input: AnswerInput;
   /** The markers in `input`. */
   given: string[];
+  /** Starts at 1, so that the carriage drives each step as it is revealed. */
+  driveCount: number;
   leaveGuard: LeaveGuard;
   selectMode(mode: QuizMode): void;
   startQuiz(): void;
@@ -50,6 +57,8 @@ export interface QuizViewModel {
   addLetter(letter: string): void;
   removeLetter(): void;
   skipStep(): void;
+  /** Closes the keyboard, which enlarges the arena, and drives a revealed step again. */
+  driveStep(): void;
   /** Checks the answer, or shows the next step when the answer has been checked. */
   advanceQuiz(): void;
   reviewSteps(stepIds: string[]): void;
@@ -68,6 +77,7 @@ export function useQuizViewModel({
   const [attempt, setAttempt] = useState<UnscoredAttempt>();
   const [stepIndex, setStepIndex] = useState(0);
   const [input, setInput] = useState(EMPTY_INPUT);
+  const [driveCount, setDriveCount] = useState(1);
 
   const given = parseMarkers(input.text);
   const answerCount = attempt?.answers.length ?? 0;
@@ -97,11 +107,19 @@ export function useQuizViewModel({
     if (!attempt) {
       return;
     }
-    const answers = [...attempt.answers, markAnswer(steps[stepIndex], markers)];
+    const answers = [
+      ...attempt.answers,
+      markAnswer(markers, steps, stepIndex, test.arenaSize),
+    ];
     setAttempt({...attempt, answers});
     if (answers.length === steps.length) {
-      const scorePct = getScorePct(answers);
-      dispatch(saveQuizAttempt({...attempt, answers, scorePct}));
+      dispatch(
+        saveQuizAttempt({
+          ...attempt,
+          answers: answers.map(toQuizAnswer),
+          scorePct: getScorePct(answers),
+        }),
+      );
     }
   }
 
@@ -127,6 +145,11 @@ export function useQuizViewModel({
     recordAnswer([]);
   }
 
+  function driveStep(): void {
+    Keyboard.dismiss();
+    setDriveCount(driveCount + 1);
+  }
+
   return {
     test,
     steps,
@@ -135,6 +158,7 @@ export function useQuizViewModel({
     stepIndex,
     input,
     given,
+    driveCount,
     leaveGuard,
     selectMode: quizMode => dispatch(settingsChanged({quizMode})),
     startQuiz,
@@ -147,6 +171,7 @@ export function useQuizViewModel({
       ),
     removeLetter: () => changeInput({text: input.text.slice(0, -1)}),
     skipStep,
+    driveStep,
     advanceQuiz,
     reviewSteps: stepIds => navigation.navigate('Review', {testId, stepIds}),
     closeQuiz: navigation.goBack,

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'components/controls/Button';
@@ -20,44 +20,41 @@ interface Props {
   onOpenQuiz(): void;
 }
 
-export const StepControls = memo(
-  ({
-    isFirstStep,
-    isLastStep,
-    canDrive,
-    quizLabel,
-    onMove,
-    onDrive,
-    onOpenQuiz,
-  }: Props): ReactElement => {
-    const nextAction = isLastStep
-      ? {label: quizLabel, onPress: onOpenQuiz}
-      : {
-          label: translate('common.next'),
-          trailingIcon: ChevronRight,
-          isRepeatable: true,
-          onPress: () => onMove(1),
-        };
-    return (
-      <View style={layoutStyles.buttonRow}>
-        <Button
-          label={translate('common.previous')}
-          isRepeatable
-          icon={ChevronLeft}
-          isDisabled={isFirstStep}
-          onPress={() => onMove(-1)}
-          style={layoutStyles.fill}
-        />
-        {canDrive && (
-          <IconButton
-            variant="outlined"
-            label={translate('steps.drive')}
-            icon={CirclePlay}
-            onPress={onDrive}
-          />
-        )}
-        <Button variant="primary" {...nextAction} style={layoutStyles.fill} />
-      </View>
-    );
-  },
-);
+export function StepControls({
+  isFirstStep,
+  isLastStep,
+  canDrive,
+  quizLabel,
+  onMove,
+  onDrive,
+  onOpenQuiz,
+}: Props): ReactElement {
+  const nextAction = isLastStep
+    ? {label: quizLabel, onPress: onOpenQuiz}
+    : {
+        label: translate('common.next'),
+        trailingIcon: ChevronRight,
+        isRepeatable: true,
+        onPress: () => onMove(1),
+      };
+  return (
+    <View style={layoutStyles.buttonRow}>
+      <Button
+        label={translate('common.previous')}
+        isRepeatable
+        icon={ChevronLeft}
+        isDisabled={isFirstStep}
+        onPress={() => onMove(-1)}
+        style={layoutStyles.fill}
+      />
+      <IconButton
+        variant="outlined"
+        label={translate('steps.drive')}
+        icon={CirclePlay}
+        isDisabled={!canDrive}
+        onPress={onDrive}
+      />
+      <Button variant="primary" {...nextAction} style={layoutStyles.fill} />
+    </View>
+  );
+}

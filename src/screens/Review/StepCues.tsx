@@ -6,16 +6,18 @@ import {ArenaTapArea} from 'components/arena/Arena/ArenaTapArea';
 import {StepLayers} from 'components/arena/StepLayers';
 import {Panel} from 'components/layout/Panel';
 import {ProgressRing} from 'components/layout/ProgressRing';
+import {StepDescription} from 'components/steps/StepDescription';
 import {StudyCard} from 'components/steps/StudyCard';
+import {BottomFade} from 'components/steps/StudyCard/BottomFade';
 import type {ArenaSize} from 'domain/arena/arenaLayout';
 import type {ResolvedStep} from 'domain/steps/resolveSteps';
-import {layoutStyles} from 'theme';
+import {translate} from 'i18n';
+import {sizes, useScreenClass} from 'theme';
 
+import {CUE_NAMES, type CueName, type Cues} from './cues';
+import {LargeTextCue} from './LargeTextCue';
+import {RevealButtons} from './RevealButtons';
 import {styles} from './styles';
-import {TextCue} from './TextCue';
-import type {Cues} from './useReviewViewModel';
-
-const NUMBER_RING_SIZE = {diameter: 240, fontSize: 88};
 
 interface Props {
   arenaSize: ArenaSize;
@@ -24,9 +26,10 @@ interface Props {
   cues: Cues;
   driveCount: number;
   onDrive(): void;
+  onReveal(name: CueName): void;
 }
 
-/** The cues that are switched on, or the step's number when both are off. */
+/** The visible cues, or the step's number when there is none, and a button for each hidden cue. */
 export function StepCues({
   arenaSize,
   steps,
@@ -34,12 +37,16 @@ export function StepCues({
   cues,
   driveCount,
   onDrive,
+  onReveal,
 }: Props): ReactElement {
+  const {isShort} = useScreenClass();
   const step = steps[stepIndex];
+  const number = stepIndex + 1;
+  const hiddenCueNames = CUE_NAMES.filter(name => !cues[name]);
 
-  if (cues.showsDrawingCue) {
-    return (
-      <>
+  return (
+    <>
+      {cues.showsDrawingCue ? (
         <Arena arenaSize={arenaSize}>
           <StepLayers
             steps={steps}
@@ -48,33 +55,39 @@ export function StepCues({
           />
           <ArenaTapArea onTap={onDrive} />
         </Arena>
-        {cues.showsTextCue && (
-          <StudyCard contentKey={step.id}>
-            <TextCue step={step} />
-          </StudyCard>
-        )}
-      </>
-    );
-  }
-
-  return (
-    <Panel style={layoutStyles.fill}>
-      <ScrollView
-        key={step.id}
-        indicatorStyle="white"
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.centeredContent}>
-        {cues.showsTextCue ? (
-          <TextCue step={step} isLarge />
-        ) : (
-          <ProgressRing
-            text={String(stepIndex + 1)}
-            fraction={(stepIndex + 1) / steps.length}
-            color="highlight"
-            {...NUMBER_RING_SIZE}
-          />
-        )}
-      </ScrollView>
-    </Panel>
+      ) : (
+        <Panel style={styles.cuePanel}>
+          <ScrollView
+            key={step.id}
+            persistentScrollbar
+            indicatorStyle="white"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.centeredContent}>
+            {cues.showsTextCue ? (
+              <LargeTextCue step={step} />
+            ) : (
+              <ProgressRing
+                text={String(number)}
+                fraction={number / steps.length}
+                color="highlight"
+                {...sizes.progressRing[isShort ? 'medium' : 'large']}
+              />
+            )}
+          </ScrollView>
+          <BottomFade />
+        </Panel>
+      )}
+      {hiddenCueNames.length > 0 ? (
+        <StudyCard>
+          <RevealButtons cueNames={hiddenCueNames} onReveal={onReveal} />
+        </StudyCard>
+      ) : (
+        <StudyCard
+          key={step.id}
+          dialogTitle={translate('steps.number', {number})}>
+          <StepDescription step={step} />
+        </StudyCard>
+      )}
+    </>
   );
 }

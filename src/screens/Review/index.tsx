@@ -88,16 +88,17 @@ export function ReviewScreen(props: ScreenProps<'Review'>): ReactElement {
           arenaSize={review.arenaSize}
           steps={allSteps}
           stepIndex={number - 1}
-          cues={cues}
+          cues={review.visibleCues}
+          onReveal={review.revealCue}
           driveCount={review.driveCount}
           onDrive={review.driveStep}
         />
         <StepControls
           isFirstStep={currentIndex === 0}
           isLastStep={currentIndex === steps.length - 1}
-          canDrive={cues.showsDrawingCue}
+          canDrive={review.visibleCues.showsDrawingCue}
           quizLabel={quizLabel}
-          onMove={review.moveStep}
+          onMove={offset => selectStep(currentIndex + offset)}
           onDrive={review.driveStep}
           onOpenQuiz={review.openQuiz}
         />

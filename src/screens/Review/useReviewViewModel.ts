@@ -1,5 +1,4 @@
-import {useEffect, useMemo, useReducer, useState} from 'react';
-import useLatestCallback from 'use-latest-callback';
+import {useEffect, useReducer, useState} from 'react';
 
 import type {ArenaSize} from 'domain/arena/arenaLayout';
 import type {ResolvedStep} from 'domain/steps/resolveSteps';
@@ -8,7 +7,6 @@ import {useAnnouncement} from 'hooks/useAnnouncement';
 import {translate} from 'i18n';
 import {formatStepWithNotes} from 'i18n/formatStep';
 import type {ScreenProps} from 'navigation/types';
-import type {Settings} from 'repositories/settingsRepository';
 import {
   useAppDispatch,
   useAppSelector,
@@ -19,10 +17,7 @@ import {settingsChanged} from 'store/settingsSlice';
 import {selectTest} from 'store/testSelectors';
 import {saveStepReview} from 'store/testThunks';
 
-/** Saving a viewed step renders the screens below this one, so it waits until the step has been painted. */
-export const SAVE_DELAY_MS = 100;
-
-export type Cues = Pick<Settings, 'showsDrawingCue' | 'showsTextCue'>;
+import type {CueName, Cues} from './cues';
 
 interface ReviewViewModel {
   arenaSize: ArenaSize;
@@ -33,13 +28,16 @@ interface ReviewViewModel {
   stepNumbers: number[];
   /** An index into `steps`. */
   currentIndex: number;
+  /** The state of the switches. */
   cues: Cues;
+  /** `cues` with those that are revealed for the current step. */
+  visibleCues: Cues;
   /** Starts at 1, so that the carriage drives each step as it appears. */
   driveCount: number;
   driveStep(): void;
   selectStep(index: number): void;
-  moveStep(offset: number): void;
-  toggleCue(name: keyof Cues): void;
+  toggleCue(name: CueName): void;
+  revealCue(name: CueName): void;
   openQuiz(): void;
 }
 
@@ -50,52 +48,49 @@ export function useReviewViewModel({
   const {testId, stepIds} = route.params;
   const dispatch = useAppDispatch();
   const store = useAppStore();
-  // `useTest` would render the screen a second time for each step that is recorded as viewed.
   const allSteps = useResolvedSteps(testId);
+  // `useTest` would render the screen a second time for each step that is recorded as viewed.
   const arenaSize = useAppSelector(
     state => selectTest(state, testId).arenaSize,
   );
   const cues: Cues = useAppSelector(state => state.settings);
-  const steps = useMemo(
-    () => allSteps.filter(({id}) => !stepIds || stepIds.includes(id)),
-    [allSteps, stepIds],
-  );
-  const stepNumbers = useMemo(
-    () => steps.map(step => allSteps.indexOf(step) + 1),
-    [steps, allSteps],
-  );
-  const [currentIndex, selectStep] = useState(() =>
+  const [revealedCues, setRevealedCues] = useState<Partial<Cues>>({});
+  const [currentIndex, setCurrentIndex] = useState(() =>
     stepIds ? 0 : getResumeIndex(selectTest(store.getState(), testId)),
   );
   const [driveCount, driveStep] = useReducer((count: number) => count + 1, 1);
-  const currentStep = steps.at(currentIndex);
+
+  const steps = stepIds
+    ? allSteps.filter(({id}) => stepIds.includes(id))
+    : allSteps;
+  const stepNumbers = steps.map(step => allSteps.indexOf(step) + 1);
+  const currentStep: ResolvedStep | undefined = steps[currentIndex];
   const number = stepNumbers[currentIndex];
+  const visibleCues = {...cues, ...revealedCues};
+  const scope = stepIds ? 'missedSteps' : 'wholeTest';
 
   useEffect(() => {
     if (currentStep) {
-      // The timer is never cleared: a step counts as viewed however briefly it was shown.
-      setTimeout(
-        () => dispatch(saveStepReview(testId, currentStep.id)),
-        SAVE_DELAY_MS,
-      );
+      dispatch(saveStepReview(testId, currentStep.id, scope));
     }
-  }, [dispatch, testId, currentStep]);
+  }, [dispatch, testId, currentStep, scope]);
 
   useAnnouncement(
     currentStep &&
-      (cues.showsTextCue
+      (visibleCues.showsTextCue
         ? formatStepWithNotes(currentStep, number)
         : translate('steps.number', {number})),
   );
 
-  const moveStep = useLatestCallback((offset: number) =>
-    selectStep(currentIndex + offset),
-  );
-  const toggleCue = useLatestCallback((name: keyof Cues) =>
-    dispatch(settingsChanged({[name]: !cues[name]})),
-  );
-  // `popTo` replaces this screen when no quiz is below it.
-  const openQuiz = useLatestCallback(() => navigation.popTo('Quiz', {testId}));
+  function selectStep(index: number): void {
+    setCurrentIndex(index);
+    setRevealedCues({});
+  }
+
+  function toggleCue(name: CueName): void {
+    dispatch(settingsChanged({[name]: !cues[name]}));
+    setRevealedCues({});
+  }
 
   return {
     arenaSize,
@@ -104,11 +99,13 @@ export function useReviewViewModel({
     stepNumbers,
     currentIndex,
     cues,
+    visibleCues,
     driveCount,
     driveStep,
     selectStep,
-    moveStep,
     toggleCue,
-    openQuiz,
+    revealCue: name => setRevealedCues({...revealedCues, [name]: true}),
+    // `popTo` replaces this screen when no quiz is below it.
+    openQuiz: () => navigation.popTo('Quiz', {testId}),
   };
 }

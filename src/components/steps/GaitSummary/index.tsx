@@ -10,12 +10,19 @@ import {spacing, type ColorName} from 'theme';
 interface Props {
   step: ResolvedStep;
   color?: ColorName;
+  variant?: 'label' | 'strong' | 'heading';
+  isCentered?: boolean;
 }
 
 /** Every gait, halt and rein back of a step, each with its symbol. It wraps onto further lines. */
-export function GaitSummary({step, color}: Props): ReactElement {
+export function GaitSummary({
+  step,
+  color,
+  variant = 'label',
+  isCentered,
+}: Props): ReactElement {
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, isCentered && styles.centered]}>
       {step.gaitSpans.map((span, index) => (
         <View key={index} style={styles.span}>
           {span.gait === 'halt' || span.gait === 'reinBack' ? (
@@ -23,7 +30,7 @@ export function GaitSummary({step, color}: Props): ReactElement {
           ) : (
             <PenSample color={span.color} dash={span.dash} />
           )}
-          <Text variant="label" color={color} style={styles.text}>
+          <Text variant={variant} color={color} style={styles.text}>
             {formatGaitSpan(span)}
           </Text>
         </View>
@@ -33,7 +40,13 @@ export function GaitSummary({step, color}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
+  summary: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+  },
+  centered: {justifyContent: 'center'},
   span: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -1,3 +1,4 @@
+import Maximize from 'lucide-react-native/icons/maximize-2';
 import {
   useEffect,
   useRef,
@@ -5,70 +6,100 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 
+import {IconButton} from 'components/controls/IconButton';
+import {Dialog} from 'components/layout/Dialog';
 import {Panel} from 'components/layout/Panel';
-import {colors, type ColorName} from 'theme';
+import {useLayoutSize} from 'hooks/useLayoutSize';
+import {translate} from 'i18n';
+import {colors, layoutStyles, sizes, spacing, type ColorName} from 'theme';
 
-/** Holds a step with one line each of markers, text and notes. */
-const MIN_HEIGHT = 106;
-const BORDER_WIDTH = 1;
+import {BottomFade} from './BottomFade';
+
+const VERTICAL_PADDING = spacing.md / 2;
 
 interface Props {
-  /** The card scrolls to its top when this changes. */
-  contentKey: string;
+  /** When set, content that does not fit can also be read in a dialog with this title. */
+  dialogTitle?: string;
   borderColor?: ColorName;
   children: ReactNode;
 }
 
 /**
- * The card under an arena. It keeps the height of its tallest content so far,
- * so that the arena does not resize on every step, and scrolls past its limit.
+ * The card under an arena. Its height follows its parent's and never its content, so the arena keeps
+ * its size. Longer content scrolls; give the card a new `key` to start new content at the top.
  */
 export function StudyCard({
-  contentKey,
+  dialogTitle,
   borderColor = 'border',
   children,
 }: Props): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const [height, setHeight] = useState(MIN_HEIGHT);
+  const [viewSize, handleLayout] = useLayoutSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const maxHeight = sizes.studyCard.maxHeight * useWindowDimensions().fontScale;
+  const hasOverflow =
+    viewSize !== undefined &&
+    contentHeight - VERTICAL_PADDING > viewSize.height;
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({y: 0, animated: false});
-    scrollViewRef.current?.flashScrollIndicators();
-  }, [contentKey]);
-
-  function handleContentLayout({nativeEvent}: LayoutChangeEvent): void {
-    setHeight(Math.max(height, nativeEvent.layout.height + 2 * BORDER_WIDTH));
-  }
+    if (hasOverflow) {
+      scrollViewRef.current?.flashScrollIndicators();
+    }
+  }, [hasOverflow]);
 
   return (
-    <Panel style={[styles.card, {height, borderColor: colors[borderColor]}]}>
+    <Panel style={[styles.card, {maxHeight, borderColor: colors[borderColor]}]}>
       <ScrollView
         ref={scrollViewRef}
+        testID="study-card"
         persistentScrollbar
         indicatorStyle="white"
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="always"
+        onLayout={handleLayout}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        style={layoutStyles.fill}
         contentContainerStyle={styles.content}>
-        <View onLayout={handleContentLayout}>{children}</View>
+        {children}
       </ScrollView>
+      {hasOverflow && <BottomFade />}
+      {hasOverflow && dialogTitle !== undefined && (
+        <IconButton
+          label={translate('study.readAll')}
+          icon={Maximize}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      )}
+      {isDialogOpen && dialogTitle !== undefined && (
+        <Dialog
+          content={{
+            title: dialogTitle,
+            body: children,
+            closeLabel: translate('common.done'),
+          }}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: MIN_HEIGHT,
-    maxHeight: '30%',
+    height: '22%',
+    minHeight: sizes.studyCard.minHeight,
+    flexDirection: 'row',
+    gap: 0,
     padding: 0,
     overflow: 'hidden',
-    borderWidth: BORDER_WIDTH,
   },
-  content: {flexGrow: 1, justifyContent: 'center'},
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: VERTICAL_PADDING,
+  },
 });
