@@ -34,11 +34,15 @@ export interface TestChange extends Partial<Omit<TestBody, 'drawingProblem'>> {
 export interface SummaryList {
   summaries: TestSummary[];
   /** One entry for each summary that cannot be read. */
-  problems: RecordProblem[];
+  problems: {testId: string; problem: RecordProblem}[];
 }
 
 function getKeyPrefix(testId: string): string {
   return `test:${testId}:`;
+}
+
+function getTestId(key: string): string {
+  return key.split(':')[1];
 }
 
 export async function readSummaries(
@@ -52,7 +56,9 @@ export async function readSummaries(
   );
   return {
     summaries: results.flatMap(result => result.value ?? []),
-    problems: results.flatMap(result => result.problem ?? []),
+    problems: results.flatMap(({problem}, index) =>
+      problem ? {testId: getTestId(keys[index]), problem} : [],
+    ),
   };
 }
 

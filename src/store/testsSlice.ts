@@ -2,7 +2,6 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import {EMPTY_DRAWING} from 'domain/drawing/drawing';
 import type {TestSummary} from 'domain/dressageTest/testSummary';
-import type {RecordProblem} from 'repositories/recordFormat';
 import type {
   SummaryList,
   TestBody,
@@ -12,7 +11,7 @@ import type {
 interface TestsState {
   listStatus: 'loading' | 'ready' | 'failed';
   summaries: Record<string, TestSummary>;
-  summaryProblems: RecordProblem[];
+  summaryProblems: SummaryList['problems'];
   /** Only the tests that have been opened since the app started. */
   bodies: Record<string, TestBody>;
 }
@@ -61,6 +60,9 @@ export const testsSlice = createSlice({
     testDeleted(state, {payload: testId}: PayloadAction<string>) {
       delete state.summaries[testId];
       delete state.bodies[testId];
+      state.summaryProblems = state.summaryProblems.filter(
+        entry => entry.testId !== testId,
+      );
     },
   },
 });

@@ -3,6 +3,9 @@ import type {TestDetails} from './types';
 
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
+/** At most three digits, so that a year such as "(2027)" stays part of the name. */
+const COPY_SUFFIX = / \(([1-9]\d{0,2})\)$/;
+
 interface DetailsProblems {
   name?: 'required' | 'tooLong';
   notes?: 'tooLong';
@@ -35,19 +38,23 @@ export function findDetailsProblems(details: TestDetails): DetailsProblems {
   return problems;
 }
 
-/** Appends " (2)", " (3)" and so on when `name` is taken, shortening it so that the suffix fits. */
+/**
+ * Appends " (2)", " (3)" and so on when `name` is taken, shortening it so that the suffix fits. A name
+ * that has such a suffix counts on from it.
+ */
 export function getUniqueName(name: string, takenNames: string[]): string {
   const lowerCaseNames = new Set(
     takenNames.map(takenName => takenName.toLowerCase()),
   );
   let uniqueName = name;
   for (
-    let copyNumber = 2;
+    let copyNumber = Number(COPY_SUFFIX.exec(name)?.[1] ?? 1) + 1;
     lowerCaseNames.has(uniqueName.toLowerCase());
     copyNumber++
   ) {
     const suffix = ` (${copyNumber})`;
     const stem = name
+      .replace(COPY_SUFFIX, '')
       .slice(0, MAX_NAME_LENGTH - suffix.length)
       .replace(TRAILING_HIGH_SURROGATE, '');
     uniqueName = stem.trimEnd() + suffix;

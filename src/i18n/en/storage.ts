@@ -10,9 +10,8 @@ export const storage = {
   },
   listNotice: {
     corrupt: {
-      one: '1 test is damaged and can’t be shown. It has been left as it is.',
-      other:
-        '%{count} tests are damaged and can’t be shown. They have been left as they are.',
+      one: '1 test is damaged and can’t be shown.',
+      other: '%{count} tests are damaged and can’t be shown.',
     },
     newerVersion: {
       one: 'Update the app to open 1 more test.',

@@ -5,6 +5,7 @@ export const tests = {
     reviewed: 'Reviewed',
     learned: 'Learned',
   },
+  unfinishedDrawing: 'Unfinished drawing',
   list: {
     emptyTitle: 'No tests yet',
     emptyMessage:
@@ -34,6 +35,18 @@ export const tests = {
     deleteMessage:
       'Its steps, drawings and quiz scores are deleted from this device. If you shared it, the code works until you stop sharing in Settings.',
   },
+  damaged: {
+    deleteTitle: {
+      one: 'Delete the damaged test?',
+      other: 'Delete %{count} damaged tests?',
+    },
+    deleteMessage: {
+      one: 'Everything saved for it is deleted from this device. Your other tests stay as they are.',
+      other:
+        'Everything saved for them is deleted from this device. Your other tests stay as they are.',
+    },
+    confirmDelete: {one: 'Delete test', other: 'Delete %{count} tests'},
+  },
   form: {
     newTitle: 'New test',
     editTitle: 'Edit details',
@@ -57,6 +70,8 @@ export const tests = {
     sketchboard: 'Sketchboard',
     writtenView: 'Written view',
     share: 'Share',
+    unsavedSteps: {one: '1 step to save', other: '%{count} steps to save'},
+    notes: 'Level or notes',
     learn: 'Learn this test',
     editSteps: 'Edit steps',
     noSteps: 'No steps yet',
@@ -65,10 +80,12 @@ export const tests = {
     notReviewed: 'Not started',
     partlyReviewed: '%{seenCount} of %{total} steps seen',
     reviewed: 'Every step seen',
+    stoppedAt: '%{progress} · Now\u00a0at\u00a0step\u00a0%{number}',
     quiz: 'Quiz',
     noScore: 'Not taken yet',
     lastScore: 'Last score %{scorePct}%',
     continueDrawing: 'Continue drawing',
+    continueReview: 'Continue review',
     nextAction: {
       draft: 'Draw the test',
       written: 'Start review',

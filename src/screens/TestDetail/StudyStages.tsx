@@ -1,20 +1,17 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 
-import {Touchable} from 'components/controls/Touchable';
 import {Panel} from 'components/layout/Panel';
 import {Text} from 'components/layout/Text';
+import {isEveryStepReviewed} from 'domain/dressageTest/getNextStage';
 import type {DressageTest} from 'domain/dressageTest/types';
+import {getResumeIndex} from 'domain/study/getResumeIndex';
 import {translate} from 'i18n';
-import {colors, layoutStyles, sizes} from 'theme';
 
+import {LinkRow} from './LinkRow';
 import {styles} from './styles';
 import type {TestScreenName} from './useTestDetailViewModel';
-
-const STATUS_ICON_SIZE = 26;
 
 interface StageRow {
   screenName: TestScreenName;
@@ -23,34 +20,40 @@ interface StageRow {
   isComplete: boolean;
 }
 
-function listStageRows({
-  steps,
-  reviewedStepIds,
-  stage,
-  lastScorePct,
-}: DressageTest): StageRow[] {
-  const total = steps.length;
-  const seenCount = reviewedStepIds.length;
-  const isReviewed = total > 0 && seenCount === total;
-  const reviewProgress = seenCount === 0 ? 'notReviewed' : 'partlyReviewed';
+function formatReviewProgress(test: DressageTest): string {
+  const seenCount = test.reviewedStepIds.length;
+  if (seenCount === 0) {
+    return translate('tests.detail.notReviewed');
+  }
+  const progress = isEveryStepReviewed(test)
+    ? translate('tests.detail.reviewed')
+    : translate('tests.detail.partlyReviewed', {
+        seenCount,
+        total: test.steps.length,
+      });
+  const number = getResumeIndex(test) + 1;
+  return number > 1
+    ? translate('tests.detail.stoppedAt', {progress, number})
+    : progress;
+}
+
+function listStageRows(test: DressageTest): StageRow[] {
+  const {steps, stage, lastScorePct} = test;
+  const hasSteps = steps.length > 0;
   return [
     {
       screenName: 'TestEditor',
       title: translate('tests.detail.editSteps'),
-      caption:
-        total === 0
-          ? translate('tests.detail.noSteps')
-          : translate('tests.detail.stepsWritten', {count: total}),
-      isComplete: total > 0,
+      caption: hasSteps
+        ? translate('tests.detail.stepsWritten', {count: steps.length})
+        : translate('tests.detail.noSteps'),
+      isComplete: hasSteps,
     },
     {
       screenName: 'Review',
       title: translate('tests.detail.review'),
-      caption: translate(
-        `tests.detail.${isReviewed ? 'reviewed' : reviewProgress}`,
-        {seenCount, total},
-      ),
-      isComplete: isReviewed,
+      caption: formatReviewProgress(test),
+      isComplete: hasSteps && isEveryStepReviewed(test),
     },
     {
       screenName: 'Quiz',
@@ -72,29 +75,19 @@ export function StudyStages({
   onOpen(screenName: TestScreenName): void;
 }): ReactElement {
   return (
-    <Panel style={styles.stagePanel}>
+    <Panel style={styles.section}>
       <Text role="heading" variant="heading">
         {translate('tests.detail.learn')}
       </Text>
       {listStageRows(test).map(({screenName, title, caption, isComplete}) => (
-        <Touchable
+        <LinkRow
           key={screenName}
-          aria-label={`${title}, ${caption}`}
+          title={title}
+          caption={caption}
+          icon={isComplete ? CircleCheck : CircleDashed}
+          iconColor={isComplete ? 'success' : 'highlight'}
           onPress={() => onOpen(screenName)}
-          style={styles.stageRow}>
-          {isComplete ? (
-            <CircleCheck size={STATUS_ICON_SIZE} color={colors.success} />
-          ) : (
-            <CircleDashed size={STATUS_ICON_SIZE} color={colors.highlight} />
-          )}
-          <View style={layoutStyles.fill}>
-            <Text variant="strong">{title}</Text>
-            <Text variant="caption" color="secondaryText">
-              {caption}
-            </Text>
-          </View>
-          <ChevronRight size={sizes.smallIcon} color={colors.secondaryText} />
-        </Touchable>
+        />
       ))}
     </Panel>
   );

@@ -1,5 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileText from 'lucide-react-native/icons/file-text';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share-2';
 import type {ReactElement} from 'react';
@@ -21,9 +22,13 @@ import {formatTestSize} from 'i18n/format';
 import type {ScreenProps} from 'navigation/types';
 import {cardStyles, colors, layoutStyles, sizes, useScreenClass} from 'theme';
 
+import {LinkRow} from './LinkRow';
 import {StudyStages} from './StudyStages';
 import {styles} from './styles';
 import {useTestDetailViewModel} from './useTestDetailViewModel';
+
+/** The header of a small phone truncates a longer name. */
+const MAX_HEADER_NAME_LENGTH = 20;
 
 const TILES = [
   {
@@ -55,6 +60,11 @@ export function TestDetailScreen(
 
   const overview = (
     <DiagramPanel test={test} drawnSteps={drawnSteps} fillsParent={isTablet}>
+      {test.name.length > MAX_HEADER_NAME_LENGTH && (
+        <Text variant="strong" isCentered>
+          {test.name}
+        </Text>
+      )}
       <Text variant="caption" color="secondaryText" isCentered>
         {formatTestSize(test.arenaSize, test.steps.length)}
         {lengthM > 0 && ` · ${translate('tests.detail.length', {lengthM})}`}
@@ -68,6 +78,19 @@ export function TestDetailScreen(
     <>
       <ScrollView contentContainerStyle={layoutStyles.column}>
         {!isTablet && overview}
+        {drawnSteps.length > 0 && (
+          <Panel style={styles.drawingPanel}>
+            <LinkRow
+              title={translate('tests.unfinishedDrawing')}
+              caption={translate('tests.detail.unsavedSteps', {
+                count: drawnSteps.length,
+              })}
+              icon={PenLine}
+              iconColor="highlight"
+              onPress={() => openScreen('TestSketchboard')}
+            />
+          </Panel>
+        )}
         <View style={layoutStyles.wrappingRow}>
           {TILES.map(({screenName, label, Icon}) => (
             <Touchable
@@ -84,8 +107,11 @@ export function TestDetailScreen(
         </View>
         <StudyStages test={test} onOpen={openScreen} />
         {test.notes !== undefined && (
-          <Panel style={styles.stagePanel}>
-            <Text color="secondaryText">{test.notes}</Text>
+          <Panel style={styles.section}>
+            <Text role="heading" variant="heading">
+              {translate('tests.detail.notes')}
+            </Text>
+            <Text>{test.notes}</Text>
           </Panel>
         )}
       </ScrollView>

@@ -10,8 +10,9 @@ export const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  stagePanel: {padding: spacing.lg, paddingBottom: spacing.md},
-  stageRow: {
+  section: {padding: spacing.lg, paddingBottom: spacing.md},
+  drawingPanel: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  linkRow: {
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',

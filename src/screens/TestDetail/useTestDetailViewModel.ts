@@ -5,6 +5,7 @@ import type {DressageTest, Stage} from 'domain/dressageTest/types';
 import {getPolylineLength} from 'domain/geometry/polyline';
 import {listParts} from 'domain/steps/parts';
 import type {Step} from 'domain/steps/types';
+import {getResumeIndex} from 'domain/study/getResumeIndex';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 import {
@@ -31,6 +32,28 @@ const NEXT_SCREEN_NAMES: Record<Stage, TestScreenName> = {
   reviewed: 'Quiz',
   learned: 'Quiz',
 };
+
+function getNextAction(
+  test: DressageTest,
+  drawnSteps: Step[],
+): {label: string; screenName: TestScreenName} {
+  if (test.stage === 'draft' && drawnSteps.length > 0) {
+    return {
+      label: translate('tests.detail.continueDrawing'),
+      screenName: 'TestSketchboard',
+    };
+  }
+  if (getResumeIndex(test) > 0) {
+    return {
+      label: translate('tests.detail.continueReview'),
+      screenName: 'Review',
+    };
+  }
+  return {
+    label: translate(`tests.detail.nextAction.${test.stage}`),
+    screenName: NEXT_SCREEN_NAMES[test.stage],
+  };
+}
 
 interface TestDetailViewModel {
   test: DressageTest;
@@ -59,20 +82,13 @@ export function useTestDetailViewModel({
   );
   const openScreen = (screenName: TestScreenName): void =>
     navigation.navigate(screenName, {testId});
-  const hasOnlyDrawing = test.stage === 'draft' && drawnSteps.length > 0;
+  const {label, screenName: nextScreenName} = getNextAction(test, drawnSteps);
 
   return {
     test,
     drawnSteps,
     lengthM: Math.round(lengthM),
-    mainAction: {
-      label: translate(
-        hasOnlyDrawing
-          ? 'tests.detail.continueDrawing'
-          : `tests.detail.nextAction.${test.stage}`,
-      ),
-      onPress: () => openScreen(NEXT_SCREEN_NAMES[test.stage]),
-    },
+    mainAction: {label, onPress: () => openScreen(nextScreenName)},
     menuProps: {
       test: isMenuOpen ? test : undefined,
       onClose: () => setIsMenuOpen(false),

@@ -20,8 +20,9 @@ import {Screen} from 'components/layout/Screen';
 import {Text} from 'components/layout/Text';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
-import {layoutStyles} from 'theme';
+import {cardStyles, layoutStyles} from 'theme';
 
+import {DamagedTestsNotice} from './DamagedTestsNotice';
 import {styles} from './styles';
 import {TestGrid} from './TestGrid';
 import {useTestListViewModel} from './useTestListViewModel';
@@ -30,7 +31,7 @@ import {Welcome} from './Welcome';
 export function TestListScreen(props: ScreenProps<'TestList'>): ReactElement {
   const {navigate} = props.navigation;
   const viewModel = useTestListViewModel(props);
-  const {status, query, setQuery} = viewModel;
+  const {status, query, setQuery, damagedTestCount, newerTestCount} = viewModel;
 
   return (
     <Screen>
@@ -64,16 +65,28 @@ export function TestListScreen(props: ScreenProps<'TestList'>): ReactElement {
           }
         />
       )}
-      {viewModel.notices.map(notice => (
-        <ErrorText key={notice} message={notice} />
-      ))}
+      {damagedTestCount > 0 && (
+        <DamagedTestsNotice
+          count={damagedTestCount}
+          onDelete={viewModel.deleteDamagedTests}
+        />
+      )}
+      {newerTestCount > 0 && (
+        <View style={cardStyles.card}>
+          <ErrorText
+            message={translate('storage.listNotice.newerVersion', {
+              count: newerTestCount,
+            })}
+          />
+        </View>
+      )}
       <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
         {status === 'loading' && <LoadingState />}
         {status === 'empty' && <Welcome />}
         {status === 'ready' && (
           <TestGrid
             tests={viewModel.matchingTests}
-            query={viewModel.deferredQuery}
+            query={query}
             onOpen={viewModel.openTest}
             onOpenMenu={viewModel.openMenu}
           />

@@ -16,7 +16,8 @@ export const styles = StyleSheet.create({
     padding: spacing.md,
     paddingRight: 0,
   },
-  cardText: {flex: 1, gap: 2},
+  cardText: {flex: 1, gap: spacing.xs / 2},
+  drawingCaption: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   actions: {
     width: '100%',
     maxWidth: sizes.column,

@@ -1,15 +1,8 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ComponentProps,
-} from 'react';
+import {useState, type ComponentProps} from 'react';
 
 import type {TestMenu} from 'components/controls/TestMenu';
 import {searchTests} from 'domain/dressageTest/searchTests';
 import type {TestSummary} from 'domain/dressageTest/testSummary';
-import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
 import {loadSettingsAndSummaries} from 'store/loadThunks';
@@ -17,18 +10,20 @@ import {selectSummaries} from 'store/testSelectors';
 import {testDeleted} from 'store/testsSlice';
 import {duplicateTest} from 'store/testThunks';
 
+import {useSearchQuery} from './useSearchQuery';
+
 interface TestListViewModel {
   status: 'loading' | 'failed' | 'empty' | 'noMatch' | 'ready';
   query: string;
-  /** The query that `matchingTests` are for. It follows `query` after the field has rendered. */
-  deferredQuery: string;
   matchingTests: TestSummary[];
-  /** One for each kind of stored test that cannot be shown. */
-  notices: string[];
+  damagedTestCount: number;
+  /** The tests that a later release has stored. */
+  newerTestCount: number;
   menuProps: ComponentProps<typeof TestMenu>;
   setQuery(query: string): void;
   openTest(test: TestSummary): void;
   openMenu(test: TestSummary): void;
+  deleteDamagedTests(): void;
   retryLoad(): void;
 }
 
@@ -39,13 +34,10 @@ export function useTestListViewModel({
   const listStatus = useAppSelector(state => state.tests.listStatus);
   const problems = useAppSelector(state => state.tests.summaryProblems);
   const tests = useAppSelector(selectSummaries);
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useSearchQuery();
   const [menuTest, setMenuTest] = useState<TestSummary>();
-  const deferredQuery = useDeferredValue(query);
-  const matchingTests = useMemo(
-    () => searchTests(tests, deferredQuery),
-    [tests, deferredQuery],
-  );
+  const matchingTests = searchTests(tests, query);
+  const damagedTests = problems.filter(({problem}) => problem === 'corrupt');
 
   function getStatus(): TestListViewModel['status'] {
     if (listStatus !== 'ready' || matchingTests.length > 0) {
@@ -57,13 +49,9 @@ export function useTestListViewModel({
   return {
     status: getStatus(),
     query,
-    deferredQuery,
     matchingTests,
-    notices: [...new Set(problems)].map(kind =>
-      translate(`storage.listNotice.${kind}`, {
-        count: problems.filter(problem => problem === kind).length,
-      }),
-    ),
+    damagedTestCount: damagedTests.length,
+    newerTestCount: problems.length - damagedTests.length,
     menuProps: {
       test: menuTest,
       onClose: () => setMenuTest(undefined),
@@ -72,11 +60,10 @@ export function useTestListViewModel({
       onDelete: testId => dispatch(testDeleted(testId)),
     },
     setQuery,
-    openTest: useCallback(
-      test => navigation.navigate('TestDetail', {testId: test.id}),
-      [navigation],
-    ),
+    openTest: test => navigation.navigate('TestDetail', {testId: test.id}),
     openMenu: setMenuTest,
+    deleteDamagedTests: () =>
+      damagedTests.forEach(({testId}) => dispatch(testDeleted(testId))),
     retryLoad: () => dispatch(loadSettingsAndSummaries()),
   };
 }

@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {ArenaSvg} from 'components/arena/Arena/ArenaSvg';
@@ -25,13 +25,11 @@ export function ArenaThumbnail({
   width,
   children,
 }: Props): ReactElement {
-  const viewport = useMemo(() => {
-    const layout = ARENA_LAYOUTS[arenaSize];
-    const height =
-      Math.round(((width - 2 * PADDING) * layout.lengthM) / layout.widthM) +
-      2 * PADDING;
-    return fitViewport({width, height}, layout, false, PADDING);
-  }, [arenaSize, width]);
+  const layout = ARENA_LAYOUTS[arenaSize];
+  const height =
+    Math.round(((width - 2 * PADDING) * layout.lengthM) / layout.widthM) +
+    2 * PADDING;
+  const viewport = fitViewport({width, height}, layout, false, PADDING);
 
   return (
     <View aria-hidden style={[styles.surface, viewport.size]}>

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Arena} from 'components/arena/Arena';
-import {LineLayer, type StepLines} from 'components/arena/Arena/LineLayer';
+import {LineLayer} from 'components/arena/Arena/LineLayer';
 import {Panel} from 'components/layout/Panel';
 import type {TestContent} from 'domain/dressageTest/createTest';
 import {listParts} from 'domain/steps/parts';
@@ -12,7 +12,7 @@ import {layoutStyles, spacing} from 'theme';
 
 interface Props {
   test: TestContent;
-  /** The unfinished drawing, shown faded. */
+  /** The unfinished drawing, which is faded beside saved steps. */
   drawnSteps?: StepContent[];
   fillsParent?: boolean;
   /** The caption. */
@@ -21,21 +21,26 @@ interface Props {
 
 /** Every step of a test on one arena. */
 export function DiagramPanel({
-  test,
+  test: {steps, arenaSize},
   drawnSteps = [],
   fillsParent,
   children,
 }: Props): ReactElement {
-  const resolveAsOne = (steps: StepContent[]): StepLines => ({
-    parts: resolveParts(listParts(steps), test.arenaSize),
-  });
+  const parts = resolveParts(listParts([...steps, ...drawnSteps]), arenaSize);
+  const savedPartCount = listParts(steps).length;
   return (
     <Panel style={[styles.panel, fillsParent && layoutStyles.fill]}>
       <Arena
-        arenaSize={test.arenaSize}
+        arenaSize={arenaSize}
         style={fillsParent ? layoutStyles.fill : layoutStyles.landscapeArena}>
-        <LineLayer steps={[resolveAsOne(drawnSteps)]} variant="background" />
-        <LineLayer steps={[resolveAsOne(test.steps)]} variant="diagram" />
+        <LineLayer
+          steps={[{parts: parts.slice(savedPartCount)}]}
+          variant={savedPartCount > 0 ? 'background' : 'diagram'}
+        />
+        <LineLayer
+          steps={[{parts: parts.slice(0, savedPartCount)}]}
+          variant="diagram"
+        />
       </Arena>
       <View style={styles.caption}>{children}</View>
     </Panel>

@@ -7,6 +7,8 @@ import {Dialog, type DialogContent} from 'components/layout/Dialog';
 import {useToast} from 'components/layout/Toast';
 import {translate} from 'i18n';
 
+import {buildDeleteDialog} from './buildDeleteDialog';
+
 interface MenuTest {
   id: string;
   name: string;
@@ -70,18 +72,9 @@ export function TestMenu({
       },
     ],
   };
-  const confirmation: DialogContent | undefined = testToDelete && {
-    title: translate('tests.menu.deleteTitle', {name: testToDelete.name}),
-    message: translate('tests.menu.deleteMessage'),
-    isCentered: true,
-    actions: [
-      {
-        label: translate('tests.menu.confirmDelete'),
-        variant: 'primary',
-        onPress: () => onDelete(testToDelete.id),
-      },
-    ],
-  };
+  const confirmation =
+    testToDelete &&
+    buildDeleteDialog(testToDelete.name, () => onDelete(testToDelete.id));
 
   return <Dialog content={confirmation ?? menu} onClose={handleClose} />;
 }
