@@ -1,3 +1,5 @@
+import {resolveSteps} from 'domain/steps/resolveSteps';
+
 import {buildDressageTest, buildLongTest} from '../../../test/support/builders';
 import type {PreviewPage} from '../../browser/PreviewPage';
 import type {Scene} from '../types';
@@ -11,57 +13,70 @@ async function tapMarkers(
   }
 }
 
+async function checkAnswer(
+  preview: PreviewPage,
+  letters: Iterable<string>,
+): Promise<void> {
+  await tapMarkers(preview, letters);
+  await preview.tapControl('Check');
+}
+
 const captureReading: Scene = async ({test, openPreview, captureScreen}) => {
-  const reviewedStepIds = test.steps.slice(0, 8).map(step => step.id);
-  const preview = await openPreview({tests: [{...test, reviewedStepIds}]});
+  const resumeStepId = test.steps[4].id;
+  const preview = await openPreview({tests: [{...test, resumeStepId}]});
   await preview.openTest(test.name);
   await preview.tapControl('Written view');
   await captureScreen('written');
   await preview.tapControl('Back');
 
-  await preview.tapControl(/^Review, /);
+  await preview.tapControl('Continue review');
   await captureScreen('review');
   await preview.tapControl('Show text', 'switch');
   await captureScreen('review-drawing');
   await preview.tapControl('Show drawing', 'switch');
   await captureScreen('review-number');
-  await preview.tapControl('Show text', 'switch');
   await preview.tapControl('Go to the first step');
+  await preview.tapControl('Reveal text');
   await captureScreen('review-text');
+  await preview.tapControl('Reveal drawing');
+  await captureScreen('review-revealed');
+  if (await preview.getControl('Read the whole step').isVisible()) {
+    await preview.tapControl('Read the whole step');
+    await captureScreen('review-whole-step');
+  }
 };
 
 const captureTapQuiz: Scene = async ({test, openPreview, captureScreen}) => {
-  const steps = test.steps.slice(0, 4);
+  const steps = test.steps.slice(0, 5);
   const preview = await openPreview({tests: [{...test, steps}]});
   await preview.openTest(test.name);
   await preview.tapControl(/^Quiz, /);
   await captureScreen('quiz-start');
   await preview.tapControl('Start quiz');
-  await tapMarkers(preview, 'AX');
-  await preview.tapControl('Check');
+  await checkAnswer(preview, 'AX');
   await captureScreen('quiz-correct');
   await preview.tapControl('Next step');
-  await tapMarkers(preview, 'XC');
-  await preview.tapControl('Check');
+  await checkAnswer(preview, 'XCH');
+  await captureScreen('quiz-wrong');
+  await preview.tapControl('Next step');
+  await checkAnswer(preview, 'MXK');
   await preview.tapControl('Next step');
   await preview.tapControl('I don’t know');
   await preview.tapControl('Next step');
-  await tapMarkers(preview, 'MB');
+  await tapMarkers(preview, 'FM');
   await captureScreen('quiz-tap');
-  await tapMarkers(preview, 'F');
-  await preview.tapControl('Check');
-  await captureScreen('quiz-wrong');
+  await checkAnswer(preview, 'CH');
+  await captureScreen('quiz-other-letters');
   await preview.tapControl('See score');
   await captureScreen('quiz-score');
   await preview.tapControl('Review missed steps');
   await preview.tapControl('Next');
   await captureScreen('review-missed');
-  await preview.tapControl('Back to quiz');
+  await preview.tapControl('Back');
 
   await preview.tapControl('Quiz again');
-  for (const step of steps) {
-    await tapMarkers(preview, step.markers);
-    await preview.tapControl('Check');
+  for (const step of resolveSteps(steps, test.arenaSize)) {
+    await checkAnswer(preview, step.markers);
     await preview.tapControl(/^(Next step|See score)$/);
   }
   await captureScreen('quiz-learned');

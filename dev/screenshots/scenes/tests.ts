@@ -1,4 +1,4 @@
-import {buildDressageTest} from '../../../test/support/builders';
+import {buildDrawing, buildDressageTest} from '../../../test/support/builders';
 import type {Scene} from '../types';
 
 export const captureScene: Scene = async ({
@@ -22,8 +22,17 @@ export const captureScene: Scene = async ({
     stage: 'learned',
     lastStudiedAt: new Date().toISOString(),
   });
+  const testInProgress = {
+    ...test,
+    reviewedStepIds: test.steps.slice(0, 4).map(step => step.id),
+    drawing: buildDrawing(['GC', 'CHE', 'EXB']),
+  };
+  const draftTest = {
+    ...buildDressageTest({steps: []}),
+    drawing: buildDrawing(['AC', 'CM', 'MXK']),
+  };
   preview = await openPreview({
-    tests: [test, learnedTest, buildDressageTest({steps: []})],
+    tests: [testInProgress, learnedTest, draftTest],
   });
   await captureScreen('list');
   await preview.fillField('Search by name', 'Championship');
@@ -52,9 +61,16 @@ export const captureScene: Scene = async ({
 
   preview = await openPreview({
     tests: [test],
-    records: {'test:damaged:summary': '{', [`test:${test.id}:steps`]: '{'},
+    records: {
+      'test:damaged:summary': '{',
+      'test:newer:summary': '{"schemaVersion":99}',
+      [`test:${test.id}:steps`]: '{',
+    },
   });
   await captureScreen('list-error');
+  await preview.tapControl('Delete');
+  await captureScreen('list-delete-damaged');
+  await preview.tapControl('Cancel');
   await preview.openTest(test.name);
   await captureScreen('detail-error');
 };
