@@ -8,6 +8,8 @@ import {
   MAX_NOTES_LENGTH,
   MAX_STEP_TEXT_LENGTH,
 } from 'domain/limits';
+import {resolveSteps} from 'domain/steps/resolveSteps';
+import {formatStepText} from 'i18n/formatStep';
 
 import {PreviewPage} from '../browser/PreviewPage';
 import {SAMPLE_TESTS} from '../sampleTests';
@@ -42,13 +44,14 @@ function buildSceneTest(isEnlarged: boolean): DressageTest {
   if (!isEnlarged) {
     return test;
   }
+  const texts = resolveSteps(test.steps, test.arenaSize).map(formatStepText);
   return {
     ...test,
     name: repeatToLength(test.name, MAX_NAME_LENGTH),
     notes: test.notes && repeatToLength(test.notes, MAX_NOTES_LENGTH),
-    steps: test.steps.map(step => ({
+    steps: test.steps.map((step, index) => ({
       ...step,
-      text: repeatToLength(step.text, MAX_STEP_TEXT_LENGTH),
+      typedText: repeatToLength(texts[index], MAX_STEP_TEXT_LENGTH),
       notes: step.notes && repeatToLength(step.notes, MAX_NOTES_LENGTH),
     })),
   };
