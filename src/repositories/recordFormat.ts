@@ -19,12 +19,13 @@ export function serializeRecord(record: object): string {
 export function parseRecord<Value>(
   json: string | null,
   schema: z.ZodType<Value>,
-): ParseResult<Value> {
+): ParseResult<Value> & {schemaVersion?: number} {
   try {
     const record: unknown = JSON.parse(json ?? '');
-    return versionSchema.parse(record).schemaVersion > STORAGE_SCHEMA_VERSION
+    const {schemaVersion} = versionSchema.parse(record);
+    return schemaVersion > STORAGE_SCHEMA_VERSION
       ? {problem: 'newerVersion'}
-      : {value: schema.parse(record)};
+      : {value: schema.parse(record), schemaVersion};
   } catch {
     return {problem: 'corrupt'};
   }

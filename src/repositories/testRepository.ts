@@ -1,11 +1,11 @@
 import {EMPTY_DRAWING, type Drawing} from 'domain/drawing/drawing';
-import type {TestSummary} from 'domain/dressageTest/testSummary';
+import {buildSummary, type TestSummary} from 'domain/dressageTest/testSummary';
 import {toStepRecords} from 'domain/snapshot/toStepRecords';
 import type {Step} from 'domain/steps/types';
 import type {QuizAttempt} from 'domain/study/types';
 import {formatStepText} from 'i18n/formatStep';
 
-import {buildDrawingSchema, buildUndoneSchema} from './drawingSchemas';
+import {parseDrawing} from './parseDrawing';
 import {
   parseRecord,
   type ParseResult,
@@ -45,17 +45,47 @@ function getTestId(key: string): string {
   return key.split(':')[1];
 }
 
+/**
+ * A format 1 summary does not count the steps of its drawing. This converts the drawing and stores
+ * it with a new summary, so that only one start reads it. A test that cannot be read stays as it is.
+ */
+async function upgradeSummary(
+  recordStore: RecordStore,
+  oldSummary: TestSummary,
+): Promise<TestSummary> {
+  const result = await readTestBody(recordStore, oldSummary).catch(
+    () => undefined,
+  );
+  if (!result?.value || result.value.drawingProblem) {
+    return oldSummary;
+  }
+  const {steps, drawing} = result.value;
+  const summary = buildSummary(
+    {...oldSummary, steps},
+    drawing.steps,
+    oldSummary.lastUsedAt,
+  );
+  await writeTestChange(recordStore, {summary, drawing});
+  return summary;
+}
+
 export async function readSummaries(
   recordStore: RecordStore,
 ): Promise<SummaryList> {
-  const keys = (await recordStore.listKeys()).filter(key =>
-    SUMMARY_KEY_PATTERN.test(key),
-  );
+  const allKeys = await recordStore.listKeys();
+  const keys = allKeys.filter(key => SUMMARY_KEY_PATTERN.test(key));
   const results = (await recordStore.read(keys)).map(json =>
     parseRecord(json, summarySchema),
   );
+  const summaries = results.flatMap(({value, schemaVersion}) =>
+    value &&
+    schemaVersion === 1 &&
+    allKeys.includes(`${getKeyPrefix(value.id)}drawing`)
+      ? upgradeSummary(recordStore, value)
+      : (value ?? []),
+  );
   return {
-    summaries: results.flatMap(result => result.value ?? []),
+    summaries: await Promise.all(summaries),
     problems: results.flatMap(({problem}, index) =>
       problem ? {testId: getTestId(keys[index]), problem} : [],
     ),
@@ -66,23 +96,25 @@ export async function readTestBody(
   recordStore: RecordStore,
   {id, arenaSize}: TestSummary,
 ): Promise<ParseResult<TestBody>> {
-  const [stepsJson, drawingJson, undoneJson] = await recordStore.read(
-    ['steps', 'drawing', 'undone'].map(name => getKeyPrefix(id) + name),
-  );
+  const [stepsJson, drawingJson, undoneJson, splitJson] =
+    await recordStore.read(
+      ['steps', 'drawing', 'undone', 'split'].map(
+        name => getKeyPrefix(id) + name,
+      ),
+    );
   const steps = parseRecord(stepsJson, buildStepsSchema(arenaSize));
   if (steps.problem) {
-    return steps;
+    return {problem: steps.problem};
   }
-  const drawing =
-    drawingJson === null
-      ? undefined
-      : parseRecord(drawingJson, buildDrawingSchema(arenaSize));
-  const undone = parseRecord(undoneJson, buildUndoneSchema(arenaSize));
+  const drawing = parseDrawing(
+    {drawingJson, undoneJson, splitJson},
+    {arenaSize, previousSteps: steps.value},
+  );
   return {
     value: {
       steps: steps.value,
-      drawing: {...EMPTY_DRAWING, ...drawing?.value, ...undone.value},
-      drawingProblem: drawing?.problem,
+      drawing: drawing.value ?? EMPTY_DRAWING,
+      drawingProblem: drawing.problem,
     },
   };
 }
