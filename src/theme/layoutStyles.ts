@@ -22,6 +22,7 @@ export const layoutStyles = StyleSheet.create({
   /** The frame of an arena that scrolls with a page. */
   landscapeArena: {width: '100%', aspectRatio: 2.05},
   column: {gap: spacing.sm},
+  fillRow: {flex: 1, flexDirection: 'row'},
   fillColumn: {flex: 1, gap: spacing.sm},
   /** Covers the parent and receives no touches. */
   overlay: {

@@ -15,6 +15,7 @@ export const sizes = {
   /** Split's gait summary and text field together: four lines, or three with text at 130%. */
   stepText: 108,
   stopSymbol: 11,
+  positionDot: 14,
   penSample: {width: 30, height: 12},
   /** The width of a single column of content on a tablet. */
   column: 600,
@@ -31,7 +32,13 @@ export const sizes = {
 
 export const lineWidths = {thumbnail: 1.3, thin: 2.5, regular: 3, bold: 4.5};
 
-export const opacities = {pressed: 0.65, disabled: 0.35};
+export const opacities = {
+  pressed: 0.65,
+  disabled: 0.35,
+  arrivedCarriage: 0.45,
+  /** From the newest line of a drawing backwards. */
+  drawnLines: [1, 0.6, 0.5, 0.4, 0.3],
+};
 
 export const accentShadow = `0 4px 14px ${colors.accentGlow}`;
 

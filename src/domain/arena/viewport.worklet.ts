@@ -1,7 +1,14 @@
-import {clampNumber, type Point} from '../geometry/point.worklet';
+import {
+  clampNumber,
+  interpolatePoint,
+  type Point,
+} from '../geometry/point.worklet';
 import type {ArenaLayout} from './arenaLayout';
 
 const MAX_ZOOM_SCALE = 4;
+
+/** In screen points. It keeps the letters beside a focused line in view. */
+const FOCUS_MARGIN = 32;
 
 /** Keeps the scale positive in a view that is smaller than its margins. */
 const MIN_POINTS_PER_METER = 0.1;
@@ -126,4 +133,29 @@ export function getZoomTranslation(fitted: Viewport, zoom: Zoom): Point {
     x: position.x - fitted.size.width / 2,
     y: position.y - fitted.size.height / 2,
   };
+}
+
+/** Returns the zoom, up to `maxScale`, that shows all of the non-empty `points`. */
+export function getFocusedZoom(
+  fitted: Viewport,
+  maxScale: number,
+  points: Point[],
+): Zoom {
+  'worklet';
+  const positions = points.map(point => toScreenPosition(point, fitted));
+  const xs = positions.map(({x}) => x);
+  const ys = positions.map(({y}) => y);
+  const topLeft = {x: Math.min(...xs), y: Math.min(...ys)};
+  const bottomRight = {x: Math.max(...xs), y: Math.max(...ys)};
+  const {width, height} = fitted.size;
+  return getAnchoredZoom(
+    fitted,
+    Math.min(
+      maxScale,
+      (width - 2 * FOCUS_MARGIN) / (bottomRight.x - topLeft.x),
+      (height - 2 * FOCUS_MARGIN) / (bottomRight.y - topLeft.y),
+    ),
+    toArenaPoint(interpolatePoint(topLeft, bottomRight, 0.5), fitted),
+    {x: width / 2, y: height / 2},
+  );
 }

@@ -5,9 +5,6 @@ import type {Sample} from './types';
 /** Separates movement from the sensor noise of a resting finger. */
 const MIN_SAMPLE_SPACING_M = 0.1;
 
-/** Separates the second finger of a pinch from a palm that lands during a stroke. */
-const MAX_PINCH_DELAY_MS = 250;
-
 /** The stroke under the finger. It lives on the UI thread, and these functions mutate it. */
 export interface LiveStroke {
   touchId: number;
@@ -77,10 +74,4 @@ export function takeUnsentSamples(stroke: LiveStroke): Sample[] {
   const unsentSamples = stroke.samples.slice(stroke.sentCount);
   stroke.sentCount = stroke.samples.length;
   return unsentSamples;
-}
-
-/** A second finger starts a pinch if the first has only just landed or has not moved. */
-export function canBecomePinch(stroke: LiveStroke, nowMs: number): boolean {
-  'worklet';
-  return stroke.restIndex === 0 || nowMs - stroke.startMs < MAX_PINCH_DELAY_MS;
 }

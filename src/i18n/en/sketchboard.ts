@@ -6,8 +6,9 @@ export const sketchboard = {
   pen: 'Pen',
   hint: 'Draw the path with a finger. Pause or lift where a step ends.',
   tapHint: 'Drag your finger inside the arena to draw a line',
-  drawingFull:
-    'This drawing is full (%{limit} points). Save it as steps, then carry on.',
+  emptyCaption: 'Each step appears here as you draw it',
+  drawFrom: 'Draw on from %{letter}',
+  joinStep: 'Join %{number}',
   pathEnd: 'The path ends at %{letter}',
   pausedAt: 'Paused at %{letter}',
   splitIntoSteps: 'Split into steps',
@@ -15,16 +16,20 @@ export const sketchboard = {
   help: {
     title: 'How to draw',
     message:
-      'Draw the test as you would drive it. Rest your finger for a moment, or lift it, where a step ends. Corners, circles and serpentines are found for you.\n\nUndo goes back to your last pause. Two fingers zoom and move the arena.',
+      'Choose a gait, then draw the test as you would drive it. Lift your finger where a movement ends. Circles, serpentines and other figures are found for you, and the step you have just drawn appears under the arena.\n\nHalt and Rein back are added where the line ends. Each gait has its own line, and you can choose any other colour or dash.\n\nUndo goes back to your last pause. Two fingers zoom and move the arena.',
   },
-  noSteps: 'No steps yet. Draw the path, then split it into steps.',
+  noSteps: 'No steps yet. Draw the path first.',
+  position: '%{number} of %{total}',
+  goToStep: 'Go to a step',
+  readStep: 'Read the whole step',
+  stepStart: 'The step starts at %{letter}',
+  drivenGait: 'Now: %{gait}',
   playback: {
     play: 'Play',
     pause: 'Pause',
     position: 'Position in the test',
     speed: 'Speed',
     empty: 'Draw or add a path first',
-    drawingPart: 'Your drawing',
   },
   free: {
     title: 'Quick sketch',

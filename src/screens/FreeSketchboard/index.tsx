@@ -1,6 +1,7 @@
 import Save from 'lucide-react-native/icons/save';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 
 import {Sketchboard} from 'components/arena/Sketchboard';
 import {ArenaSizePicker} from 'components/controls/ArenaSizePicker';
@@ -8,6 +9,7 @@ import {Button} from 'components/controls/Button';
 import {TestNameField} from 'components/controls/TestDetailsFields';
 import {Dialog, type DialogContent} from 'components/layout/Dialog';
 import {translate} from 'i18n';
+import {layoutStyles} from 'theme';
 
 import {useFreeSketchboardViewModel} from './useFreeSketchboardViewModel';
 
@@ -52,22 +54,21 @@ export function FreeSketchboardScreen(): ReactElement {
       <Sketchboard
         {...viewModel.boardOptions}
         title={translate('sketchboard.free.title')}
-        arenaSize={arenaSize}
-        modes={['draw', 'animate']}
-        accessory={
-          <ArenaSizePicker
-            value={arenaSize}
-            onChange={viewModel.changeArenaSize}
-            isCompact
-          />
-        }
         drawAction={
-          <Button
-            variant="gradient"
-            label={saveLabel}
-            icon={Save}
-            onPress={startNaming}
-          />
+          <View style={layoutStyles.row}>
+            <ArenaSizePicker
+              value={arenaSize}
+              onChange={viewModel.changeArenaSize}
+              isCompact
+            />
+            <Button
+              variant="gradient"
+              label={saveLabel}
+              icon={Save}
+              onPress={startNaming}
+              style={layoutStyles.fill}
+            />
+          </View>
         }
       />
       <Dialog

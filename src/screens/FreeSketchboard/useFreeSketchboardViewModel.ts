@@ -3,9 +3,9 @@ import {useState} from 'react';
 import type {SketchboardOptions} from 'components/arena/Sketchboard/useSketchboard';
 import {useToast} from 'components/layout/Toast';
 import type {ArenaSize} from 'domain/arena/arenaLayout';
-import {mapStrokesToArena} from 'domain/drawing/strokes';
-import type {Stroke} from 'domain/drawing/types';
-import type {StepContent} from 'domain/dressageTest/types';
+import {EMPTY_DRAWING} from 'domain/drawing/drawing';
+import {mapDrawingToArena} from 'domain/drawing/mapDrawingToArena';
+import type {Step} from 'domain/steps/types';
 import {useDetailsForm, type DetailsForm} from 'hooks/useDetailsForm';
 import {useLeaveGuard, type LeaveGuard} from 'hooks/useLeaveGuard';
 import {useShowNewTest} from 'hooks/useShowNewTest';
@@ -13,7 +13,7 @@ import {translate} from 'i18n';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
 import {addTest} from 'store/testThunks';
 
-const NO_STEPS: StepContent[] = [];
+const NO_STEPS: Step[] = [];
 
 interface FreeSketchboardViewModel {
   /** Holds the sketch's arena size, and its name once it is saved. */
@@ -32,28 +32,30 @@ export function useFreeSketchboardViewModel(): FreeSketchboardViewModel {
   const showToast = useToast();
   const showNewTest = useShowNewTest();
   const initialSpeed = useAppSelector(state => state.settings.playbackSpeed);
+  const grouping = useAppSelector(state => state.settings.grouping);
   const form = useDetailsForm({name: '', arenaSize: 'large'});
-  const [strokes, setStrokes] = useState<Stroke[]>([]);
+  const [drawing, setDrawing] = useState({...EMPTY_DRAWING, grouping});
   const [isNaming, setIsNaming] = useState(false);
-  const leaveGuard = useLeaveGuard(strokes.length > 0);
+  const hasSteps = drawing.steps.length > 0;
+  const leaveGuard = useLeaveGuard(hasSteps);
 
   return {
     form,
     boardOptions: {
-      steps: NO_STEPS,
-      strokes,
-      initialMode: 'draw',
+      arenaSize: form.details.arenaSize,
+      savedSteps: NO_STEPS,
+      drawing,
       initialSpeed,
-      onStrokesChange: setStrokes,
+      onDrawingChange: setDrawing,
     },
     leaveGuard,
     isNaming,
     changeArenaSize: arenaSize => {
-      setStrokes(mapStrokesToArena(strokes, form.details.arenaSize, arenaSize));
+      setDrawing(mapDrawingToArena(drawing, form.details.arenaSize, arenaSize));
       form.changeDetails({arenaSize});
     },
     startNaming: () =>
-      strokes.length > 0
+      hasSteps
         ? setIsNaming(true)
         : showToast(translate('sketchboard.drawFirst')),
     closeDialog: () => {
@@ -64,7 +66,7 @@ export function useFreeSketchboardViewModel(): FreeSketchboardViewModel {
       if (form.validate()) {
         setIsNaming(false);
         leaveGuard.allowLeave();
-        showNewTest(dispatch(addTest(form.details, strokes)).id, [
+        showNewTest(dispatch(addTest(form.details, drawing)).id, [
           'TestSketchboard',
           'Split',
         ]);

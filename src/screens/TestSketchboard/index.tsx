@@ -45,8 +45,6 @@ export function TestSketchboardScreen(
       key={boardOptions.initialStepIndex}
       {...boardOptions}
       title={test.name}
-      arenaSize={test.arenaSize}
-      modes={['draw', 'step', 'animate']}
       drawAction={
         <Button
           variant="gradient"

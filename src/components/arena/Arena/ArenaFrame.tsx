@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {ARENA_LAYOUTS, type ArenaSize} from 'domain/arena/arenaLayout';
@@ -6,10 +6,10 @@ import {fitViewport, type Viewport} from 'domain/arena/viewport.worklet';
 import {useLayoutSize} from 'hooks/useLayoutSize';
 import {layoutStyles, useScreenClass} from 'theme';
 
-/** Room for the letters around the arena. */
+/** The margin that holds the letters around the arena. */
 export const LETTER_MARGIN = 26;
 
-/** A large view also has room for the carriage behind a horse that stands on the track. */
+/** The margin of a large view also holds the carriage behind a horse that stands on the track. */
 const CARRIAGE_MARGIN = 52;
 const MIN_LARGE_VIEW_SIZE = 460;
 
@@ -32,19 +32,16 @@ export function ArenaFrame({
   const minAspectRatio = useScreenClass().isWide
     ? 1
     : MIN_LANDSCAPE_ASPECT_RATIO;
-  const viewport = useMemo(
-    () =>
-      size &&
-      fitViewport(
-        size,
-        ARENA_LAYOUTS[arenaSize],
-        size.width > size.height * minAspectRatio,
-        Math.min(size.width, size.height) < MIN_LARGE_VIEW_SIZE
-          ? LETTER_MARGIN
-          : CARRIAGE_MARGIN,
-      ),
-    [size, arenaSize, minAspectRatio],
-  );
+  const viewport =
+    size &&
+    fitViewport(
+      size,
+      ARENA_LAYOUTS[arenaSize],
+      size.width > size.height * minAspectRatio,
+      Math.min(size.width, size.height) < MIN_LARGE_VIEW_SIZE
+        ? LETTER_MARGIN
+        : CARRIAGE_MARGIN,
+    );
   return (
     <View testID="arena" onLayout={handleLayout} style={style}>
       {viewport && children(viewport)}

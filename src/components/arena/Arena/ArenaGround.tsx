@@ -1,5 +1,5 @@
-import {memo, type ReactElement} from 'react';
-import {View} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Path, Rect} from 'react-native-svg';
 
 import {Text} from 'components/layout/Text';
@@ -12,7 +12,7 @@ import type {Viewport} from 'domain/arena/viewport.worklet';
 import {isOnTrack} from 'domain/figures/track';
 import type {Point} from 'domain/geometry/point.worklet';
 import {formatArena} from 'i18n/format';
-import {colors, layoutStyles, textVariants} from 'theme';
+import {colors, layoutStyles, radius, textVariants} from 'theme';
 
 import {getPinStyle} from './ArenaPin';
 import {ArenaSvg} from './ArenaSvg';
@@ -22,7 +22,7 @@ import {useViewport} from './viewportContext';
 const SURFACE_PADDING = 5;
 const BORDER_WIDTH = 2;
 const TRACK_LETTER_OFFSET = 17;
-const CENTER_LETTER_OFFSET = 10;
+const CENTER_LETTER_OFFSET = 12;
 
 /** The quarter lines, the centre line and the marker rows. */
 function getGridPathData({widthM, lengthM, markers}: ArenaLayout): string {
@@ -52,51 +52,91 @@ function getLetterPoint(
     : {x: x === 0 ? -offsetM : x + offsetM, y};
 }
 
-export const ArenaGround = memo(
-  ({hidesLetters}: {hidesLetters?: boolean}): ReactElement => {
-    const viewport = useViewport();
-    const {layout, pointsPerMeter} = viewport;
-    const paddingM = SURFACE_PADDING / pointsPerMeter;
-    return (
-      <View
-        accessible
-        role="img"
-        aria-label={formatArena(layout.size)}
-        style={layoutStyles.overlay}>
-        <ArenaSvg testID="arena-ground">
-          <Rect
-            x={-paddingM}
-            y={-paddingM}
-            width={layout.widthM + 2 * paddingM}
-            height={layout.lengthM + 2 * paddingM}
-            rx={paddingM / 2}
-            fill={colors.arenaSurface}
-            stroke={colors.arenaBorder}
-            strokeWidth={BORDER_WIDTH / pointsPerMeter}
+function Surface(): ReactElement {
+  const {layout, pointsPerMeter} = useViewport();
+  const paddingM = SURFACE_PADDING / pointsPerMeter;
+  return (
+    <ArenaSvg testID="arena-ground">
+      <Rect
+        x={-paddingM}
+        y={-paddingM}
+        width={layout.widthM + 2 * paddingM}
+        height={layout.lengthM + 2 * paddingM}
+        rx={paddingM / 2}
+        fill={colors.arenaSurface}
+        stroke={colors.arenaBorder}
+        strokeWidth={BORDER_WIDTH / pointsPerMeter}
+      />
+      <Path
+        d={getGridPathData(layout)}
+        fill="none"
+        stroke={colors.arenaGrid}
+        strokeWidth={1 / pointsPerMeter}
+      />
+    </ArenaSvg>
+  );
+}
+
+function Letter({
+  marker,
+  isHighlighted,
+}: {
+  marker: Marker;
+  isHighlighted: boolean;
+}): ReactElement {
+  const viewport = useViewport();
+  const color = isOnTrack(marker, viewport.layout) ? 'text' : 'arenaLetter';
+  return (
+    <Text
+      variant="symbol"
+      color={isHighlighted ? 'highlight' : color}
+      isCentered
+      style={[
+        getPinStyle(
+          getLetterPoint(marker, viewport),
+          textVariants.symbol.lineHeight,
+          viewport,
+        ),
+        isHighlighted && styles.highlighted,
+      ]}>
+      {marker.letter}
+    </Text>
+  );
+}
+
+interface Props {
+  hidesLetters?: boolean;
+  highlightedLetter?: string;
+}
+
+export function ArenaGround({
+  hidesLetters,
+  highlightedLetter,
+}: Props): ReactElement {
+  const {layout} = useViewport();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={formatArena(layout.size)}
+      style={layoutStyles.overlay}>
+      <Surface />
+      {!hidesLetters &&
+        layout.markers.map(marker => (
+          <Letter
+            key={marker.letter}
+            marker={marker}
+            isHighlighted={marker.letter === highlightedLetter}
           />
-          <Path
-            d={getGridPathData(layout)}
-            fill="none"
-            stroke={colors.arenaGrid}
-            strokeWidth={1 / pointsPerMeter}
-          />
-        </ArenaSvg>
-        {!hidesLetters &&
-          layout.markers.map(marker => (
-            <Text
-              key={marker.letter}
-              variant="symbol"
-              color={isOnTrack(marker, layout) ? 'text' : 'arenaLetter'}
-              isCentered
-              style={getPinStyle(
-                getLetterPoint(marker, viewport),
-                textVariants.symbol.lineHeight,
-                viewport,
-              )}>
-              {marker.letter}
-            </Text>
-          ))}
-      </View>
-    );
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  highlighted: {
+    overflow: 'hidden',
+    borderRadius: radius.round,
+    backgroundColor: colors.background,
   },
-);
+});

@@ -5,33 +5,38 @@ import {shallowEqual} from 'react-redux';
 import {mergeLines} from 'domain/path/mergeLines';
 import {listParts} from 'domain/steps/parts';
 import type {ResolvedStep} from 'domain/steps/resolveSteps';
-import {lineWidths} from 'theme';
+import {lineWidths, opacities} from 'theme';
 
 import {ArenaSvg} from './ArenaSvg';
 import {Arrowheads} from './Arrowheads';
 import {MergedPaths} from './MergedPaths';
 import {StopMarks} from './StopMarks';
 
-/** `opacities` run from the last step backwards; the final one applies to every older step. */
+/** `stepOpacities` run from the last step backwards; the final one applies to every older step. */
 const VARIANTS = {
-  diagram: {opacities: [1], width: lineWidths.thin, hasArrowheads: false},
+  diagram: {stepOpacities: [1], width: lineWidths.thin, hasArrowheads: false},
   drawing: {
-    opacities: [1, 0.7, 0.55, 0.4, 0.25],
+    stepOpacities: opacities.drawnLines,
     width: lineWidths.regular,
     hasArrowheads: true,
   },
   history: {
-    opacities: [0.45, 0.35, 0.27, 0.18],
+    stepOpacities: [0.45, 0.35, 0.27, 0.18],
     width: lineWidths.regular,
     hasArrowheads: false,
   },
   background: {
-    opacities: [0.28],
+    stepOpacities: [0.28],
     width: lineWidths.regular,
     hasArrowheads: false,
   },
-  upcoming: {opacities: [0.45, 0], width: lineWidths.bold, hasArrowheads: true},
-  current: {opacities: [1, 0], width: lineWidths.bold, hasArrowheads: true},
+  upcoming: {
+    stepOpacities: [0.45, 0],
+    width: lineWidths.bold,
+    hasArrowheads: true,
+  },
+  driven: {stepOpacities: [1, 0], width: lineWidths.bold, hasArrowheads: false},
+  current: {stepOpacities: [1, 0], width: lineWidths.bold, hasArrowheads: true},
 };
 
 export type StepLines = Pick<ResolvedStep, 'parts'>;
@@ -55,8 +60,8 @@ export const LineLayer = memo(
     if (steps.length === 0) {
       return null;
     }
-    const {opacities, width, hasArrowheads} = VARIANTS[variant];
-    const olderCount = Math.max(0, steps.length - (opacities.length - 1));
+    const {stepOpacities, width, hasArrowheads} = VARIANTS[variant];
+    const olderCount = Math.max(0, steps.length - (stepOpacities.length - 1));
     const olderParts = listParts(steps.slice(0, olderCount));
     const recentSteps = steps.slice(olderCount);
 
@@ -64,13 +69,13 @@ export const LineLayer = memo(
       <ArenaSvg testID={`lines-${variant}`}>
         {olderCount > 0 && (
           // A group's opacity does not add up where its lines overlap.
-          <G opacity={opacities[opacities.length - 1]}>
+          <G opacity={stepOpacities[stepOpacities.length - 1]}>
             <MergedPaths lines={mergeLines(olderParts)} width={width} />
             <StopMarks parts={olderParts} />
           </G>
         )}
         {recentSteps.map(({parts}, index) => {
-          const opacity = opacities[recentSteps.length - 1 - index];
+          const opacity = stepOpacities[recentSteps.length - 1 - index];
           return (
             // Unlike `opacity`, these two need no offscreen bitmap.
             <G

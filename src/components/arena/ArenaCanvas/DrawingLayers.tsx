@@ -1,70 +1,52 @@
-import {useMemo, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 
-import {LineLayer} from 'components/arena/Arena/LineLayer';
-import {listFadingLines, listStrokeParts} from 'domain/drawing/strokes';
-import type {Stroke} from 'domain/drawing/types';
-import type {Point} from 'domain/geometry/point.worklet';
+import {LineLayer, type StepLines} from 'components/arena/Arena/LineLayer';
 import type {LineStyle} from 'domain/path/types';
+import {layoutStyles, opacities} from 'theme';
 
-import {LetterDot} from './LetterDot';
+import {TrailLayer} from './TrailLayer';
 import type {ActiveStroke} from './useActiveStroke';
 
-/** Older pauses lose their dots as their lines fade. */
-const MAX_PAUSE_DOT_COUNT = 4;
-
-export interface Drawing {
-  strokes: Stroke[];
-  lineStyle: LineStyle;
-  /** Marked as the end of the path while there are no strokes. */
-  startPoint?: Point;
-  /** Shown on the empty board. */
-  hint?: string;
-  onStroke(stroke: Stroke): void;
-}
-
 interface Props {
-  drawing: Drawing;
+  steps: StepLines[];
+  lineStyle: LineStyle;
   /** The stroke under the finger. */
   openStroke: ActiveStroke | undefined;
 }
 
+/**
+ * Each pause adds to `steps`, but their layer is redrawn only at the lift, since its size has no
+ * small bound. Until then the trail shows the stroke.
+ */
 export function DrawingLayers({
-  drawing: {strokes, lineStyle, startPoint},
+  steps,
+  lineStyle,
   openStroke,
 }: Props): ReactElement {
-  const allStrokes = useMemo(
-    () =>
-      openStroke
-        ? [
-            ...strokes,
-            {
-              ...lineStyle,
-              points: openStroke.samples,
-              zoomScale: openStroke.zoomScale,
-            },
-          ]
-        : strokes,
-    [strokes, openStroke, lineStyle],
-  );
-  const parts = allStrokes.flatMap(stroke => listStrokeParts(stroke));
-  const partEnds = parts.map(({points}) => points[points.length - 1]);
-  const pathEnd = partEnds.at(-1) ?? startPoint;
-  const isPaused = openStroke?.status === 'paused';
-  const pausePoints = isPaused ? partEnds : partEnds.slice(0, -1);
+  const [strokeStart, setStrokeStart] = useState({startMs: 0, steps});
+  if (openStroke && openStroke.startMs !== strokeStart.startMs) {
+    setStrokeStart({startMs: openStroke.startMs, steps});
+  }
+  const hasTrail = openStroke !== undefined && openStroke.status !== 'started';
 
   return (
     <>
-      <LineLayer
-        lines={allStrokes.flatMap(stroke => listFadingLines(stroke))}
-        variant="drawing"
-      />
-      {pausePoints
-        .map((point, index) => (
-          <LetterDot key={index} point={point} kind="pause" />
-        ))
-        .slice(-MAX_PAUSE_DOT_COUNT)}
-      {pathEnd && isPaused && <LetterDot point={pathEnd} kind="callout" />}
-      {pathEnd && !openStroke && <LetterDot point={pathEnd} kind="end" />}
+      <View
+        collapsable={false}
+        style={[layoutStyles.overlay, hasTrail && styles.faded]}>
+        <LineLayer
+          steps={openStroke ? strokeStart.steps : steps}
+          variant="drawing"
+        />
+      </View>
+      {hasTrail && (
+        <TrailLayer trail={openStroke.trail} lineStyle={lineStyle} />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  faded: {opacity: opacities.drawnLines[1]},
+});

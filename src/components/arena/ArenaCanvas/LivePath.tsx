@@ -2,6 +2,8 @@ import type {ReactElement} from 'react';
 import {useDerivedValue, type SharedValue} from 'react-native-reanimated';
 
 import {AnimatedLine} from 'components/arena/Arena/AnimatedLine';
+import {useViewport} from 'components/arena/Arena/viewportContext';
+import {clampToArena} from 'domain/arena/arenaPosition.worklet';
 import type {LiveStroke} from 'domain/drawing/liveStroke.worklet';
 import {formatPathData} from 'domain/path/pathData.worklet';
 import type {LineStyle} from 'domain/path/types';
@@ -13,7 +15,7 @@ const MAX_LIVE_SAMPLE_COUNT = 100;
 
 interface Props {
   liveStroke: SharedValue<LiveStroke | undefined>;
-  /** The samples that the static layer already shows. */
+  /** The samples that another layer already shows. */
   renderedStroke: ActiveStroke | undefined;
   lineStyle: LineStyle;
 }
@@ -24,8 +26,9 @@ export function LivePath({
   renderedStroke,
   lineStyle,
 }: Props): ReactElement {
+  const {layout} = useViewport();
   const renderedStartMs = renderedStroke?.startMs;
-  const renderedCount = renderedStroke?.samples.length ?? 0;
+  const renderedCount = renderedStroke?.sampleCount ?? 0;
 
   const pathData = useDerivedValue(() => {
     const stroke = liveStroke.get();
@@ -33,9 +36,11 @@ export function LivePath({
     const lastRenderedIndex =
       stroke?.startMs === renderedStartMs ? renderedCount - 1 : 0;
     return formatPathData(
-      samples.slice(
-        Math.max(lastRenderedIndex, samples.length - MAX_LIVE_SAMPLE_COUNT),
-      ),
+      samples
+        .slice(
+          Math.max(lastRenderedIndex, samples.length - MAX_LIVE_SAMPLE_COUNT),
+        )
+        .map(sample => clampToArena(sample, layout)),
     );
   });
 

@@ -1,17 +1,15 @@
-import type {TouchData} from 'react-native-gesture-handler';
 import type {SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import {clampToArena} from 'domain/arena/arenaPosition.worklet';
 import {
   toArenaPoint,
   zoomViewport,
   type Viewport,
   type Zoom,
 } from 'domain/arena/viewport.worklet';
+import type {Contact} from 'domain/drawing/contacts.worklet';
 import {
   appendSample,
-  canBecomePinch,
   detectPause,
   startLiveStroke,
   takeUnsentSamples,
@@ -19,9 +17,9 @@ import {
 } from 'domain/drawing/liveStroke.worklet';
 import {roundPoint, type Point} from 'domain/geometry/point.worklet';
 
-import type {ActiveStroke, StrokeStatus} from './useActiveStroke';
+import type {SampleBatch, StrokeStatus} from './useActiveStroke';
 
-/** Samples move from the live path to a static layer in batches of this size. */
+/** Samples move from the live path to the trail in batches of this size. */
 const BATCH_SAMPLE_COUNT = 50;
 
 interface Options {
@@ -29,18 +27,15 @@ interface Options {
   liveZoom: SharedValue<Zoom>;
   fittedViewport: Viewport;
   /** Runs on the JavaScript thread. */
-  onBatch(batch: ActiveStroke): void;
+  onBatch(batch: SampleBatch): void;
 }
 
 /** Worklets. */
 export interface StrokeRecorder {
-  startStroke(touch: TouchData): void;
-  extendStroke(touches: TouchData[]): void;
-  /** Ends the stroke if its finger is among `touches`. */
-  liftTouches(touches: TouchData[]): void;
+  /** Starts or extends the stroke of `contact`, and discards the stroke of any other. */
+  followContact(contact: Contact): void;
   endStroke(): void;
-  /** Discards a stroke that was the start of a pinch. Returns false when a stroke is under way. */
-  yieldToPinch(): boolean;
+  discardStroke(): void;
   checkForPause(): void;
 }
 
@@ -56,13 +51,12 @@ export function createStrokeRecorder({
     return stroke?.isEnded ? undefined : stroke;
   }
 
-  function getTouchPoint(touch: TouchData): Point {
+  // Not clamped to the arena: a finger that passes outside a corner would seem to rest in it.
+  function getSamplePoint(position: Point): Point {
     'worklet';
-    const point = toArenaPoint(
-      touch,
-      zoomViewport(fittedViewport, liveZoom.get()),
+    return roundPoint(
+      toArenaPoint(position, zoomViewport(fittedViewport, liveZoom.get())),
     );
-    return roundPoint(clampToArena(point, fittedViewport.layout));
   }
 
   function sendBatch(stroke: LiveStroke, status: StrokeStatus): void {
@@ -70,35 +64,15 @@ export function createStrokeRecorder({
     scheduleOnRN(onBatch, {
       startMs: stroke.startMs,
       samples: takeUnsentSamples(stroke),
-      zoomScale: stroke.zoomScale,
       status,
     });
   }
 
-  function startStroke(touch: TouchData): void {
-    'worklet';
-    const stroke = startLiveStroke(
-      touch.id,
-      getTouchPoint(touch),
-      Date.now(),
-      liveZoom.get().scale,
-    );
-    liveStroke.set(stroke);
-    sendBatch(stroke, 'moving');
-  }
-
-  function extendStroke(touches: TouchData[]): void {
+  function checkForPause(): void {
     'worklet';
     const stroke = getOpenStroke();
-    const touch = touches.find(({id}) => id === stroke?.touchId);
-    if (!stroke || !touch) {
-      return;
-    }
-    appendSample(stroke, getTouchPoint(touch), Date.now());
-    // Notifies the live path of the mutation.
-    liveStroke.modify();
-    if (stroke.samples.length - stroke.sentCount >= BATCH_SAMPLE_COUNT) {
-      sendBatch(stroke, 'moving');
+    if (stroke && detectPause(stroke, Date.now())) {
+      sendBatch(stroke, 'paused');
     }
   }
 
@@ -111,38 +85,42 @@ export function createStrokeRecorder({
     }
   }
 
-  function liftTouches(touches: TouchData[]): void {
-    'worklet';
-    if (touches.some(({id}) => id === getOpenStroke()?.touchId)) {
-      extendStroke(touches);
-      endStroke();
-    }
-  }
-
-  function yieldToPinch(): boolean {
+  function discardStroke(): void {
     'worklet';
     const stroke = getOpenStroke();
-    if (stroke && canBecomePinch(stroke, Date.now())) {
+    if (stroke) {
       liveStroke.set(undefined);
       sendBatch(stroke, 'discarded');
     }
-    return getOpenStroke() === undefined;
   }
 
-  function checkForPause(): void {
+  function startStroke({id, startPosition}: Contact): LiveStroke {
     'worklet';
-    const stroke = getOpenStroke();
-    if (stroke && detectPause(stroke, Date.now())) {
-      sendBatch(stroke, 'paused');
+    discardStroke();
+    const stroke = startLiveStroke(
+      id,
+      getSamplePoint(startPosition),
+      Date.now(),
+      liveZoom.get().scale,
+    );
+    liveStroke.set(stroke);
+    sendBatch(stroke, 'started');
+    return stroke;
+  }
+
+  function followContact(contact: Contact): void {
+    'worklet';
+    const openStroke = getOpenStroke();
+    const stroke =
+      openStroke?.touchId === contact.id ? openStroke : startStroke(contact);
+    checkForPause();
+    appendSample(stroke, getSamplePoint(contact), Date.now());
+    // Notifies the live path of the mutation.
+    liveStroke.modify();
+    if (stroke.samples.length - stroke.sentCount >= BATCH_SAMPLE_COUNT) {
+      sendBatch(stroke, 'moving');
     }
   }
 
-  return {
-    startStroke,
-    extendStroke,
-    liftTouches,
-    endStroke,
-    yieldToPinch,
-    checkForPause,
-  };
+  return {followContact, endStroke, discardStroke, checkForPause};
 }

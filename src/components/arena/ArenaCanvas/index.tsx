@@ -6,24 +6,44 @@ import {useFrameCallback, useSharedValue} from 'react-native-reanimated';
 
 import {ArenaFrame} from 'components/arena/Arena/ArenaFrame';
 import {ArenaGround} from 'components/arena/Arena/ArenaGround';
+import {PositionDot} from 'components/arena/Arena/PositionDot';
 import {IconButton} from 'components/controls/IconButton';
 import type {ArenaSize} from 'domain/arena/arenaLayout';
 import type {Viewport} from 'domain/arena/viewport.worklet';
 import type {LiveStroke} from 'domain/drawing/liveStroke.worklet';
+import type {LineStyle} from 'domain/path/types';
+import {getEndLetter} from 'domain/steps/markers';
+import type {ResolvedPart} from 'domain/steps/resolveParts';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {translate} from 'i18n';
 
 import {CanvasHint} from './CanvasHint';
 import {createStrokeRecorder} from './createStrokeRecorder';
-import {DrawingLayers, type Drawing} from './DrawingLayers';
+import {DrawingLayers} from './DrawingLayers';
 import {LivePath} from './LivePath';
-import {useActiveStroke} from './useActiveStroke';
+import {
+  isFingerDown,
+  useActiveStroke,
+  type StrokeHandlers,
+} from './useActiveStroke';
 import {useCanvasGesture} from './useCanvasGesture';
 import {useZoom} from './useZoom';
 import {ZoomedLayers} from './ZoomedLayers';
 
+export interface CanvasDrawing extends StrokeHandlers {
+  steps: ResolvedStep[];
+  lineStyle: LineStyle;
+  /** The part that the next stroke continues. It may belong to a saved step. */
+  lastPart: ResolvedPart | undefined;
+  /** Shown while there are no `steps`. */
+  hint?: string;
+}
+
 interface CanvasProps {
   /** One finger draws while this is set. */
-  drawing?: Drawing;
+  drawing?: CanvasDrawing;
+  /** A zoomed view follows it. */
+  focusedStep?: ResolvedStep;
   onTap?(): void;
   /** Layers under the drawing. They receive no touches. */
   children?: ReactNode;
@@ -44,33 +64,39 @@ export function ArenaCanvas({
 function Canvas({
   fittedViewport,
   drawing,
+  focusedStep,
   onTap,
   children,
 }: CanvasProps & {fittedViewport: Viewport}): ReactElement {
-  const {liveZoom, renderedZoom, pinchTracker, resetZoom} =
-    useZoom(fittedViewport);
+  const {liveZoom, renderedZoom, isZoomed, pinchTracker, resetZoom} = useZoom(
+    fittedViewport,
+    focusedStep,
+  );
   const liveStroke = useSharedValue<LiveStroke | undefined>(undefined);
-  const [activeStroke, onBatch] = useActiveStroke(({samples, zoomScale}) =>
-    drawing?.onStroke({...drawing.lineStyle, points: samples, zoomScale}),
+  const [activeStroke, onBatch] = useActiveStroke(
+    fittedViewport.layout.size,
+    drawing,
   );
   const strokeRecorder = useMemo(
     () => createStrokeRecorder({liveStroke, liveZoom, fittedViewport, onBatch}),
     [liveStroke, liveZoom, fittedViewport, onBatch],
   );
-  const gesture = useCanvasGesture({
-    strokeRecorder,
-    pinchTracker,
-    canDraw: drawing !== undefined,
+  const gesture = useCanvasGesture(
+    {
+      fittedViewport,
+      liveZoom,
+      pinchTracker,
+      strokeRecorder: drawing && strokeRecorder,
+    },
     onTap,
-  });
-  const isFingerDown =
-    activeStroke?.status === 'moving' || activeStroke?.status === 'paused';
+  );
+  const isStrokeOpen = isFingerDown(activeStroke);
 
   // A resting finger may send no events, so pauses are checked on each frame.
   const pauseCheck = useFrameCallback(strokeRecorder.checkForPause, false);
   useEffect(
-    () => pauseCheck.setActive(isFingerDown),
-    [pauseCheck, isFingerDown],
+    () => pauseCheck.setActive(isStrokeOpen),
+    [pauseCheck, isStrokeOpen],
   );
 
   return (
@@ -81,28 +107,37 @@ function Canvas({
             fittedViewport={fittedViewport}
             liveZoom={liveZoom}
             renderedZoom={renderedZoom}>
-            <ArenaGround />
+            <ArenaGround
+              highlightedLetter={drawing?.lastPart?.markers.at(-1)}
+            />
             {children}
             {drawing && (
-              <DrawingLayers
-                drawing={drawing}
-                openStroke={isFingerDown ? activeStroke : undefined}
-              />
+              <>
+                <DrawingLayers
+                  steps={drawing.steps}
+                  lineStyle={drawing.lineStyle}
+                  openStroke={isStrokeOpen ? activeStroke : undefined}
+                />
+                <LivePath
+                  liveStroke={liveStroke}
+                  renderedStroke={activeStroke}
+                  lineStyle={drawing.lineStyle}
+                />
+              </>
             )}
-            {drawing && (
-              <LivePath
-                liveStroke={liveStroke}
-                renderedStroke={activeStroke}
-                lineStyle={drawing.lineStyle}
+            {drawing?.lastPart && (
+              <PathEndDot
+                part={drawing.lastPart}
+                isPaused={activeStroke?.status === 'paused'}
               />
             )}
           </ZoomedLayers>
         </View>
       </GestureDetector>
       {drawing?.hint !== undefined &&
-        drawing.strokes.length === 0 &&
-        !isFingerDown && <CanvasHint text={drawing.hint} />}
-      {renderedZoom.scale > 1 && (
+        drawing.steps.length === 0 &&
+        !isStrokeOpen && <CanvasHint text={drawing.hint} />}
+      {isZoomed && (
         <IconButton
           variant="outlined"
           label={translate('arena.fit')}
@@ -112,6 +147,24 @@ function Canvas({
         />
       )}
     </>
+  );
+}
+
+function PathEndDot({
+  part,
+  isPaused,
+}: {
+  part: ResolvedPart;
+  isPaused: boolean;
+}): ReactElement {
+  return (
+    <PositionDot
+      point={part.points[part.points.length - 1]}
+      label={translate(`sketchboard.${isPaused ? 'pausedAt' : 'pathEnd'}`, {
+        letter: getEndLetter(part),
+      })}
+      isAtHalt={part.gait === 'halt'}
+    />
   );
 }
 

@@ -4,59 +4,40 @@ import {
   useSimultaneousGestures,
   useTapGesture,
   type ComposedGesture,
-  type PanGestureConfig,
 } from 'react-native-gesture-handler';
+import {useSharedValue} from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 
 import {MAX_TAP_DISTANCE} from 'components/arena/Arena/ArenaTapArea';
+import type {Contact} from 'domain/drawing/contacts.worklet';
 
-import type {StrokeRecorder} from './createStrokeRecorder';
-import type {PinchTracker} from './useZoom';
-
-interface Options {
-  strokeRecorder: StrokeRecorder;
-  pinchTracker: PinchTracker;
-  canDraw: boolean;
-  onTap?(): void;
-}
+import {createTouchHandlers, type TouchOptions} from './createTouchHandlers';
 
 /** One finger draws and two fingers zoom. It reads raw touches, since a pan's own events start late. */
-export function useCanvasGesture({
-  strokeRecorder,
-  pinchTracker,
-  canDraw,
-  onTap,
-}: Options): ComposedGesture {
+export function useCanvasGesture(
+  {fittedViewport, liveZoom, pinchTracker, strokeRecorder}: TouchOptions,
+  onTap?: () => void,
+): ComposedGesture {
+  const contacts = useSharedValue<Contact[]>([]);
+  const areTouchesCancelled = useSharedValue(false);
   const panConfig = useMemo(
-    (): PanGestureConfig => ({
+    () => ({
       testID: 'canvas-touches',
       minDistance: 0,
-      onTouchesDown: ({allTouches}) => {
-        'worklet';
-        if (allTouches.length === 1 && canDraw) {
-          strokeRecorder.startStroke(allTouches[0]);
-        } else if (allTouches.length === 2 && strokeRecorder.yieldToPinch()) {
-          pinchTracker.startPinch(allTouches[0], allTouches[1]);
-        }
-      },
-      onTouchesMove: ({allTouches}) => {
-        'worklet';
-        strokeRecorder.extendStroke(allTouches);
-        pinchTracker.updatePinch(allTouches);
-      },
-      onTouchesUp: ({changedTouches}) => {
-        'worklet';
-        strokeRecorder.liftTouches(changedTouches);
-        pinchTracker.endPinch();
-      },
-      // Also runs when the system cancels the touches, which keeps the stroke.
-      onFinalize: () => {
-        'worklet';
-        strokeRecorder.endStroke();
-        pinchTracker.endPinch();
-      },
+      ...createTouchHandlers(
+        {fittedViewport, liveZoom, pinchTracker, strokeRecorder},
+        contacts,
+        areTouchesCancelled,
+      ),
     }),
-    [strokeRecorder, pinchTracker, canDraw],
+    [
+      fittedViewport,
+      liveZoom,
+      pinchTracker,
+      strokeRecorder,
+      contacts,
+      areTouchesCancelled,
+    ],
   );
 
   const handleTap = useLatestCallback(() => onTap?.());

@@ -1,10 +1,12 @@
-import {useMemo, useState} from 'react';
-import type {TouchData} from 'react-native-gesture-handler';
+import {useLayoutEffect, useMemo, useState} from 'react';
 import {useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
+import type {StepLines} from 'components/arena/Arena/LineLayer';
 import {
   getAnchoredZoom,
+  getFocusedZoom,
   NO_ZOOM,
   toArenaPoint,
   zoomViewport,
@@ -18,7 +20,6 @@ import {
 } from 'domain/geometry/point.worklet';
 
 interface Pinch {
-  touchIds: number[];
   /** The arena point that stays between the two fingers. */
   anchor: Point;
   scalePerSpan: number;
@@ -26,8 +27,8 @@ interface Pinch {
 
 /** Worklets. */
 export interface PinchTracker {
-  startPinch(first: TouchData, second: TouchData): void;
-  updatePinch(touches: TouchData[]): void;
+  /** Starts or continues a pinch between two screen positions. */
+  followTouches(first: Point, second: Point): void;
   endPinch(): void;
 }
 
@@ -36,62 +37,79 @@ interface ZoomState {
   liveZoom: SharedValue<Zoom>;
   /** What the layers are rendered at. It catches up when the pinch ends. */
   renderedZoom: Zoom;
+  isZoomed: boolean;
   pinchTracker: PinchTracker;
   resetZoom(): void;
 }
 
-export function useZoom(fittedViewport: Viewport): ZoomState {
-  const [renderedZoom, setRenderedZoom] = useState(NO_ZOOM);
+/** While zoomed, the view moves to each new `focusedStep`, and zooms out only as far as it needs. */
+export function useZoom(
+  fittedViewport: Viewport,
+  focusedStep: StepLines | undefined,
+): ZoomState {
+  const [choice, setChoice] = useState({zoom: NO_ZOOM, focusedStep});
+  const chooseZoom = useLatestCallback((zoom: Zoom) =>
+    setChoice({zoom, focusedStep}),
+  );
+  const isZoomed = choice.zoom.scale > 1;
+  const renderedZoom = useMemo(
+    () =>
+      isZoomed && focusedStep && focusedStep !== choice.focusedStep
+        ? getFocusedZoom(
+            fittedViewport,
+            choice.zoom.scale,
+            focusedStep.parts.flatMap(part => part.points),
+          )
+        : choice.zoom,
+    [isZoomed, choice, focusedStep, fittedViewport],
+  );
   const liveZoom = useSharedValue(NO_ZOOM);
   const livePinch = useSharedValue<Pinch | undefined>(undefined);
 
   const pinchTracker = useMemo(
     (): PinchTracker => ({
-      startPinch: (first, second) => {
-        'worklet';
-        livePinch.set({
-          touchIds: [first.id, second.id],
-          anchor: toArenaPoint(
-            interpolatePoint(first, second, 0.5),
-            zoomViewport(fittedViewport, liveZoom.get()),
-          ),
-          scalePerSpan:
-            liveZoom.get().scale / Math.max(getDistance(first, second), 1),
-        });
-      },
-      updatePinch: touches => {
+      followTouches: (first, second) => {
         'worklet';
         const pinch = livePinch.get();
-        const [first, second] = touches.filter(touch =>
-          pinch?.touchIds.includes(touch.id),
-        );
-        if (pinch && second) {
-          const scale = pinch.scalePerSpan * getDistance(first, second);
+        const midpoint = interpolatePoint(first, second, 0.5);
+        const span = Math.max(getDistance(first, second), 1);
+        if (pinch) {
           liveZoom.set(
             getAnchoredZoom(
               fittedViewport,
-              scale,
+              pinch.scalePerSpan * span,
               pinch.anchor,
-              interpolatePoint(first, second, 0.5),
+              midpoint,
             ),
           );
+        } else {
+          livePinch.set({
+            anchor: toArenaPoint(
+              midpoint,
+              zoomViewport(fittedViewport, liveZoom.get()),
+            ),
+            scalePerSpan: liveZoom.get().scale / span,
+          });
         }
       },
       endPinch: () => {
         'worklet';
         if (livePinch.get()) {
           livePinch.set(undefined);
-          scheduleOnRN(setRenderedZoom, liveZoom.get());
+          scheduleOnRN(chooseZoom, liveZoom.get());
         }
       },
     }),
-    [fittedViewport, livePinch, liveZoom],
+    [fittedViewport, livePinch, liveZoom, chooseZoom],
   );
 
-  function resetZoom(): void {
-    liveZoom.set(NO_ZOOM);
-    setRenderedZoom(NO_ZOOM);
-  }
+  useLayoutEffect(() => liveZoom.set(renderedZoom), [liveZoom, renderedZoom]);
 
-  return {liveZoom, renderedZoom, pinchTracker, resetZoom};
+  return {
+    liveZoom,
+    renderedZoom,
+    isZoomed,
+    pinchTracker,
+    resetZoom: () => chooseZoom(NO_ZOOM),
+  };
 }

@@ -9,6 +9,9 @@ export const IMAGE_UNITS = 48;
 /** From the middle of the horse back to the front axle, about which the carriage turns. */
 export const HITCH_OFFSET_UNITS = 17;
 
+/** From the middle of the horse to just ahead of its nose. */
+export const NOSE_OFFSET_UNITS = 28;
+
 const VIEW_BOX = `${-IMAGE_UNITS / 2} ${-IMAGE_UNITS / 2} ${IMAGE_UNITS} ${IMAGE_UNITS}`;
 
 const HORSE_OUTLINE =

@@ -7,8 +7,17 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {useViewport} from 'components/arena/Arena/viewportContext';
-import {toScreenAngle, toScreenPosition} from 'domain/arena/viewport.worklet';
-import {clampNumber} from 'domain/geometry/point.worklet';
+import {clampToArena} from 'domain/arena/arenaPosition.worklet';
+import {
+  toScreenAngle,
+  toScreenPosition,
+  type Viewport,
+} from 'domain/arena/viewport.worklet';
+import {
+  clampNumber,
+  getDistance,
+  movePoint,
+} from 'domain/geometry/point.worklet';
 import {getPoseAtTime} from 'domain/playback/timeline.worklet';
 import type {Timeline} from 'domain/playback/types';
 
@@ -17,60 +26,89 @@ import {
   HITCH_OFFSET_UNITS,
   HorseImage,
   IMAGE_UNITS,
+  NOSE_OFFSET_UNITS,
 } from './images';
 
-/** Larger than life, so that it is recognisable on a phone. */
+/** About three times the arena's scale, so that it is recognisable on a phone. */
 const METERS_PER_UNIT = 0.19;
 const MIN_POINTS_PER_UNIT = 0.75;
 const MAX_POINTS_PER_UNIT = 1.8;
 
+/** The time in which a horse that starts behind the line reaches its position on the timeline. */
+const SETBACK_DURATION_S = 2;
+
+/** Returns how far behind its first pose the horse can stand inside the arena, in screen points up to `maxDistance`. */
+function getStartSetback(
+  timeline: Timeline,
+  maxDistance: number,
+  {layout, pointsPerMeter}: Viewport,
+): number {
+  const start = getPoseAtTime(timeline, 0);
+  const point = movePoint(
+    start,
+    start.horseHeading,
+    -maxDistance / pointsPerMeter,
+  );
+  return getDistance(start, clampToArena(point, layout)) * pointsPerMeter;
+}
+
 interface Props {
   timeline: Timeline;
   timeS: SharedValue<number>;
+  /** Starts with the horse's nose at the first point, so that it does not cover a short line. */
+  startsBehindLine?: boolean;
 }
 
 /** The horse and carriage from above. It moves on the UI thread as two views, so no SVG is redrawn. */
-export const Carriage = memo(({timeline, timeS}: Props): ReactElement => {
-  const viewport = useViewport();
-  const pointsPerUnit = clampNumber(
-    viewport.pointsPerMeter * METERS_PER_UNIT,
-    MIN_POINTS_PER_UNIT,
-    MAX_POINTS_PER_UNIT,
-  );
-  const size = Math.round(IMAGE_UNITS * pointsPerUnit);
-  const hitchOffset = HITCH_OFFSET_UNITS * pointsPerUnit;
-  const pose = useDerivedValue(() => getPoseAtTime(timeline, timeS.get()));
+export const Carriage = memo(
+  ({timeline, timeS, startsBehindLine}: Props): ReactElement => {
+    const viewport = useViewport();
+    const pointsPerUnit = clampNumber(
+      viewport.pointsPerMeter * METERS_PER_UNIT,
+      MIN_POINTS_PER_UNIT,
+      MAX_POINTS_PER_UNIT,
+    );
+    const size = Math.round(IMAGE_UNITS * pointsPerUnit);
+    const hitchOffset = HITCH_OFFSET_UNITS * pointsPerUnit;
+    const startSetback = startsBehindLine
+      ? getStartSetback(timeline, NOSE_OFFSET_UNITS * pointsPerUnit, viewport)
+      : 0;
+    const pose = useDerivedValue(() => getPoseAtTime(timeline, timeS.get()));
 
-  const horseStyle = useAnimatedStyle(() => {
-    const {x, y} = toScreenPosition(pose.get(), viewport);
-    const angle = toScreenAngle(pose.get().horseHeading, viewport);
-    return {
-      transform: [
-        {translateX: x - size / 2},
-        {translateY: y - size / 2},
-        {rotate: `${angle.toFixed(3)}rad`},
-      ],
-    };
-  });
-  const carriageStyle = useAnimatedStyle(() => {
-    const angle = pose.get().carriageHeading - pose.get().horseHeading;
-    return {
-      transform: [
-        {translateY: hitchOffset},
-        {rotate: `${angle.toFixed(3)}rad`},
-      ],
-    };
-  });
+    const horseStyle = useAnimatedStyle(() => {
+      const {x, y} = toScreenPosition(pose.get(), viewport);
+      const angle = toScreenAngle(pose.get().horseHeading, viewport);
+      const setback =
+        startSetback * Math.max(0, 1 - timeS.get() / SETBACK_DURATION_S);
+      return {
+        transform: [
+          {translateX: x - size / 2},
+          {translateY: y - size / 2},
+          {rotate: `${angle.toFixed(3)}rad`},
+          {translateY: setback},
+        ],
+      };
+    });
+    const carriageStyle = useAnimatedStyle(() => {
+      const angle = pose.get().carriageHeading - pose.get().horseHeading;
+      return {
+        transform: [
+          {translateY: hitchOffset},
+          {rotate: `${angle.toFixed(3)}rad`},
+        ],
+      };
+    });
 
-  return (
-    <Animated.View testID="carriage" style={[styles.image, horseStyle]}>
-      <HorseImage size={size} />
-      <Animated.View style={[styles.image, carriageStyle]}>
-        <CarriageImage size={size} />
+    return (
+      <Animated.View testID="carriage" style={[styles.image, horseStyle]}>
+        <HorseImage size={size} />
+        <Animated.View style={[styles.image, carriageStyle]}>
+          <CarriageImage size={size} />
+        </Animated.View>
       </Animated.View>
-    </Animated.View>
-  );
-});
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   image: {position: 'absolute', top: 0, left: 0, pointerEvents: 'none'},

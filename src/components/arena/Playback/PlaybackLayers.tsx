@@ -1,51 +1,52 @@
 import type {ReactElement} from 'react';
-import {useDerivedValue} from 'react-native-reanimated';
 
-import {AnimatedLine} from 'components/arena/Arena/AnimatedLine';
 import {LineLayer} from 'components/arena/Arena/LineLayer';
 import {Carriage} from 'components/arena/Carriage';
-import {findIntervalIndex} from 'domain/geometry/polyline.worklet';
-import {formatPathData} from 'domain/path/pathData.worklet';
-import type {Line} from 'domain/path/types';
-import {getTrail} from 'domain/playback/timeline.worklet';
-import {lineWidths} from 'theme';
+import {StepStart} from 'components/arena/StepLayers/StepStart';
+import {listParts} from 'domain/steps/parts';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 
+import {PartTrail} from './PartTrail';
 import type {Playback} from './usePlayback';
 
 interface Props {
   playback: Playback;
-  /** One for each leg of the timeline. */
-  lines: Line[];
+  steps: ResolvedStep[];
+  stepIndex: number;
+  /** Among the parts of all `steps`. */
+  partIndex: number;
 }
 
-/** The whole path faded, the current leg filling in behind the carriage, and the carriage. */
+/** The whole path faded, the current step filling in behind the carriage, and the carriage. */
 export function PlaybackLayers({
-  playback: {timeline, timeS, legIndex},
-  lines,
-}: Props): ReactElement {
-  const currentLine = lines.at(legIndex);
-  // The trail is redrawn once per keyframe, not per frame: the horse covers its end.
-  const keyframeIndex = useDerivedValue(() =>
-    timeline ? findIntervalIndex(timeline.timesS, timeS.get()) : 0,
-  );
-  const trailData = useDerivedValue(() =>
-    timeline && legIndex < timeline.pathStartsS.length
-      ? formatPathData(getTrail(timeline, legIndex, keyframeIndex.get()))
-      : '',
-  );
+  playback: {timeline, timeS},
+  steps,
+  stepIndex,
+  partIndex,
+}: Props): ReactElement | null {
+  if (!timeline) {
+    return null;
+  }
+  const step = steps[stepIndex];
+  const drivenCount = partIndex - listParts(steps.slice(0, stepIndex)).length;
   return (
     <>
-      <LineLayer lines={lines} variant="background" />
-      {currentLine && <LineLayer lines={[currentLine]} variant="upcoming" />}
-      {currentLine && (
-        <AnimatedLine
-          testID="trail"
-          pathData={trailData}
-          lineStyle={currentLine}
-          width={lineWidths.bold}
+      <LineLayer steps={steps} variant="background" />
+      <LineLayer steps={[step]} variant="upcoming" />
+      {drivenCount > 0 && (
+        <LineLayer
+          steps={[{parts: step.parts.slice(0, drivenCount)}]}
+          variant="driven"
         />
       )}
-      {timeline && <Carriage timeline={timeline} timeS={timeS} />}
+      <PartTrail
+        timeline={timeline}
+        timeS={timeS}
+        partIndex={partIndex}
+        lineStyle={step.parts[drivenCount]}
+      />
+      <StepStart step={step} />
+      <Carriage timeline={timeline} timeS={timeS} />
     </>
   );
 }

@@ -10,31 +10,39 @@ import {SpeedPicker} from 'components/controls/SpeedPicker';
 import {Panel} from 'components/layout/Panel';
 import {Text} from 'components/layout/Text';
 import {translate} from 'i18n';
-import {layoutStyles, sizes} from 'theme';
+import {layoutStyles, sizes, spacing} from 'theme';
 
 import {ScrubBar} from './ScrubBar';
 import type {Playback} from './usePlayback';
 
 interface Props {
   playback: Playback;
-  /** Describes the current leg. */
-  caption: ReactNode;
+  stepIndex: number;
+  stepCount: number;
+  onSelect(stepIndex: number): void;
+  /** Describes the current step. */
+  children: ReactNode;
 }
 
-export function PlaybackPanel({playback, caption}: Props): ReactElement {
-  const {timeline, legIndex, isPlaying, seekToLeg} = playback;
-  const legCount = timeline?.legStartsS.length ?? 0;
+export function PlaybackPanel({
+  playback,
+  stepIndex,
+  stepCount,
+  onSelect,
+  children,
+}: Props): ReactElement {
+  const {timeline, isPlaying} = playback;
   return (
     <Panel style={styles.panel}>
-      <View style={styles.row}>
-        {timeline ? (
-          caption
-        ) : (
+      {timeline ? (
+        children
+      ) : (
+        <View style={styles.row}>
           <Text color="secondaryText" isCentered style={layoutStyles.fill}>
             {translate('sketchboard.playback.empty')}
           </Text>
-        )}
-      </View>
+        </View>
+      )}
       <ScrubBar playback={playback} />
       <View style={styles.row}>
         <IconButton
@@ -42,7 +50,7 @@ export function PlaybackPanel({playback, caption}: Props): ReactElement {
           isRepeatable
           icon={SkipBack}
           isDisabled={!timeline}
-          onPress={() => seekToLeg(Math.max(0, legIndex - 1))}
+          onPress={() => onSelect(Math.max(0, stepIndex - 1))}
         />
         <IconButton
           variant="primary"
@@ -60,8 +68,8 @@ export function PlaybackPanel({playback, caption}: Props): ReactElement {
           label={translate('steps.next')}
           isRepeatable
           icon={SkipForward}
-          isDisabled={legIndex >= legCount - 1}
-          onPress={() => seekToLeg(legIndex + 1)}
+          isDisabled={!timeline || stepIndex >= stepCount - 1}
+          onPress={() => onSelect(stepIndex + 1)}
         />
         <View style={layoutStyles.fill} />
         <SpeedPicker
@@ -75,7 +83,7 @@ export function PlaybackPanel({playback, caption}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: {gap: 0},
+  panel: {gap: 0, paddingTop: 0, paddingBottom: spacing.sm},
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -1,25 +1,21 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useLayoutEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {
   cancelAnimation,
-  useAnimatedReaction,
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import {scheduleOnRN} from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
 import {animateTime} from 'components/arena/Carriage/animateTime';
-import {findIntervalIndex} from 'domain/geometry/polyline.worklet';
+import {usePartChange} from 'components/arena/Carriage/usePartChange';
 import type {PlaybackSpeed, Timeline} from 'domain/playback/types';
 import {useServices} from 'hooks/useServices';
-
-const NO_LEG_STARTS: number[] = [];
 
 export interface Playback {
   timeline: Timeline | undefined;
   /** Advances on the UI thread. */
   timeS: SharedValue<number>;
-  legIndex: number;
   isPlaying: boolean;
   speed: PlaybackSpeed;
   togglePlaying(): void;
@@ -27,32 +23,35 @@ export interface Playback {
   /** Playback holds while the user scrubs. */
   setIsScrubbing(isScrubbing: boolean): void;
   seekToTime(timeS: number): void;
-  seekToLeg(legIndex: number): void;
+  seekToPart(partIndex: number): void;
 }
 
-/** Plays `timeline` from its start. The caller re-renders once per leg, not per frame. */
+/** Plays `timeline` from the part at `partIndex`. The caller re-renders once per part, not per frame. */
 export function usePlayback(
   timeline: Timeline | undefined,
   initialSpeed: PlaybackSpeed,
+  partIndex: number,
+  onPartChange: (partIndex: number) => void,
 ): Playback {
   const {wakeLock} = useServices();
   const timeS = useSharedValue(0);
-  const [legIndex, setLegIndex] = useState(0);
   const [speed, setSpeed] = useState(initialSpeed);
   const [isPlaying, setIsPlaying] = useState(false);
   const [isScrubbing, setIsScrubbing] = useState(false);
   const durationS = timeline?.durationS ?? 0;
-  const legStartsS = timeline?.legStartsS ?? NO_LEG_STARTS;
   const isAdvancing = isPlaying && !isScrubbing;
 
-  useAnimatedReaction(
-    () => findIntervalIndex(legStartsS, timeS.get()),
-    (index, previousIndex) => {
-      if (index !== previousIndex) {
-        scheduleOnRN(setLegIndex, index);
-      }
-    },
+  const getPartStartS = useLatestCallback(
+    () => timeline?.pathStartsS[partIndex] ?? 0,
   );
+  useLayoutEffect(() => {
+    setIsPlaying(false);
+    if (timeline) {
+      timeS.set(getPartStartS());
+    }
+  }, [timeline, timeS, getPartStartS]);
+
+  usePartChange(timeline, timeS, onPartChange);
 
   useEffect(() => {
     if (isAdvancing) {
@@ -60,11 +59,6 @@ export function usePlayback(
       return () => cancelAnimation(timeS);
     }
   }, [isAdvancing, timeS, durationS, speed]);
-
-  useEffect(() => {
-    setIsPlaying(false);
-    timeS.set(0);
-  }, [timeline, timeS]);
 
   useEffect(() => {
     if (isPlaying) {
@@ -97,13 +91,12 @@ export function usePlayback(
   return {
     timeline,
     timeS,
-    legIndex,
     isPlaying,
     speed,
     togglePlaying,
     setSpeed,
     setIsScrubbing,
     seekToTime,
-    seekToLeg: index => seekToTime(timeline?.pathStartsS[index] ?? 0),
+    seekToPart: index => seekToTime(timeline?.pathStartsS[index] ?? 0),
   };
 }

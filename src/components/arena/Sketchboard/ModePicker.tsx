@@ -5,31 +5,26 @@ import type {ReactElement} from 'react';
 
 import {SegmentedControl} from 'components/controls/SegmentedControl';
 import {translate} from 'i18n';
-import {layoutStyles} from 'theme';
 
-import type {SketchboardMode} from './useSketchboard';
+import {SKETCHBOARD_MODES, type SketchboardMode} from './useSketchboard';
 
 const MODE_ICONS = {draw: Pencil, step: ListOrdered, animate: Play};
 
-interface Props {
-  modes: SketchboardMode[];
+const OPTIONS = SKETCHBOARD_MODES.map(mode => ({
+  value: mode,
+  label: translate(`sketchboard.mode.${mode}`),
+  icon: MODE_ICONS[mode],
+}));
+
+export function ModePicker(props: {
   value: SketchboardMode;
   onChange(mode: SketchboardMode): void;
-  isCompact: boolean;
-}
-
-export function ModePicker({modes, ...controlProps}: Props): ReactElement {
-  const options = modes.map(mode => ({
-    value: mode,
-    label: translate(`sketchboard.mode.${mode}`),
-    icon: MODE_ICONS[mode],
-  }));
+}): ReactElement {
   return (
     <SegmentedControl
-      {...controlProps}
+      {...props}
       label={translate('sketchboard.mode.title')}
-      options={options}
-      style={!controlProps.isCompact && layoutStyles.fill}
+      options={OPTIONS}
     />
   );
 }

@@ -2,34 +2,26 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Button} from 'components/controls/Button';
 import {IconButton} from 'components/controls/IconButton';
 import {Panel} from 'components/layout/Panel';
 import {Text} from 'components/layout/Text';
-import {StepSummary} from 'components/steps/StepSummary';
-import type {StepContent} from 'domain/dressageTest/types';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {translate} from 'i18n';
-import {formatStepLabel} from 'i18n/format';
-import {cardStyles, layoutStyles} from 'theme';
+import {formatStepWithNotes} from 'i18n/formatStep';
+import {layoutStyles, spacing} from 'theme';
 
-interface Props {
-  steps: StepContent[];
-  stepIndex: number;
-  onSelect(stepIndex: number): void;
-  onDrive(): void;
-}
+import {DrivenGait} from './DrivenGait';
+import {StepCaption} from './StepCaption';
+import {StepMenuButton} from './StepMenuButton';
+import type {SketchboardState} from './useSketchboard';
 
-export function StepPanel({
-  steps,
-  stepIndex,
-  onSelect,
-  onDrive,
-}: Props): ReactElement {
+export function StepPanel({board}: {board: SketchboardState}): ReactElement {
+  const {steps, stepIndex, drivenPart, selectStep} = board;
   const step = steps.at(stepIndex);
-  useAnnouncement(step && formatStepLabel(step, stepIndex + 1));
+  useAnnouncement(step && formatStepWithNotes(step, stepIndex + 1));
   if (!step) {
     return (
       <Panel>
@@ -41,21 +33,31 @@ export function StepPanel({
   }
   return (
     <>
-      <View style={[cardStyles.card, layoutStyles.row]}>
-        <StepSummary step={step} number={stepIndex + 1} maxTextLines={4} />
-        <IconButton
-          label={translate('steps.drive')}
-          icon={CirclePlay}
-          onPress={onDrive}
-        />
-      </View>
+      <Panel style={styles.card}>
+        <StepCaption step={step} number={stepIndex + 1}>
+          {drivenPart ? (
+            <DrivenGait gait={drivenPart.gait} />
+          ) : (
+            <StepMenuButton
+              steps={steps}
+              stepIndex={stepIndex}
+              onSelect={selectStep}
+            />
+          )}
+          <IconButton
+            label={translate('steps.drive')}
+            icon={CirclePlay}
+            onPress={board.driveStep}
+          />
+        </StepCaption>
+      </Panel>
       <View style={layoutStyles.buttonRow}>
         <Button
           label={translate('common.previous')}
           isRepeatable
           icon={ChevronLeft}
           isDisabled={stepIndex === 0}
-          onPress={() => onSelect(stepIndex - 1)}
+          onPress={() => selectStep(stepIndex - 1)}
           style={layoutStyles.fill}
         />
         <Button
@@ -64,10 +66,14 @@ export function StepPanel({
           isRepeatable
           trailingIcon={ChevronRight}
           isDisabled={stepIndex === steps.length - 1}
-          onPress={() => onSelect(stepIndex + 1)}
+          onPress={() => selectStep(stepIndex + 1)}
           style={layoutStyles.fill}
         />
       </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {paddingTop: 0, paddingRight: spacing.xs, paddingBottom: spacing.sm},
+});

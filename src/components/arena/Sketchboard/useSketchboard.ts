@@ -1,94 +1,128 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 
+import {
+  useDrawingEditor,
+  type DrawingEditor,
+} from 'components/arena/DrawingTools/useDrawingEditor';
 import {
   usePlayback,
   type Playback,
 } from 'components/arena/Playback/usePlayback';
 import type {ArenaSize} from 'domain/arena/arenaLayout';
-import {listStrokeParts} from 'domain/drawing/strokes';
-import type {Stroke} from 'domain/drawing/types';
-import type {StepContent} from 'domain/dressageTest/types';
-import type {Line, LineStyle} from 'domain/path/types';
-import {buildTimeline} from 'domain/playback/buildTimeline';
-import type {PlaybackSpeed} from 'domain/playback/types';
-import {getStepLine} from 'domain/steps/stepPath';
-import {defaultLineStyle} from 'theme';
+import type {Drawing} from 'domain/drawing/drawing';
+import {buildTimeline, hasPath} from 'domain/playback/buildTimeline';
+import type {PlaybackSpeed, Timeline} from 'domain/playback/types';
+import {listParts} from 'domain/steps/parts';
+import type {ResolvedPart} from 'domain/steps/resolveParts';
+import {resolveSteps, type ResolvedStep} from 'domain/steps/resolveSteps';
+import type {Step} from 'domain/steps/types';
 
-import {useStrokeHistory, type StrokeHistory} from './useStrokeHistory';
-
-export type SketchboardMode = 'draw' | 'step' | 'animate';
+export const SKETCHBOARD_MODES = ['draw', 'step', 'animate'] as const;
+export type SketchboardMode = (typeof SKETCHBOARD_MODES)[number];
 
 export interface SketchboardOptions {
-  steps: StepContent[];
-  strokes: Stroke[];
-  initialMode: SketchboardMode;
+  arenaSize: ArenaSize;
+  savedSteps: Step[];
+  drawing: Drawing;
   initialStepIndex?: number;
   initialSpeed: PlaybackSpeed;
-  onStrokesChange(strokes: Stroke[]): void;
+  onDrawingChange(drawing: Drawing): void;
 }
 
-interface SketchboardState {
+export interface SketchboardState {
   mode: SketchboardMode;
-  lineStyle: LineStyle;
-  history: StrokeHistory;
+  /** The saved steps, then those of the drawing. */
+  steps: ResolvedStep[];
+  /** The position that Step and Animate share, among the parts of all `steps`. */
+  partIndex: number;
   stepIndex: number;
+  /** Undefined while the carriage is not driving in Step. */
+  drivenPart: ResolvedPart | undefined;
   driveCount: number;
-  /** The steps' lines, then the parts of the strokes. */
-  lines: Line[];
+  editor: DrawingEditor;
   playback: Playback;
   setMode(mode: SketchboardMode): void;
-  setLineStyle(lineStyle: LineStyle): void;
   selectStep(stepIndex: number): void;
   driveStep(): void;
+  setDrivenPart(part: ResolvedPart | undefined): void;
 }
 
-export function useSketchboard(
-  {
-    steps,
-    strokes,
-    initialMode,
-    initialStepIndex = 0,
-    initialSpeed,
-    onStrokesChange,
-  }: SketchboardOptions,
-  arenaSize: ArenaSize,
-): SketchboardState {
-  const [view, setView] = useState({
-    mode: initialMode,
-    stepIndex: initialStepIndex,
-    driveCount: 0,
-  });
-  const [lineStyle, setLineStyle] = useState((): LineStyle => {
-    const {color, dash} = strokes.at(-1) ?? steps.at(-1) ?? defaultLineStyle;
-    return {color, dash};
-  });
-  const history = useStrokeHistory(strokes, arenaSize, onStrokesChange);
-  const legs = useMemo(
-    () => [
-      ...steps.map(step => ({...getStepLine(step), gait: step.gait})),
-      ...strokes.flatMap(stroke => listStrokeParts(stroke)),
-    ],
-    [steps, strokes],
+const NO_DRIVE: {count: number; part?: ResolvedPart} = {count: 0};
+
+function useAllSteps({
+  savedSteps,
+  drawing,
+  arenaSize,
+}: SketchboardOptions): ResolvedStep[] {
+  return resolveSteps([...savedSteps, ...drawing.steps], arenaSize);
+}
+
+function useTimeline(
+  steps: ResolvedStep[],
+  isAnimating: boolean,
+): Timeline | undefined {
+  const parts = listParts(steps);
+  return isAnimating && hasPath(parts) ? buildTimeline(parts) : undefined;
+}
+
+export function useSketchboard(options: SketchboardOptions): SketchboardState {
+  const {arenaSize, savedSteps, drawing, initialStepIndex = 0} = options;
+  // A finished test opens in Step, where a stray touch adds nothing to it.
+  const [mode, setMode] = useState<SketchboardMode>(
+    savedSteps.length > 0 && drawing.steps.length === 0 ? 'step' : 'draw',
   );
-  const isAnimating = view.mode === 'animate';
-  const timeline = useMemo(
-    () => (isAnimating ? buildTimeline(legs) : undefined),
-    [isAnimating, legs],
+  const [chosenPartIndex, setPartIndex] = useState(
+    () => listParts(savedSteps.slice(0, initialStepIndex)).length,
   );
-  const playback = usePlayback(timeline, initialSpeed);
+  const [drive, setDrive] = useState(NO_DRIVE);
+  const editor = useDrawingEditor(
+    drawing,
+    {arenaSize, previousSteps: savedSteps},
+    options.onDrawingChange,
+  );
+  const steps = useAllSteps(options);
+  const stepIndexByPart = steps.flatMap((step, index) =>
+    step.parts.map(() => index),
+  );
+  // Undo and Clear can remove the chosen part.
+  const partIndex =
+    chosenPartIndex < stepIndexByPart.length ? chosenPartIndex : 0;
+  const timeline = useTimeline(steps, mode === 'animate');
+  const playback = usePlayback(
+    timeline,
+    options.initialSpeed,
+    partIndex,
+    setPartIndex,
+  );
+
+  function changeMode(nextMode: SketchboardMode): void {
+    setMode(nextMode);
+    setDrive(NO_DRIVE);
+  }
+
+  function selectStep(stepIndex: number): void {
+    const firstPartIndex = stepIndexByPart.indexOf(stepIndex);
+    setPartIndex(firstPartIndex);
+    if (mode === 'animate') {
+      playback.seekToPart(firstPartIndex);
+    } else {
+      changeMode('step');
+    }
+  }
 
   return {
-    ...view,
-    lineStyle,
-    history,
-    lines: legs,
+    mode,
+    steps,
+    partIndex,
+    stepIndex: stepIndexByPart.at(partIndex) ?? 0,
+    drivenPart: timeline ? listParts(steps)[partIndex] : drive.part,
+    driveCount: drive.count,
+    editor,
     playback,
-    setMode: mode => setView({...view, mode, driveCount: 0}),
-    setLineStyle,
-    selectStep: stepIndex =>
-      isAnimating
-        ? playback.seekToLeg(stepIndex)
-        : setView({mode: 'step', stepIndex, driveCount: 0}),
-    driveStep: () => setView({...view, driveCount: view.driveCount + 1}),
+    setMode: changeMode,
+    selectStep,
+    driveStep: () => setDrive({...drive, count: drive.count + 1}),
+    setDrivenPart: part =>
+      setDrive(current => (current.count > 0 ? {...current, part} : current)),
   };
 }

@@ -1,0 +1,62 @@
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSharedValue} from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
+
+import {Carriage} from 'components/arena/Carriage';
+import {animateTime} from 'components/arena/Carriage/animateTime';
+import {usePartChange} from 'components/arena/Carriage/usePartChange';
+import {buildTimeline} from 'domain/playback/buildTimeline';
+import type {ResolvedPart} from 'domain/steps/resolveParts';
+import {layoutStyles, opacities} from 'theme';
+
+/** A multiple of Animate's 1× speed, so that a 100 m step takes under 7 s. */
+const STEP_DRIVE_SPEED = 5;
+
+export interface DriveProps {
+  /** The carriage waits at the start of the step while this is 0, and drives it again on each change. */
+  driveCount: number;
+  /** Receives each part as the carriage starts to drive it, and undefined when it arrives. */
+  onPartChange?(part: ResolvedPart | undefined): void;
+}
+
+/** It waits behind the start of `parts`, and is translucent at their end, so that it never hides them. */
+export function StepCarriage({
+  parts,
+  driveCount,
+  onPartChange,
+}: DriveProps & {parts: ResolvedPart[]}): ReactElement {
+  const timeS = useSharedValue(0);
+  const [hasArrived, setHasArrived] = useState(false);
+  const timeline = useMemo(() => buildTimeline(parts), [parts]);
+
+  const isDriving = driveCount > 0 && !hasArrived;
+  const handleArrival = useLatestCallback(() => {
+    setHasArrived(true);
+    onPartChange?.(undefined);
+  });
+
+  useEffect(() => {
+    timeS.set(0);
+    setHasArrived(false);
+    if (driveCount > 0) {
+      animateTime(timeS, timeline.durationS, STEP_DRIVE_SPEED, handleArrival);
+    }
+  }, [timeS, timeline, driveCount, handleArrival]);
+
+  usePartChange(isDriving ? timeline : undefined, timeS, partIndex =>
+    onPartChange?.(parts[partIndex]),
+  );
+
+  return (
+    <View
+      testID="step-carriage"
+      style={[layoutStyles.overlay, hasArrived && styles.arrived]}>
+      <Carriage timeline={timeline} timeS={timeS} startsBehindLine />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  arrived: {opacity: opacities.arrivedCarriage},
+});
