@@ -1,7 +1,7 @@
 import {screen, within} from '@testing-library/react-native';
 import {processColor} from 'react-native';
 
-import {strokeColors} from 'theme';
+import {STROKE_COLORS} from 'domain/steps/pens';
 
 import {getCarriagePoint, getRenderedLines} from '../support/arenaQueries';
 import {buildSamples} from '../support/builders';
@@ -32,8 +32,10 @@ describe('check 5: playing a red dashed path', () => {
   beforeEach(async () => {
     await renderApp();
     await pressControl('Quick sketch');
+    await pressControl('Pen');
     await pressControl('Red', 'radio');
     await pressControl('Dashed', 'radio');
+    await pressControl('Done');
     await drawStroke(buildSamples(['AX', 'XB']));
     await pressControl('Animate', 'radio');
     await pressControl('Play');
@@ -51,7 +53,7 @@ describe('check 5: playing a red dashed path', () => {
     expect(getRenderedLines('background')).toMatchObject([
       {
         d: expect.stringMatching(/^M20 0L.*L40 50$/),
-        stroke: {payload: processColor(strokeColors.red)},
+        stroke: {payload: processColor(STROKE_COLORS.red)},
         strokeDasharray: [expect.anything(), expect.anything()],
       },
     ]);

@@ -5,11 +5,17 @@ import {toArenaPoint} from 'domain/arena/viewport.worklet';
 
 import {getViewport} from './canvasTouches';
 
-/** Returns the native props of each stroked path in the `LineLayer` of `variant`. */
+/** Returns the native props of each line in the layer `variant`, without arrowheads and stop marks. */
 export function getRenderedLines(variant) {
   const layer = screen.queryByTestId(`lines-${variant}`);
-  const paths = layer ? within(layer).UNSAFE_getAllByType('RNSVGPath') : [];
-  return paths.map(path => path.props).filter(props => props.stroke);
+  const paths = layer ? within(layer).UNSAFE_queryAllByType('RNSVGPath') : [];
+  return paths
+    .map(path => path.props)
+    .filter(props => props.stroke && !props.testID);
+}
+
+export function queryPathEnd(letter) {
+  return screen.queryByLabelText(`The path ends at ${letter}`);
 }
 
 /** Returns where the horse is shown, to the nearest metre. */

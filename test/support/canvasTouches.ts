@@ -38,6 +38,29 @@ export function sendTouchEvent(
   });
 }
 
+/** Sends a touch event, then advances the clock by `delayMs`. */
+export async function sendTouches(
+  callbackName,
+  allTouches,
+  changedTouches,
+  delayMs = 20,
+) {
+  await act(async () =>
+    sendTouchEvent(callbackName, allTouches, changedTouches),
+  );
+  await advanceTime(delayMs);
+}
+
+/** Spreads two fingers to `scale` times their distance, around the arena point `center`. */
+export async function pinchAt(center, scale) {
+  const getFingers = offsetM => [
+    ...toTouches([{...center, y: center.y - offsetM}], 0),
+    ...toTouches([{...center, y: center.y + offsetM}], 1),
+  ];
+  await sendTouches('onTouchesDown', getFingers(4));
+  await sendTouches('onTouchesUp', getFingers(4 * scale));
+}
+
 /** Puts a finger down and moves it through `samples` at their times. */
 export async function startStroke(samples) {
   const touches = toTouches(samples);
@@ -55,6 +78,5 @@ export async function startStroke(samples) {
 export async function drawStroke(samples) {
   await startStroke(samples);
   const lastTouches = toTouches(samples.slice(-1));
-  await act(async () => sendTouchEvent('onTouchesUp', lastTouches));
-  await advanceTime(20);
+  await sendTouches('onTouchesUp', lastTouches);
 }

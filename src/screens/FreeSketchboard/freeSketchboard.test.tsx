@@ -34,6 +34,20 @@ it('undoes a clear after the arena size changes', async () => {
   expect(screen.getByLabelText('The path ends at G')).toBeOnTheScreen();
 });
 
+it('disables Redo after the arena size changes', async () => {
+  await pressControl('Undo');
+
+  await pressControl('Small', 'radio');
+
+  expect(screen.getByRole('button', {name: 'Redo'})).toBeDisabled();
+});
+
+it('shows the steps of the sketch in Step', async () => {
+  await pressControl('Step', 'radio');
+
+  expect(screen.getByLabelText('The step starts at X')).toBeOnTheScreen();
+});
+
 it('keeps the sketch through a change of mode', async () => {
   await pressControl('Animate', 'radio');
   await pressControl('Draw', 'radio');
@@ -78,6 +92,6 @@ it('saves the sketch as a named test with steps', async () => {
 
   expect(await readStoredTest(services)).toMatchObject({
     name: 'Centre line',
-    steps: [{markers: ['X', 'G']}],
+    steps: [{parts: [{markers: ['X', 'G']}]}],
   });
 });

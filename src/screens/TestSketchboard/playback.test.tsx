@@ -1,69 +1,36 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
-import {
-  getCarriagePoint,
-  getRenderedLines,
-} from '../../../test/support/arenaQueries';
+import {getCarriagePoint} from '../../../test/support/arenaQueries';
 import {buildDressageTest, buildSamples} from '../../../test/support/builders';
 import {drawStroke} from '../../../test/support/canvasTouches';
 import {
   advanceTime,
   pressControl,
+  pressInDoubleTap,
   renderTestScreen,
 } from '../../../test/support/renderApp';
 
 const test = buildDressageTest({steps: ['AX', 'XC', 'CM']});
 const FRAME_MS = 20;
 
-async function openMode(modeName, openedTest = test) {
+async function openAnimate(openedTest = test) {
   const services = await renderTestScreen(openedTest, 'Sketchboard');
-  await pressControl(modeName, 'radio');
+  await pressControl('Animate', 'radio');
   await advanceTime(FRAME_MS);
   return services;
 }
 
-describe('Step', () => {
-  it('highlights the next step and fades the earlier one', async () => {
-    await openMode('Step');
-
-    await pressControl('Next');
-
-    expect([
-      getRenderedLines('history'),
-      getRenderedLines('current'),
-    ]).toMatchObject([[{d: 'M20 0L20 50'}], [{d: 'M20 50L20 100'}]]);
-  });
-
-  it('shows the carriage at the start of the step', async () => {
-    await openMode('Step');
-
-    await pressControl('Next');
-    await advanceTime(1000);
-
-    expect(getCarriagePoint()).toEqual({x: 20, y: 50});
-  });
-
-  it('drives the step on request', async () => {
-    await openMode('Step');
-
-    await pressControl('Drive this step');
-    await advanceTime(4000);
-
-    expect(getCarriagePoint()).toEqual({x: 20, y: 50});
-  });
-});
-
 describe('Animate', () => {
   it('disables Play for an empty path', async () => {
-    await openMode('Animate', buildDressageTest({steps: []}));
+    await openAnimate(buildDressageTest({steps: []}));
 
     expect(screen.getByRole('button', {name: 'Play'})).toBeDisabled();
     expect(screen.getByText('Draw or add a path first')).toBeOnTheScreen();
   });
 
   it('captions the step that it skips to', async () => {
-    await openMode('Animate');
+    await openAnimate();
 
     await pressControl('Next step');
     await advanceTime(FRAME_MS);
@@ -72,7 +39,7 @@ describe('Animate', () => {
   });
 
   it('moves the carriage to the scrubbed position', async () => {
-    await openMode('Animate', buildDressageTest({steps: ['AC']}));
+    await openAnimate(buildDressageTest({steps: ['AC']}));
 
     fireEvent(
       screen.getByLabelText('Position in the test'),
@@ -84,8 +51,9 @@ describe('Animate', () => {
     expect(getCarriagePoint()).toEqual({x: 20, y: 30});
   });
 
-  it('drives unsplit strokes after the saved steps', async () => {
+  it('drives the drawing after the saved steps', async () => {
     await renderTestScreen(buildDressageTest({steps: ['AD']}), 'Sketchboard');
+    await pressControl('Draw', 'radio');
     await drawStroke(buildSamples(['DF']));
     await pressControl('Animate', 'radio');
 
@@ -95,8 +63,72 @@ describe('Animate', () => {
     expect(getCarriagePoint()).toEqual({x: 25, y: 10});
   });
 
+  it.each([
+    ['Walk', 2000],
+    ['Halt', 5000],
+    ['Working trot', 8000],
+  ])(
+    'captions %s at %d ms into an unfinished drawing',
+    async (gaitName, timeMs) => {
+      await renderTestScreen(buildDressageTest({steps: []}), 'Sketchboard');
+      await pressControl('Walk', 'radio');
+      await drawStroke(buildSamples(['AD']));
+      await pressControl('Halt', 'switch');
+      await pressControl('Working trot', 'radio');
+      await drawStroke(buildSamples(['DX']));
+      await pressControl('Animate', 'radio');
+
+      await pressControl('Play');
+      await advanceTime(timeMs);
+
+      expect(screen.getByLabelText(`Now: ${gaitName}`)).toBeOnTheScreen();
+    },
+  );
+
+  it('pauses on a tap straight after Play', async () => {
+    await openAnimate();
+
+    await pressInDoubleTap('Play', 'Pause');
+
+    expect(screen.getByRole('button', {name: 'Play'})).toBeOnTheScreen();
+  });
+
+  it('starts at the step that Step showed', async () => {
+    await renderTestScreen(test, 'Sketchboard');
+    await pressControl('Next');
+
+    await pressControl('Animate', 'radio');
+    await advanceTime(FRAME_MS);
+
+    expect(getCarriagePoint()).toEqual({x: 20, y: 50});
+  });
+
+  it('passes its position to Step', async () => {
+    await openAnimate();
+    await pressControl('Play');
+    await advanceTime(20000);
+
+    await pressControl('Step', 'radio');
+
+    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+  });
+
+  it('starts at step 1 when Undo has removed its position', async () => {
+    await renderTestScreen(buildDressageTest({steps: []}), 'Sketchboard');
+    await drawStroke(buildSamples(['AX', 'XB']));
+    await pressControl('Animate', 'radio');
+    await pressControl('Next step');
+    await pressControl('Draw', 'radio');
+    await pressControl('Undo');
+
+    await pressControl('Animate', 'radio');
+    await advanceTime(FRAME_MS);
+
+    expect(getCarriagePoint()).toEqual({x: 20, y: 0});
+  });
+
   it('starts again when played after its end', async () => {
-    await openMode('Animate', buildDressageTest({steps: ['AD']}));
+    await openAnimate(buildDressageTest({steps: ['AD']}));
     await pressControl('Play');
     await advanceTime(4000);
 
@@ -110,7 +142,7 @@ describe('Animate', () => {
     let services;
 
     beforeEach(async () => {
-      services = await openMode('Animate');
+      services = await openAnimate();
       await pressControl('Play');
       await advanceTime(2000);
     });

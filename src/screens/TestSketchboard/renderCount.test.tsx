@@ -29,6 +29,7 @@ beforeEach(() =>
 
 describe('while drawing 200 samples', () => {
   beforeEach(async () => {
+    await pressControl('Draw', 'radio');
     ArenaSvg.mockClear();
     await startStroke(samples);
   });
@@ -41,7 +42,7 @@ describe('while drawing 200 samples', () => {
   });
 
   it('renders the stroke once for each full batch of 50 samples after the first', () => {
-    expect(countRenders('lines-drawing')).toBe(3);
+    expect(countRenders('lines-trail')).toBe(3);
   });
 });
 
