@@ -102,7 +102,11 @@ export function RootNavigator(): ReactElement {
           component={TestSketchboardScreen}
           options={DRAWING_OPTIONS}
         />
-        <Stack.Screen name="Split" component={SplitScreen} />
+        <Stack.Screen
+          name="Split"
+          component={SplitScreen}
+          options={DRAWING_OPTIONS}
+        />
         <Stack.Screen name="TestEditor" component={TestEditorScreen} />
         <Stack.Screen
           name="StepEditor"

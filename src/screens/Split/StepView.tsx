@@ -45,7 +45,7 @@ export function StepView(props: MainViewProps): ReactElement {
       onLayout={handleLayout}
       style={layoutStyles.fillColumn}>
       {hasFullHeight && <GroupingBar viewModel={viewModel} />}
-      <View style={styles.arenaRow}>
+      <View style={layoutStyles.fillRow}>
         <SplitArena viewModel={viewModel}>
           {hasFullHeight ? (
             <StepNumbers

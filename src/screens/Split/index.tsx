@@ -2,6 +2,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {useState, type ReactElement} from 'react';
 
+import {DrawStepView} from 'components/arena/DrawStepView';
 import {Button} from 'components/controls/Button';
 import {IconButton} from 'components/controls/IconButton';
 import {EmptyState} from 'components/layout/EmptyState';
@@ -29,6 +30,24 @@ export function SplitScreen(props: ScreenProps<'Split'>): ReactElement {
   // `DrawStepView` handles Back itself, to ask before it discards strokes.
   const isDrawing = subviewName === 'redraw' || subviewName === 'drawAfter';
   useBackOverride(subviewName !== undefined && !isDrawing, closeSubview);
+
+  if (isDrawing) {
+    const {stepContext, drawing, redrawStep, insertStep} = viewModel;
+    const isRedraw = subviewName === 'redraw';
+    const applyParts = isRedraw ? redrawStep : insertStep;
+    const previousSteps = isRedraw
+      ? stepContext.previousSteps
+      : [...stepContext.previousSteps, drawing.steps[stepIndex]];
+    return (
+      <DrawStepView
+        title={translate(`split.${subviewName}`)}
+        context={{...stepContext, previousSteps}}
+        oldStep={isRedraw ? steps[stepIndex] : undefined}
+        onDone={parts => applyParts(parts) && closeSubview()}
+        onClose={closeSubview}
+      />
+    );
+  }
 
   const stepList = (
     <StepList

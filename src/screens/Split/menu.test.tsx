@@ -206,6 +206,17 @@ describe('Remove step', () => {
   });
 });
 
+it('removes a step from a drawing that stays over the part limit', async () => {
+  await openSplit({
+    ...EMPTY_DRAWING,
+    steps: buildSteps(Array(14).fill(Array(20).fill(CIRCLE))),
+  });
+
+  await chooseCorrection('Remove step');
+
+  expect(screen.getByText('13 steps found')).toBeOnTheScreen();
+});
+
 describe.each([
   ['Correct markers', () => correctMarkers('MRB'), ['MRB', 'BF']],
   ['Redraw', () => drawStep('Redraw', 'XB'), ['XB', 'BF']],

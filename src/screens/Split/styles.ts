@@ -3,7 +3,6 @@ import {StyleSheet} from 'react-native';
 import {colors, radius, sizes, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
-  arenaRow: {flex: 1, flexDirection: 'row'},
   numberPin: {pointerEvents: 'box-none'},
   number: {
     borderRadius: radius.round,

@@ -12,7 +12,7 @@ import {toggleStop} from 'domain/editing/stops';
 import type {LineStyle} from 'domain/path/types';
 import {findFirstStepProblem} from 'domain/steps/findStepProblems';
 import type {Section} from 'domain/steps/listSections';
-import {createStep} from 'domain/steps/parts';
+import {countDrawnPoints, createStep, listParts} from 'domain/steps/parts';
 import type {
   Step,
   StepContext,
@@ -39,13 +39,24 @@ export interface Corrections {
   removeStep(): void;
 }
 
-/** Ignores text, whose field shows its own error. */
-function findLimitMessage(steps: Step[]): string | undefined {
-  const drawingProblem = findDrawingProblem(steps);
+/**
+ * Names the limit that the change from `oldSteps` to `newSteps` exceeds. A drawing from format 1 can
+ * start beyond a limit, so only growth counts. Text is ignored, since its field shows its own error.
+ */
+function findLimitMessage(
+  oldSteps: Step[],
+  newSteps: Step[],
+): string | undefined {
+  const [oldParts, newParts] = [listParts(oldSteps), listParts(newSteps)];
+  const hasGrown =
+    newParts.length > oldParts.length ||
+    countDrawnPoints(newParts) > countDrawnPoints(oldParts);
+  const drawingProblem = hasGrown && findDrawingProblem(newSteps);
   if (drawingProblem) {
     return formatDrawingProblem(drawingProblem);
   }
-  const stepProblem = steps
+  const stepProblem = newSteps
+    .filter(step => !oldSteps.includes(step))
     .map(({parts}) => findFirstStepProblem({parts}))
     .find(Boolean);
   return stepProblem && formatStepProblem(stepProblem);
@@ -62,7 +73,7 @@ export function useCorrections(
 
   /** `newStepIndex` selects a whole step. Without it the selection stays. */
   function setSteps(newSteps: Step[], newStepIndex?: number): boolean {
-    const message = findLimitMessage(newSteps);
+    const message = findLimitMessage(steps, newSteps);
     if (message) {
       showToast(message);
       return false;
