@@ -1,6 +1,6 @@
 import {parseEmail} from '../src/domain/sharing/email';
 import {
-  findClientErrorKind,
+  findErrorKind,
   MAX_LIVE_SHARES,
   REQUEST_TIMEOUT_MS,
 } from '../src/domain/sharing/protocol';
@@ -24,6 +24,8 @@ import {
   type ShareApi,
   type ShareSummary,
 } from '../src/services/shareApi/types';
+
+const RETRY_AFTER_SECONDS = 15 * 60;
 
 /** A number is an HTTP status. `timeout` rejects after `REQUEST_TIMEOUT_MS`, the others at once. */
 type Failure = 'timeout' | 'offline' | number;
@@ -168,8 +170,22 @@ export class FakeShareApi implements ShareApi {
     const parsedSnapshot = requireValid(
       snapshotSchema.safeParse(snapshot).data,
     );
-    if (this.getOwnedShares(ownerId).length >= MAX_LIVE_SHARES) {
+    const {id, updatedAt} = parsedSnapshot.test;
+    const ownedShares = this.getOwnedShares(ownerId);
+    const earlierShares = ownedShares.filter(
+      ({summary}) => summary.testId === id,
+    );
+    if (ownedShares.length - earlierShares.length >= MAX_LIVE_SHARES) {
       throw new ShareApiError('shareLimitReached');
+    }
+    const currentShare = earlierShares.find(
+      ({summary}) => summary.testUpdatedAt === updatedAt,
+    );
+    this.liveShares = this.liveShares.filter(
+      share => share === currentShare || !earlierShares.includes(share),
+    );
+    if (currentShare) {
+      return {code: currentShare.summary.code};
     }
     return {code: this.insertShare({snapshot: parsedSnapshot, ownerId})};
   }
@@ -209,7 +225,11 @@ export class FakeShareApi implements ShareApi {
       return;
     }
     if (typeof failure === 'number') {
-      throw new ShareApiError(findClientErrorKind(failure) ?? 'offline');
+      throw new ShareApiError(
+        findErrorKind(failure) ?? 'offline',
+        `status ${failure}`,
+        RETRY_AFTER_SECONDS,
+      );
     }
     if (failure === 'timeout') {
       await new Promise<void>(resolve =>

@@ -8,16 +8,39 @@ import {ShareApiError, type ShareApiErrorKind} from 'services/shareApi/types';
 /** `unexpected` is a failure on the device, such as a keychain error. */
 type RequestErrorKind = ShareApiErrorKind | 'unexpected';
 
-type Task = () => Promise<void>;
+/** `signal` is aborted when the task is cancelled. */
+type Task = (signal: AbortSignal) => Promise<unknown>;
 
-export interface RequestState {
+interface RequestFailure {
+  errorKind: RequestErrorKind;
+  errorMessage: string;
+}
+
+export interface RequestState extends Partial<RequestFailure> {
   isPending: boolean;
-  errorKind?: RequestErrorKind;
-  errorMessage?: string;
   /** Ignored while a task is pending. */
   runTask(task: Task): void;
   retryTask(): void;
+  /** Ignores the outcome of the pending task, so that another can run. */
+  cancelTask(): void;
   clearError(): void;
+}
+
+function describeFailure(error: unknown): RequestFailure {
+  if (!(error instanceof ShareApiError)) {
+    return {
+      errorKind: 'unexpected',
+      errorMessage: translate('sharing.error.unexpected'),
+    };
+  }
+  const {kind, retryAfterSeconds} = error;
+  const errorMessage =
+    kind === 'rateLimited'
+      ? translate('sharing.error.rateLimited', {
+          count: Math.max(1, Math.ceil(retryAfterSeconds / 60)),
+        })
+      : translate(`sharing.error.${kind}`, {limit: MAX_LIVE_SHARES});
+  return {errorKind: kind, errorMessage};
 }
 
 /** Runs one asynchronous task at a time, and holds its progress and its error. */
@@ -25,28 +48,36 @@ export function useRequest(
   onError?: (errorKind: RequestErrorKind) => void,
 ): RequestState {
   const [isPending, setIsPending] = useState(false);
-  const [errorKind, setErrorKind] = useState<RequestErrorKind>();
+  const [failure, setFailure] = useState<RequestFailure>();
   // A second call can arrive before `isPending` has rendered.
-  const isRunning = useRef(false);
+  const pendingController = useRef<AbortController>(undefined);
   const lastTask = useRef<Task>(undefined);
 
+  function endTask(): void {
+    pendingController.current = undefined;
+    setIsPending(false);
+  }
+
   const runTask = useLatestCallback(async (task: Task) => {
-    if (isRunning.current) {
+    if (pendingController.current) {
       return;
     }
-    isRunning.current = true;
+    pendingController.current = new AbortController();
+    const {signal} = pendingController.current;
     lastTask.current = task;
     setIsPending(true);
-    setErrorKind(undefined);
-    try {
-      await task();
-    } catch (error) {
-      const kind = error instanceof ShareApiError ? error.kind : 'unexpected';
-      setErrorKind(kind);
-      onError?.(kind);
-    } finally {
-      isRunning.current = false;
-      setIsPending(false);
+    setFailure(undefined);
+    const taskFailure = await task(signal).then(
+      () => undefined,
+      describeFailure,
+    );
+    if (signal.aborted) {
+      return;
+    }
+    endTask();
+    if (taskFailure) {
+      setFailure(taskFailure);
+      onError?.(taskFailure.errorKind);
     }
   });
 
@@ -57,13 +88,14 @@ export function useRequest(
   });
 
   return {
+    ...failure,
     isPending,
-    errorKind,
-    errorMessage:
-      errorKind &&
-      translate(`sharing.error.${errorKind}`, {limit: MAX_LIVE_SHARES}),
     runTask,
     retryTask,
-    clearError: () => setErrorKind(undefined),
+    cancelTask: () => {
+      pendingController.current?.abort();
+      endTask();
+    },
+    clearError: () => setFailure(undefined),
   };
 }

@@ -1,7 +1,6 @@
 import {
   DarkTheme,
   NavigationContainer,
-  type LinkingOptions,
   type RouteProp,
 } from '@react-navigation/native';
 import {
@@ -9,7 +8,6 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import {Linking} from 'react-native';
 
 import {translate} from 'i18n';
 import {EditDetailsScreen} from 'screens/EditDetails';
@@ -30,6 +28,7 @@ import {TestSketchboardScreen} from 'screens/TestSketchboard';
 import {WrittenViewScreen} from 'screens/WrittenView';
 import {colors} from 'theme';
 
+import {LINKING, navigationRef} from './linking';
 import {TestLoader} from './TestLoader';
 import type {RootStackParamList} from './types';
 
@@ -38,16 +37,6 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const THEME = {
   ...DarkTheme,
   colors: {...DarkTheme.colors, background: colors.background},
-};
-
-const LINKING: LinkingOptions<RootStackParamList> = {
-  prefixes: ['wheeltrack://'],
-  // The default gives up after 150 ms, which a cold start can exceed.
-  getInitialURL: () => Linking.getInitialURL(),
-  config: {
-    initialRouteName: 'TestList',
-    screens: {TestList: '', Import: 'import/:code?'},
-  },
 };
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = {
@@ -80,7 +69,7 @@ function renderScreenLayout({
 
 export function RootNavigator(): ReactElement {
   return (
-    <NavigationContainer theme={THEME} linking={LINKING}>
+    <NavigationContainer ref={navigationRef} theme={THEME} linking={LINKING}>
       <Stack.Navigator
         screenOptions={SCREEN_OPTIONS}
         screenLayout={renderScreenLayout}>

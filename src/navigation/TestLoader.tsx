@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 
 import {Button} from 'components/controls/Button';
 import {EmptyState} from 'components/layout/EmptyState';
@@ -26,10 +26,10 @@ export function TestLoader({
   );
   const [problem, setProblem] = useState<OpenProblem>();
 
-  const loadTest = useCallback(() => {
+  function loadTest(): void {
     dispatch(openTest(testId)).then(setProblem);
-  }, [dispatch, testId]);
-  useEffect(loadTest, [loadTest]);
+  }
+  useEffect(loadTest, [dispatch, testId]);
 
   if (isOpen) {
     return children;

@@ -1,13 +1,13 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import type {Account} from 'repositories/accountRepository';
+import type {Account, SentCode} from 'repositories/accountRepository';
+import type {ShareSummary} from 'services/shareApi/types';
 
-interface AccountState {
+/** The fields of `Account` are undefined while signed out. */
+interface AccountState extends Partial<Account> {
   isLoaded: boolean;
-  /** Undefined while signed out. */
-  email?: string;
-  /** The last sign-in code that was sent, so that Sign-in can reopen without replacing it. */
-  sentCode?: {email: string; expiresAtMs: number};
+  /** Lets Sign-in reopen at the code form without replacing the code. */
+  sentCode?: SentCode;
 }
 
 const initialState: AccountState = {isLoaded: false};
@@ -16,19 +16,25 @@ export const accountSlice = createSlice({
   name: 'account',
   initialState,
   reducers: {
-    signInCodeSent(state, {payload}: PayloadAction<AccountState['sentCode']>) {
+    signInCodeSent(state, {payload}: PayloadAction<SentCode>) {
       state.sentCode = payload;
     },
     signedIn: (_state, {payload}: PayloadAction<Account>) => ({
       isLoaded: true,
-      email: payload.email,
+      ...payload,
     }),
     signedOut: ({sentCode}) => ({isLoaded: true, sentCode}),
+    sharesChanged(state, {payload}: PayloadAction<ShareSummary[]>) {
+      state.shares = payload;
+    },
   },
   selectors: {
     selectIsSignedIn: state => state.email !== undefined,
+    selectTestShare: (state, testId: string) =>
+      state.shares?.find(share => share.testId === testId),
   },
 });
 
-export const {signInCodeSent, signedIn, signedOut} = accountSlice.actions;
-export const {selectIsSignedIn} = accountSlice.selectors;
+export const {signInCodeSent, signedIn, signedOut, sharesChanged} =
+  accountSlice.actions;
+export const {selectIsSignedIn, selectTestShare} = accountSlice.selectors;

@@ -1,5 +1,5 @@
 import {createSignedInServices, TEST_LOGIN} from '../../test/support/sharing';
-import {loadAccount, signOut} from './accountThunks';
+import {loadAccount, sendWithToken, signIn, signOut} from './accountThunks';
 import {createStore} from './createStore';
 import {listShares} from './shareThunks';
 
@@ -35,6 +35,23 @@ it('loads the account before a request that comes first', async () => {
   await expect(createStore(services).dispatch(listShares())).resolves.toEqual(
     [],
   );
+});
+
+it('keeps a new session when an earlier request gets 401', async () => {
+  const store = await loadStore();
+  const {email, signInCode} = TEST_LOGIN;
+  services.shareApi.expireSessions();
+  await services.shareApi.requestSignInCode(email);
+
+  const earlierRequest = store.dispatch(
+    sendWithToken(async (shareApi, token) => {
+      await store.dispatch(signIn(email, signInCode));
+      return shareApi.listShares(token);
+    }),
+  );
+
+  await expect(earlierRequest).rejects.toMatchObject({kind: 'unauthorized'});
+  expect(store.getState().account.email).toBe(email);
 });
 
 describe('loadAccount', () => {

@@ -1,12 +1,21 @@
+import {SIGN_IN_CODE_LIFETIME_MINUTES} from 'domain/sharing/signInCode';
 import {
   readAccount,
+  readSentCode,
   removeAccount,
+  removeSentCode,
   writeAccount,
+  writeSentCode,
 } from 'repositories/accountRepository';
 import {ShareApiError, type ShareApi} from 'services/shareApi/types';
 import type {TokenStore} from 'services/types';
 
-import {selectIsSignedIn, signedIn, signedOut} from './accountSlice';
+import {
+  selectIsSignedIn,
+  signedIn,
+  signedOut,
+  signInCodeSent,
+} from './accountSlice';
 import type {AppThunk} from './types';
 
 /** A token that the keychain cannot decrypt counts as missing, so that a new sign-in replaces it. */
@@ -18,7 +27,13 @@ function findToken(tokenStore: TokenStore): Promise<string | undefined> {
 export function loadAccount(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {recordStore, services: {tokenStore}}) => {
     try {
-      const account = await readAccount(recordStore);
+      const [account, sentCode] = await Promise.all([
+        readAccount(recordStore),
+        readSentCode(recordStore),
+      ]);
+      if (sentCode) {
+        dispatch(signInCodeSent(sentCode));
+      }
       if (!account) {
         // iOS keeps the keychain across a reinstall.
         await tokenStore.deleteToken();
@@ -31,6 +46,15 @@ export function loadAccount(): AppThunk<Promise<void>> {
   };
 }
 
+export function requestSignInCode(email: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {recordStore, services}) => {
+    await services.shareApi.requestSignInCode(email);
+    const expiresAtMs = Date.now() + SIGN_IN_CODE_LIFETIME_MINUTES * 60000;
+    dispatch(signInCodeSent({email, expiresAtMs}));
+    await writeSentCode(recordStore, {email, expiresAtMs});
+  };
+}
+
 export function signIn(email: string, code: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {recordStore, services}) => {
     const session = await services.shareApi.verifySignInCode(email, code);
@@ -38,6 +62,7 @@ export function signIn(email: string, code: string): AppThunk<Promise<void>> {
     await services.tokenStore.writeToken(session.token);
     await writeAccount(recordStore, account);
     dispatch(signedIn(account));
+    await removeSentCode(recordStore);
   };
 }
 
@@ -74,15 +99,18 @@ export function sendWithToken<Result>(
     if (!getState().account.isLoaded) {
       await dispatch(loadAccount());
     }
+    const token = await findToken(tokenStore);
     try {
-      const token = await findToken(tokenStore);
       if (!token || !selectIsSignedIn(getState())) {
         await shareApi.checkHealth();
         throw new ShareApiError('unauthorized', 'no account is signed in');
       }
       return await sendRequest(shareApi, token);
     } catch (error) {
-      if (error instanceof ShareApiError && error.kind === 'unauthorized') {
+      const isUnauthorized =
+        error instanceof ShareApiError && error.kind === 'unauthorized';
+      // A sign-in that completed during the request has stored another token.
+      if (isUnauthorized && token === (await findToken(tokenStore))) {
         await dispatch(clearSession());
       }
       throw error;

@@ -15,6 +15,7 @@ it.each([
   [404, 'notFound'],
   [409, 'conflict'],
   [429, 'rateLimited'],
+  [500, 'internal'],
   [503, 'offline'],
 ])('reports the failure %s as %s', async (failure, kind) => {
   api.setFailure(failure);

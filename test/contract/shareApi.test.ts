@@ -24,6 +24,10 @@ function generateEmail() {
   return `${randomUUID()}@example.com`;
 }
 
+function buildUniqueSnapshot() {
+  return buildSnapshot({stepCount: 0, test: {id: randomUUID()}});
+}
+
 function expectErrorKind(call, kind) {
   return expect(call).rejects.toMatchObject({name: 'ShareApiError', kind});
 }
@@ -211,8 +215,8 @@ describe.each([
 
   it('lists live shares newest first', async () => {
     const {token, code: oldestCode} = await publishAsNewUser();
-    const revoked = await api.publishShare(token, buildSnapshot());
-    const newest = await api.publishShare(token, buildSnapshot());
+    const revoked = await api.publishShare(token, buildUniqueSnapshot());
+    const newest = await api.publishShare(token, buildUniqueSnapshot());
     await api.revokeShare(token, revoked.code);
 
     const shares = await api.listShares(token);
@@ -220,14 +224,38 @@ describe.each([
     expect(shares.map(share => share.code)).toEqual([newest.code, oldestCode]);
   });
 
-  it('rejects the 201st live share as shareLimitReached', async () => {
-    const {token} = await signIn();
-    const publishShare = () => api.publishShare(token, buildSnapshot());
-    for (let shareCount = 0; shareCount < 200; shareCount++) {
-      await publishShare();
-    }
+  it('returns the same code for a repeated version', async () => {
+    const {token, code} = await publishAsNewUser();
 
-    await expectErrorKind(publishShare(), 'shareLimitReached');
+    expect(await api.publishShare(token, buildSnapshot())).toEqual({code});
+  });
+
+  describe('with 200 live shares', () => {
+    let token;
+    let earlierCode;
+
+    beforeAll(async () => {
+      ({token, code: earlierCode} = await publishAsNewUser());
+      for (let shareCount = 1; shareCount < 200; shareCount++) {
+        await api.publishShare(token, buildUniqueSnapshot());
+      }
+    });
+
+    it('rejects another test as shareLimitReached', async () => {
+      await expectErrorKind(
+        api.publishShare(token, buildUniqueSnapshot()),
+        'shareLimitReached',
+      );
+    });
+
+    it("replaces a changed test's code", async () => {
+      const test = {updatedAt: '2026-04-01T09:00:00.000Z'};
+
+      const {code} = await api.publishShare(token, buildSnapshot({test}));
+
+      expect(await api.getShare(token, code)).toMatchObject({snapshot: {test}});
+      await expectErrorKind(api.getShare(token, earlierCode), 'notFound');
+    });
   });
 
   it('ends the session of a deleted account', async () => {

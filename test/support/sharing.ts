@@ -84,3 +84,12 @@ export async function openLink(url) {
   act(() => listener({url}));
   await advanceTime();
 }
+
+/** Makes the next call of `method` reach the backend after `delayMs`. */
+export function delayNextRequest({shareApi}, method, delayMs) {
+  const sendRequest = shareApi[method].bind(shareApi);
+  jest.spyOn(shareApi, method).mockImplementationOnce(async (...args) => {
+    await new Promise(resolve => setTimeout(resolve, delayMs));
+    return sendRequest(...args);
+  });
+}

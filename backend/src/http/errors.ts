@@ -1,14 +1,14 @@
 import type {ErrorRequestHandler} from 'express';
 
 import {
-  CLIENT_ERROR_STATUSES,
-  type ClientErrorKind,
+  ERROR_STATUSES,
+  type ErrorKind,
 } from '../../../src/domain/sharing/protocol';
 
 /** An error that is sent as a 4xx response. */
 export class ClientError extends Error {
   constructor(
-    readonly kind: ClientErrorKind,
+    readonly kind: Exclude<ErrorKind, 'internal'>,
     message: string,
     readonly headers: Record<string, string> = {},
   ) {
@@ -24,7 +24,7 @@ function convertExpressError({
   status?: number;
   limit?: number;
 }): ClientError | undefined {
-  if (status === CLIENT_ERROR_STATUSES.tooLarge) {
+  if (status === ERROR_STATUSES.tooLarge) {
     return new ClientError('tooLarge', `body exceeds ${limit} bytes`);
   }
   return status < 500
@@ -42,7 +42,7 @@ export const sendErrorResponse: ErrorRequestHandler = (
     error instanceof ClientError ? error : convertExpressError(error);
   if (clientError) {
     response
-      .status(CLIENT_ERROR_STATUSES[clientError.kind])
+      .status(ERROR_STATUSES[clientError.kind])
       .set(clientError.headers)
       .json({error: clientError.kind, message: clientError.message});
     return;
@@ -50,6 +50,6 @@ export const sendErrorResponse: ErrorRequestHandler = (
   // pino-http adds `response.err` to the request's log entry.
   response.err = error;
   response
-    .status(500)
+    .status(ERROR_STATUSES.internal)
     .json({error: 'internal', message: 'internal server error'});
 };

@@ -25,6 +25,9 @@ const captureSignedOut: ScenePart = async (preview, {captureScreen}) => {
   await preview.tapControl('Settings');
   await captureScreen('settings-signed-out');
   await preview.tapControl('Back');
+  await preview.tapControl('Import');
+  await captureScreen('import-signed-out');
+  await preview.tapControl('Back');
   await openShare(preview, DRAFT_TEST.name);
   await captureScreen('share-empty');
   await closeShare(preview);
@@ -80,6 +83,12 @@ const captureShareAndImport: ScenePart = async (
   await preview.fillField('Text of the QR code', buildShareLink(code));
   await preview.page.keyboard.press('Enter');
   await captureScreen('import-preview');
+  await preview.tapControl('Import test');
+  await preview.tapControl('Back');
+  await preview.tapControl('Import');
+  await preview.fillField('Share code', code);
+  await preview.tapControl('Find test');
+  await captureScreen('import-again');
   await preview.tapControl('Back');
   await preview.tapControl('Back');
 };

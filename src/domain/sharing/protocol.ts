@@ -4,8 +4,8 @@ export const MAX_REQUEST_BODY_BYTES = 2 * 1024 * 1024;
 /** The time that the app waits for a complete response. */
 export const REQUEST_TIMEOUT_MS = 10000;
 
-/** The HTTP status for each value of `error` in the body of a 4xx response. */
-export const CLIENT_ERROR_STATUSES = {
+/** The HTTP status for each value of `error` in the body of an error response. */
+export const ERROR_STATUSES = {
   /** The email, sign-in code or snapshot is malformed. */
   invalid: 400,
   /** The token or the sign-in code is wrong or has expired. */
@@ -21,13 +21,13 @@ export const CLIENT_ERROR_STATUSES = {
   /** The account has `MAX_LIVE_SHARES` live shares. */
   shareLimitReached: 422,
   rateLimited: 429,
+  /** The database or the SMTP server failed. */
+  internal: 500,
 } as const;
 
-export type ClientErrorKind = keyof typeof CLIENT_ERROR_STATUSES;
+export type ErrorKind = keyof typeof ERROR_STATUSES;
 
-export function findClientErrorKind(
-  status: number,
-): ClientErrorKind | undefined {
-  const kinds = Object.keys(CLIENT_ERROR_STATUSES) as ClientErrorKind[];
-  return kinds.find(kind => CLIENT_ERROR_STATUSES[kind] === status);
+export function findErrorKind(status: number): ErrorKind | undefined {
+  const kinds = Object.keys(ERROR_STATUSES) as ErrorKind[];
+  return kinds.find(kind => ERROR_STATUSES[kind] === status);
 }

@@ -7,6 +7,7 @@ export const account = {
     label: 'Email address',
     placeholder: 'name@example.com',
     invalid: 'Enter an email address, such as name@example.com',
+    rejected: 'We can’t send email to that address. Check it, then try again.',
     submit: 'Email me a code',
   },
   code: {

@@ -6,8 +6,9 @@ export const settings = {
     signedIn: 'Signed in',
     signedOut: 'Not signed in',
     signedOutMessage:
-      'You’re asked to sign in when you share or import a test. Nothing else needs an account.',
-    expired: 'Your sign-in has expired. Your account and shares are unchanged.',
+      'To see your shares or delete your account, go back to your tests, tap Import, then Sign in. Only sharing and importing need an account.',
+    tokenRefused:
+      'Your sign-in has expired, or the account was already deleted. To stop a share or delete an account, sign in again.',
     signOut: 'Sign out',
     delete: 'Delete account',
     deleteTitle: 'Delete your account?',

@@ -10,7 +10,11 @@ export const sharing = {
       'This test is over the 2 MB limit for sharing. Remove some drawn steps, then try again.',
     shareLimitReached:
       'You can share up to %{limit} tests at a time. Stop sharing one in Settings, then try again.',
-    rateLimited: 'Too many attempts. Wait up to an hour, then try again.',
+    rateLimited: {
+      one: 'Too many attempts. Try again in 1 minute.',
+      other: 'Too many attempts. Try again in %{count} minutes.',
+    },
+    internal: 'Wheeltrack’s server has a problem. Try again later.',
     unexpected: 'Something went wrong on this device. Try again.',
   },
   share: {
@@ -64,6 +68,12 @@ export const sharing = {
     find: 'Find test',
     submit: 'Import test',
     done: 'Added to your tests',
+    earlierTitle: 'You’ve imported this code before',
+    earlierMessage:
+      'It’s in your tests as “%{name}”. Importing adds another copy.',
+    signedOut: 'Shared tests before? Sign in to find them in Settings.',
+    signedIn:
+      'Signed in as %{email}.\nYour account and shares are in Settings.',
     wrongLength: 'Enter the 6-character code',
     corrupt: 'This shared test is damaged. Ask the sender to share it again.',
   },

@@ -17,9 +17,11 @@ import {translate} from 'i18n';
 import {formatStepLabel} from 'i18n/format';
 import {cardStyles, layoutStyles, useScreenClass} from 'theme';
 
+import {EarlierImportNotice} from './EarlierImportNotice';
 import {styles} from './styles';
 
 interface Props {
+  code: string;
   test: TestContent;
   isImporting: boolean;
   onImport(test: TestContent): void;
@@ -40,6 +42,7 @@ function renderStep({
 }
 
 export function ImportPreview({
+  code,
   test,
   isImporting,
   onImport,
@@ -55,6 +58,7 @@ export function ImportPreview({
   ) : null;
   const details = (
     <>
+      <EarlierImportNotice code={code} />
       <FlatList
         data={test.steps}
         renderItem={renderStep}

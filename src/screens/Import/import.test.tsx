@@ -133,6 +133,20 @@ describe('importing a test', () => {
     ).toBeOnTheScreen();
   });
 
+  it('names the copy when its code is looked up again', async () => {
+    await renderImport(services);
+    await submitShareCode(CODE);
+    await pressControl('Import test');
+    await restartApp(services);
+
+    await pressControl('Import');
+    await submitShareCode(CODE);
+
+    expect(
+      screen.getByText(/in your tests as “Level 1 Test A”/),
+    ).toBeOnTheScreen();
+  });
+
   it('adds one test on a double tap', async () => {
     await renderImport(services);
     await submitShareCode(CODE);

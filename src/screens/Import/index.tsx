@@ -9,6 +9,7 @@ import {FormScreen} from 'components/layout/FormScreen';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 
+import {AccountStatus} from './AccountStatus';
 import {CameraNotice} from './CameraNotice';
 import {ImportPreview} from './ImportPreview';
 import {Scanner} from './Scanner';
@@ -30,6 +31,7 @@ export function ImportScreen(props: ScreenProps<'Import'>): ReactElement {
   if (lookup.sharedTest) {
     return (
       <ImportPreview
+        code={lookup.codeText}
         test={lookup.sharedTest}
         isImporting={isImporting}
         onImport={importAndOpen}
@@ -81,6 +83,7 @@ export function ImportScreen(props: ScreenProps<'Import'>): ReactElement {
         isDisabled={lookup.isPending}
         onPress={openScanner}
       />
+      <AccountStatus onSignIn={() => props.navigation.navigate('SignIn')} />
     </FormScreen>
   );
 }

@@ -90,17 +90,41 @@ describe('a link that arrives while Import is open', () => {
 
     expect(screen.getByLabelText('Share code')).toHaveDisplayValue('K7M');
   });
+});
 
-  it('leaves no Sign-in screen behind once the user has signed in', async () => {
+describe("a link that arrives during Import's sign-in", () => {
+  beforeEach(async () => {
     services.shareApi.expireSessions();
+    await launchFromLink();
+  });
+
+  it('keeps the typed email', async () => {
+    await typeText('Email address', 'driver@');
+
     await openLink(link);
+
+    expect(screen.getByLabelText('Email address')).toHaveDisplayValue(
+      'driver@',
+    );
+  });
+
+  it('adds no second Import screen', async () => {
     await openLink(link);
     await completeSignIn();
 
     await pressControl('Import test');
     await pressControl('Back');
 
-    expect(screen.getByRole('heading', {name: 'Import'})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'New test'})).toBeOnTheScreen();
+  });
+
+  it("replaces the earlier link's test", async () => {
+    const code = insertShare(services, buildDressageTest({name: 'Novice'}));
+
+    await openLink(buildShareLink(code));
+    await completeSignIn();
+
+    expect(screen.getByText('Novice')).toBeOnTheScreen();
   });
 });
 

@@ -18,5 +18,6 @@ export const styles = StyleSheet.create({
     borderColor: colors.highlight,
   },
   scanMessage: {minHeight: 68, justifyContent: 'center', padding: spacing.md},
+  earlierImport: {borderColor: colors.highlight},
   textPanel: {gap: spacing.md, padding: spacing.lg},
 });

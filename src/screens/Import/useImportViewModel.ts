@@ -53,16 +53,18 @@ export function useImportViewModel({
   );
 
   const openLinkedCode = useLatestCallback((code: string) => {
-    if (lookup.codeText === '' || lookup.codeText === parseShareCode(code)) {
-      closeScanner();
-      lookup.findTest(code);
-    } else {
+    const hasOtherCode =
+      lookup.codeText !== '' && lookup.codeText !== parseShareCode(code);
+    if (hasOtherCode && navigation.isFocused()) {
       // A second Import screen leaves the code on this one as it is.
       navigation.push('Import', {code});
+    } else {
+      closeScanner();
+      lookup.findTest(code);
     }
   });
 
-  // Every link that arrives while this screen is on top replaces `params`.
+  // Every link that arrives while this screen or its Sign-in is on top replaces `params`.
   useEffect(() => {
     if (params?.code) {
       openLinkedCode(params.code);

@@ -23,7 +23,7 @@ export interface ShareLookup {
   isPending: boolean;
   /** The validated test, once it is found. */
   sharedTest?: TestContent;
-  /** Reduces a pasted link or share message to its code. */
+  /** Reduces a pasted link or share message to its code, and cancels a pending look-up. */
   changeCodeText(text: string): void;
   findTest(text: string): void;
   clearSharedTest(): void;
@@ -33,13 +33,13 @@ export function useShareLookup(): ShareLookup {
   const dispatch = useAppDispatch();
   const request = useSignedInRequest(useAppSelector(selectIsSignedIn));
   const [codeText, setCodeText] = useState('');
-  const [sentCode, setSentCode] = useState<string>();
   const [problem, setProblem] = useState<keyof typeof PROBLEM_TEXT_KEYS>();
   const [sharedTest, setSharedTest] = useState<TestContent>();
 
   function changeCodeText(text: string): void {
     setCodeText(parseShareCode(text) ?? text);
     setProblem(undefined);
+    request.cancelTask();
     request.clearError();
   }
 
@@ -53,9 +53,11 @@ export function useShareLookup(): ShareLookup {
       );
       return;
     }
-    request.runTask(async () => {
-      setSentCode(code);
+    request.runTask(async signal => {
       const {snapshot, schemaVersion} = await dispatch(fetchShare(code));
+      if (signal.aborted) {
+        return;
+      }
       const result = parseSnapshot(snapshot, schemaVersion);
       setProblem(result.problem);
       setSharedTest(
@@ -64,12 +66,11 @@ export function useShareLookup(): ShareLookup {
     });
   }
 
-  // The user can correct the code while its look-up is pending.
-  const requestError = codeText === sentCode ? request.errorMessage : undefined;
-
   return {
     codeText,
-    error: problem ? translate(PROBLEM_TEXT_KEYS[problem]) : requestError,
+    error: problem
+      ? translate(PROBLEM_TEXT_KEYS[problem])
+      : request.errorMessage,
     isPending: request.isPending,
     sharedTest,
     changeCodeText,

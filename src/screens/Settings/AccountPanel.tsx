@@ -17,7 +17,7 @@ interface Props {
   /** Undefined while signed out. */
   email: string | undefined;
   /** True when the backend has refused the token on this screen. */
-  hasExpired: boolean;
+  isTokenRefused: boolean;
   deleteRequest: RequestState;
   onSignOut(): void;
   onDelete(): void;
@@ -25,7 +25,7 @@ interface Props {
 
 export function AccountPanel({
   email,
-  hasExpired,
+  isTokenRefused,
   deleteRequest,
   onSignOut,
   onDelete,
@@ -66,8 +66,8 @@ export function AccountPanel({
             title={translate('settings.account.signedOut')}
             caption={translate('settings.account.signedOutMessage')}
           />
-          {hasExpired && (
-            <ErrorText message={translate('settings.account.expired')} />
+          {isTokenRefused && (
+            <ErrorText message={translate('settings.account.tokenRefused')} />
           )}
         </>
       )}

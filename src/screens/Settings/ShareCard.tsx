@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 
 import {Touchable} from 'components/controls/Touchable';
@@ -20,8 +20,14 @@ interface Props {
   onStop(share: ShareSummary): void;
 }
 
-export const ShareCard = memo(
-  ({share, isDisabled, isStopping, error, onStop}: Props): ReactElement => (
+export function ShareCard({
+  share,
+  isDisabled,
+  isStopping,
+  error,
+  onStop,
+}: Props): ReactElement {
+  return (
     <View style={[cardStyles.card, styles.shareCard]}>
       <Text variant="strong" numberOfLines={2}>
         {share.name}
@@ -50,5 +56,5 @@ export const ShareCard = memo(
         </Touchable>
       </View>
     </View>
-  ),
-);
+  );
+}

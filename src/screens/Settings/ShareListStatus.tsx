@@ -19,12 +19,16 @@ function getMessage({isSignedIn, shareList}: Props): string | undefined {
   if (!isSignedIn) {
     return translate('settings.shares.signedOut');
   }
-  return shareList.shares
-    ? translate('settings.shares.empty')
-    : shareList.listRequest.errorMessage;
+  const {shares, listRequest} = shareList;
+  if (listRequest.isPending) {
+    return undefined;
+  }
+  return (
+    listRequest.errorMessage ?? (shares && translate('settings.shares.empty'))
+  );
 }
 
-/** The reason that the list has no rows. */
+/** The reason that the list has no rows, or may be out of date. */
 export function ShareListStatus(props: Props): ReactElement {
   const {errorKind, retryTask} = props.shareList.listRequest;
   const message = getMessage(props);

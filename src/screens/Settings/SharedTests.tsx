@@ -27,7 +27,8 @@ export function SharedTests({
   footer,
   onStop,
 }: Props): ReactElement {
-  const {shares, revokedCode, revokeRequest} = shareList;
+  const {shares, listRequest, revokedCode, revokeRequest} = shareList;
+  const hasStatus = !shares?.length || listRequest.errorKind !== undefined;
   return (
     <FlatList
       data={shares}
@@ -52,10 +53,10 @@ export function SharedTests({
           <Text role="heading" variant="heading" style={styles.listHeading}>
             {translate('settings.shares.title')}
           </Text>
+          {hasStatus && (
+            <ShareListStatus isSignedIn={isSignedIn} shareList={shareList} />
+          )}
         </View>
-      }
-      ListEmptyComponent={
-        <ShareListStatus isSignedIn={isSignedIn} shareList={shareList} />
       }
       ListFooterComponent={footer}
     />

@@ -11,6 +11,7 @@ import {
   restartApp,
 } from '../../../test/support/renderApp';
 import {
+  completeSignIn,
   createSignedInServices,
   insertShare,
   listLiveCodes,
@@ -77,7 +78,7 @@ describe('the account', () => {
 
     await renderSettings();
 
-    expect(screen.getByText(/when you share or import/)).toBeOnTheScreen();
+    expect(screen.getByText(/tap Import, then Sign in/)).toBeOnTheScreen();
   });
 
   it('shows as signed out after a 401', async () => {
@@ -86,6 +87,17 @@ describe('the account', () => {
     await renderSettings();
 
     expect(screen.getByText('Not signed in')).toBeOnTheScreen();
+  });
+
+  it('is not called unchanged after its deletion on another device', async () => {
+    const {token} = services.shareApi.createSession(TEST_LOGIN.email);
+    await services.shareApi.deleteAccount(token);
+
+    await renderSettings();
+
+    expect(
+      screen.getByText(/or the account was already deleted/),
+    ).toBeOnTheScreen();
   });
 
   it('signs out without waiting for the backend', async () => {
@@ -135,12 +147,12 @@ describe('deleting the account', () => {
     expect(screen.getByText(TEST_LOGIN.email)).toBeOnTheScreen();
   });
 
-  it('says that nothing was deleted after a 401', async () => {
+  it('asks for a new sign-in after a 401', async () => {
     services.shareApi.expireSessions();
 
     await deleteAccount();
 
-    expect(screen.getByText(/shares are unchanged/)).toBeOnTheScreen();
+    expect(screen.getByText(/sign in again/)).toBeOnTheScreen();
   });
 });
 
@@ -149,6 +161,20 @@ describe('the shared tests', () => {
     await renderSettings();
 
     expect(screen.getByText(/aren’t sharing any tests/)).toBeOnTheScreen();
+  });
+
+  it('are listed on a new phone after a sign-in from Import', async () => {
+    services = createFakeServices();
+    const code = insertShare(services, DELETED_TEST);
+    await renderApp({services});
+    await pressControl('Import');
+    await pressControl('Sign in');
+    await completeSignIn();
+
+    await pressControl('Back');
+    await pressControl('Settings');
+
+    expect(screen.getByText(code)).toBeOnTheScreen();
   });
 
   it('have a loading state', async () => {

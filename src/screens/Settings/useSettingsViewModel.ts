@@ -1,5 +1,4 @@
 import {useState, type ComponentProps} from 'react';
-import useLatestCallback from 'use-latest-callback';
 
 import type {DialogContent} from 'components/layout/Dialog';
 import {buildStopSharingDialog} from 'components/layout/Dialog/buildStopSharingDialog';
@@ -33,17 +32,17 @@ export function useSettingsViewModel(): SettingsViewModel {
   const shareList = useShareList(email);
   const deleteRequest = useRequest();
   const [dialog, setDialog] = useState<DialogContent>();
-  const hasExpired = [
+  const isTokenRefused = [
     shareList.listRequest,
     shareList.revokeRequest,
     deleteRequest,
   ].some(request => request.errorKind === 'unauthorized');
 
-  const confirmStop = useLatestCallback((share: ShareSummary) =>
+  function confirmStop(share: ShareSummary): void {
     setDialog(
       buildStopSharingDialog(share, () => shareList.stopSharing(share.code)),
-    ),
-  );
+    );
+  }
 
   function confirmDelete(): void {
     setDialog({
@@ -67,7 +66,7 @@ export function useSettingsViewModel(): SettingsViewModel {
   return {
     account: {
       email,
-      hasExpired,
+      isTokenRefused,
       deleteRequest,
       onSignOut: () => dispatch(signOut()),
       onDelete: confirmDelete,

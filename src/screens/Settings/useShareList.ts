@@ -4,11 +4,11 @@ import {useToast} from 'components/layout/Toast';
 import {useRequest, type RequestState} from 'hooks/useRequest';
 import {translate} from 'i18n';
 import type {ShareSummary} from 'services/shareApi/types';
-import {useAppDispatch} from 'store/hooks';
+import {useAppDispatch, useAppSelector} from 'store/hooks';
 import {listShares, revokeShare} from 'store/shareThunks';
 
 export interface ShareList {
-  /** Undefined while signed out, and until the list has loaded. */
+  /** As last known. Undefined while signed out, and until the list has loaded once. */
   shares?: ShareSummary[];
   listRequest: RequestState;
   revokeRequest: RequestState;
@@ -23,19 +23,18 @@ export function useShareList(email: string | undefined): ShareList {
   const showToast = useToast();
   const listRequest = useRequest();
   const revokeRequest = useRequest();
-  const [shares, setShares] = useState<ShareSummary[]>();
+  const shares = useAppSelector(state => state.account.shares);
   const [revokedCode, setRevokedCode] = useState<string>();
   const {runTask: runListTask} = listRequest;
 
   useEffect(() => {
-    setShares(undefined);
     if (email) {
-      runListTask(async () => setShares(await dispatch(listShares())));
+      runListTask(() => dispatch(listShares()));
     }
   }, [dispatch, email, runListTask]);
 
   return {
-    shares: email ? shares : undefined,
+    shares,
     listRequest,
     revokeRequest,
     revokedCode,
@@ -43,7 +42,6 @@ export function useShareList(email: string | undefined): ShareList {
       revokeRequest.runTask(async () => {
         setRevokedCode(code);
         await dispatch(revokeShare(code));
-        setShares(current => current?.filter(share => share.code !== code));
         showToast(translate('sharing.stop.done'));
       }),
   };

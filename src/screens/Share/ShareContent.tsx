@@ -22,16 +22,17 @@ export function ShareContent({test}: {test: DressageTest}): ReactElement {
   const {isTablet, isShort} = useScreenClass();
   const {
     request,
+    pendingTaskName,
     code,
     isOutdated,
-    isStatusKnown,
+    hasContent,
     mainAction,
     dialog,
     confirmStop,
     closeDialog,
   } = useShareViewModel(test);
 
-  if (!isStatusKnown) {
+  if (!hasContent) {
     return <RequestStatus request={request} />;
   }
 
@@ -59,13 +60,14 @@ export function ShareContent({test}: {test: DressageTest}): ReactElement {
         <Button
           variant="destructive"
           label={translate('sharing.stop.action')}
-          isDisabled={request.isPending}
+          isDisabled={pendingTaskName === 'publish'}
+          isLoading={pendingTaskName === 'stop'}
           onPress={() => confirmStop(code)}
         />
       )}
       <Button
         variant="gradient"
-        isLoading={request.isPending}
+        isDisabled={pendingTaskName === 'stop'}
         {...mainAction}
       />
     </>

@@ -2,26 +2,23 @@ import type {ReactElement} from 'react';
 
 import {Header} from 'components/layout/Header';
 import {Screen} from 'components/layout/Screen';
-import {NoStepsScreen} from 'components/steps/NoStepsScreen';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
-import {useTest} from 'store/hooks';
+import {selectTestShare} from 'store/accountSlice';
+import {useAppSelector, useTest} from 'store/hooks';
 
+import {NothingToShare} from './NothingToShare';
 import {ShareContent} from './ShareContent';
 
 export function ShareScreen({route}: ScreenProps<'Share'>): ReactElement {
   const test = useTest(route.params.testId);
-  const title = translate('sharing.share.title');
-  return test.steps.length > 0 ? (
+  const share = useAppSelector(state => selectTestShare(state, test.id));
+  return share || test.steps.length > 0 ? (
     <Screen>
-      <Header title={title} />
+      <Header title={translate('sharing.share.title')} />
       <ShareContent test={test} />
     </Screen>
   ) : (
-    <NoStepsScreen
-      testId={test.id}
-      title={title}
-      message={translate('sharing.share.noSteps')}
-    />
+    <NothingToShare testId={test.id} />
   );
 }

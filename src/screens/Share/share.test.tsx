@@ -4,10 +4,15 @@ import {MAX_LIVE_SHARES} from 'domain/sharing/protocol';
 import {ShareApiError} from 'services/shareApi/types';
 
 import {buildDressageTest} from '../../../test/support/builders';
-import {pressControl, renderTestScreen} from '../../../test/support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  renderTestScreen,
+} from '../../../test/support/renderApp';
 import {
   completeSignIn,
   createSignedInServices,
+  delayNextRequest,
   getDisplayedCode,
   insertShare,
   listLiveCodes,
@@ -94,6 +99,19 @@ describe('a test that is not shared', () => {
     expect(await listLiveCodes(services)).toEqual([getDisplayedCode()]);
   });
 
+  it('makes one code when the user leaves a slow upload and tries again', async () => {
+    delayNextRequest(services, 'publishShare', 5000);
+    await pressControl('Create share code');
+    await pressControl('Back');
+    await pressControl('Share');
+    await pressControl('Create share code');
+    const code = getDisplayedCode();
+
+    await advanceTime(5000);
+
+    expect(await listLiveCodes(services)).toEqual([code]);
+  });
+
   it('resumes publishing after a 401 and a new sign-in', async () => {
     services.shareApi.expireSessions();
     await pressControl('Create share code');
@@ -107,8 +125,9 @@ describe('a test that is not shared', () => {
     [409, /^A code couldn’t be made/],
     [413, /over the 2 MB limit/],
     [422, /up to 200 tests/],
-    [429, /^Too many attempts/],
-    [500, OFFLINE_MESSAGE],
+    [429, 'Too many attempts. Try again in 15 minutes.'],
+    [500, /server has a problem/],
+    [502, OFFLINE_MESSAGE],
   ])('explains status %d', async (status, expectedMessage) => {
     services.shareApi.setFailure(status, 'publishShare');
 
@@ -164,7 +183,7 @@ describe('a shared test', () => {
     dropNextResponse('revokeShare');
     await stopSharing();
 
-    await pressControl('Try again');
+    await stopSharing();
 
     expect(screen.getByText('Sharing stopped')).toBeOnTheScreen();
   });
@@ -210,20 +229,15 @@ describe('a test that has changed since it was shared', () => {
     expect(await listLiveCodes(services)).toHaveLength(MAX_LIVE_SHARES);
   });
 
-  it('keeps only the earlier code when the revoke fails', async () => {
-    services.shareApi.setFailure('offline', 'revokeShare');
+  it.each(['offline', 409, 500])(
+    'keeps the earlier code after the failure %j',
+    async failure => {
+      services.shareApi.setFailure(failure, 'publishShare');
 
-    await replaceShare();
+      await replaceShare();
 
-    expect(await listLiveCodes(services)).toEqual([earlierCode]);
-  });
-
-  it('shows as not shared when the publish is refused', async () => {
-    services.shareApi.setFailure(409, 'publishShare');
-
-    await replaceShare();
-
-    expect(screen.getByText('Create share code')).toBeOnTheScreen();
-    expect(await listLiveCodes(services)).toEqual([]);
-  });
+      expect(getDisplayedCode()).toBe(earlierCode);
+      expect(await listLiveCodes(services)).toEqual([earlierCode]);
+    },
+  );
 });

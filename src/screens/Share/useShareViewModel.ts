@@ -18,10 +18,10 @@ type ButtonProps = ComponentProps<typeof Button>;
 
 interface ShareViewModel extends Pick<
   TestShare,
-  'request' | 'code' | 'isOutdated'
+  'request' | 'pendingTaskName' | 'code' | 'isOutdated'
 > {
-  /** False until the first response, and after a failure that leaves the backend's state in doubt. */
-  isStatusKnown: boolean;
+  /** False while there is neither a code to show nor a way to create one. */
+  hasContent: boolean;
   mainAction: ButtonProps;
   dialog?: DialogContent;
   confirmStop(code: string): void;
@@ -34,7 +34,8 @@ export function useShareViewModel(test: DressageTest): ShareViewModel {
   const showToast = useToast();
   const share = useTestShare(test);
   const [dialog, setDialog] = useState<DialogContent>();
-  const {errorKind} = share.request;
+  const isPublishing = share.pendingTaskName === 'publish';
+  const canPublish = share.isLoaded && share.request.errorKind !== 'offline';
 
   function sendCode(code: string): void {
     const link = buildShareLink(code);
@@ -67,13 +68,15 @@ export function useShareViewModel(test: DressageTest): ShareViewModel {
       return {
         label: translate('sharing.share.publish'),
         icon: QrCode,
+        isLoading: isPublishing,
         onPress: share.shareCurrentVersion,
       };
     }
-    if (isOutdated) {
+    if (isOutdated && test.steps.length > 0) {
       return {
         label: translate('sharing.share.replace'),
         icon: RefreshCw,
+        isLoading: isPublishing,
         onPress: () => confirmReplace(code),
       };
     }
@@ -86,14 +89,16 @@ export function useShareViewModel(test: DressageTest): ShareViewModel {
 
   return {
     request: share.request,
+    pendingTaskName: share.pendingTaskName,
     code: share.code,
     isOutdated: share.isOutdated,
-    isStatusKnown:
-      share.isLoaded && errorKind !== 'offline' && errorKind !== 'unauthorized',
+    hasContent: share.code !== undefined || canPublish,
     mainAction: getMainAction(share),
     dialog,
     confirmStop: code =>
-      setDialog(buildStopSharingDialog({name, code}, share.stopSharing)),
+      setDialog(
+        buildStopSharingDialog({name, code}, () => share.stopSharing(code)),
+      ),
     closeDialog: () => setDialog(undefined),
   };
 }

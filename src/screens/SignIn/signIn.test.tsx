@@ -6,8 +6,10 @@ import {MAX_SIGN_IN_CODE_ATTEMPTS} from 'domain/sharing/signInCode';
 import {buildDressageTest} from '../../../test/support/builders';
 import {
   advanceTime,
+  openTest,
   pressControl,
   renderTestScreen,
+  restartApp,
   typeText,
 } from '../../../test/support/renderApp';
 import {
@@ -38,6 +40,16 @@ describe('the email', () => {
     await submitEmail('driver@');
 
     expect(screen.getByText(/^Enter an email address/)).toBeOnTheScreen();
+  });
+
+  it('gets a message when the mail server rejects it', async () => {
+    services.shareApi.setFailure(400, 'requestSignInCode');
+
+    await submitEmail();
+
+    expect(
+      screen.getByText(/can’t send email to that address/),
+    ).toBeOnTheScreen();
   });
 
   it('is kept after a timeout', async () => {
@@ -148,6 +160,53 @@ describe('the code', () => {
     await pressControl('Resend code');
 
     expect(screen.getByText(/^Too many attempts/)).toBeOnTheScreen();
+  });
+});
+
+describe('after a restart', () => {
+  const MINUTE_MS = 60000;
+
+  beforeEach(() => submitEmail());
+
+  async function reopenSignIn() {
+    await restartApp(services);
+    await openTest('Level 1 Test A');
+    await pressControl('Share');
+  }
+
+  it('accepts the code that was sent before', async () => {
+    await reopenSignIn();
+
+    await typeText('6-digit code', TEST_LOGIN.signInCode);
+
+    expect(screen.getByText('Create share code')).toBeOnTheScreen();
+  });
+
+  it('shows the email form once the code has expired', async () => {
+    jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
+
+    await reopenSignIn();
+
+    expect(screen.getByDisplayValue(TEST_LOGIN.email)).toBeOnTheScreen();
+  });
+
+  it('asks for a resent code that outlasts the first', async () => {
+    jest.setSystemTime(Date.now() + 9 * MINUTE_MS);
+    await pressControl('Resend code');
+    jest.setSystemTime(Date.now() + 2 * MINUTE_MS);
+
+    await reopenSignIn();
+
+    expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
+  });
+
+  it('does not ask for a code that has been used', async () => {
+    await typeText('6-digit code', TEST_LOGIN.signInCode);
+    await services.tokenStore.deleteToken();
+
+    await reopenSignIn();
+
+    expect(screen.getByLabelText('Email address')).toBeOnTheScreen();
   });
 });
 

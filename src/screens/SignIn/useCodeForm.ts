@@ -4,10 +4,11 @@ import useLatestCallback from 'use-latest-callback';
 import {useToast} from 'components/layout/Toast';
 import {parseSignInCode} from 'domain/sharing/signInCode';
 import {useRequest} from 'hooks/useRequest';
-import {useServices} from 'hooks/useServices';
 import {translate} from 'i18n';
-import {signIn} from 'store/accountThunks';
+import {requestSignInCode, signIn} from 'store/accountThunks';
 import {useAppDispatch} from 'store/hooks';
+
+import {getSendError} from './getSendError';
 
 interface CodeFormState {
   codeText: string;
@@ -22,7 +23,6 @@ interface CodeFormState {
 
 export function useCodeForm(email: string): CodeFormState {
   const dispatch = useAppDispatch();
-  const {shareApi} = useServices();
   const showToast = useToast();
   const verifyRequest = useRequest();
   const resendRequest = useRequest();
@@ -54,11 +54,11 @@ export function useCodeForm(email: string): CodeFormState {
       return translate('account.code.invalid');
     }
     if (!sentCode) {
-      return resendRequest.errorMessage;
+      return getSendError(resendRequest);
     }
     return verifyRequest.errorKind === 'unauthorized'
       ? translate('account.code.refused')
-      : (verifyRequest.errorMessage ?? resendRequest.errorMessage);
+      : (verifyRequest.errorMessage ?? getSendError(resendRequest));
   }
 
   return {
@@ -78,7 +78,7 @@ export function useCodeForm(email: string): CodeFormState {
     resendCode: () => {
       clearErrors();
       resendRequest.runTask(async () => {
-        await shareApi.requestSignInCode(email);
+        await dispatch(requestSignInCode(email));
         setCodeText('');
         setSentCode(undefined);
         showToast(translate('account.code.resent'));

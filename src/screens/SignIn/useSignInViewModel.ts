@@ -2,14 +2,15 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 
 import {parseEmail} from 'domain/sharing/email';
-import {SIGN_IN_CODE_LIFETIME_MINUTES} from 'domain/sharing/signInCode';
 import {useBackOverride} from 'hooks/useBackOverride';
 import {useRequest} from 'hooks/useRequest';
-import {useServices} from 'hooks/useServices';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
-import {selectIsSignedIn, signInCodeSent} from 'store/accountSlice';
+import {selectIsSignedIn} from 'store/accountSlice';
+import {requestSignInCode} from 'store/accountThunks';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
+
+import {getSendError} from './getSendError';
 
 interface SignInViewModel {
   emailText: string;
@@ -25,7 +26,6 @@ interface SignInViewModel {
 export function useSignInViewModel({
   navigation,
 }: ScreenProps<'SignIn'>): SignInViewModel {
-  const {shareApi} = useServices();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const isFocused = useIsFocused();
   const request = useRequest();
@@ -50,7 +50,7 @@ export function useSignInViewModel({
     emailText,
     error: isMalformed
       ? translate('account.email.invalid')
-      : request.errorMessage,
+      : getSendError(request),
     isSending: request.isPending,
     recipient,
     changeEmailText: text => {
@@ -63,10 +63,7 @@ export function useSignInViewModel({
       setIsMalformed(!email);
       if (email) {
         request.runTask(async () => {
-          await shareApi.requestSignInCode(email);
-          const expiresAtMs =
-            Date.now() + SIGN_IN_CODE_LIFETIME_MINUTES * 60000;
-          dispatch(signInCodeSent({email, expiresAtMs}));
+          await dispatch(requestSignInCode(email));
           setRecipient(email);
         });
       }

@@ -16,8 +16,12 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-function mockResponse(status, bodyText) {
-  fetchMock.mockResolvedValue({status, json: async () => JSON.parse(bodyText)});
+function mockResponse(status, bodyText, headers = {}) {
+  fetchMock.mockResolvedValue({
+    status,
+    headers: new Headers(headers),
+    json: async () => JSON.parse(bodyText),
+  });
 }
 
 function rejectOnAbort(signal) {
@@ -64,6 +68,7 @@ describe('the timeout', () => {
       'body',
       async (_url, {signal}) => ({
         status: 200,
+        headers: new Headers(),
         json: () => rejectOnAbort(signal),
       }),
     ],
@@ -91,12 +96,22 @@ describe('the timeout', () => {
 });
 
 describe('a failure', () => {
+  it('has the wait from Retry-After', async () => {
+    mockResponse(429, '{"error":"rateLimited","message":"wait"}', {
+      'Retry-After': '840',
+    });
+
+    await expect(api.checkHealth()).rejects.toMatchObject({
+      retryAfterSeconds: 840,
+    });
+  });
+
   it('is offline without a connection', async () => {
     await expect(api.checkHealth()).rejects.toMatchObject({kind: 'offline'});
   });
 
   it.each([
-    ["the backend's 500", 500, '{"error":"internal","message":"failed"}'],
+    ["a proxy's 500", 500, '{"message":"Internal Server Error"}'],
     ["a proxy's 502", 502, '<h1>Bad Gateway</h1>'],
     ["a proxy's 401", 401, '{"message":"Unauthorized"}'],
     ["a captive portal's page", 200, '<h1>Showground Wi-Fi</h1>'],
@@ -119,6 +134,7 @@ describe('a failure', () => {
     ['tooLarge', 413],
     ['shareLimitReached', 422],
     ['rateLimited', 429],
+    ['internal', 500],
   ])("is %s for the backend's %i", async (kind, status) => {
     mockResponse(status, JSON.stringify({error: kind, message: 'reason'}));
 

@@ -1,9 +1,6 @@
 import type {z} from 'zod';
 
-import {
-  findClientErrorKind,
-  REQUEST_TIMEOUT_MS,
-} from '../../domain/sharing/protocol';
+import {findErrorKind, REQUEST_TIMEOUT_MS} from '../../domain/sharing/protocol';
 import {parseShareCode} from '../../domain/sharing/shareCode';
 import {
   errorSchema,
@@ -25,6 +22,7 @@ interface ApiRequest {
 
 interface ApiResponse {
   status: number;
+  retryAfterSeconds: number;
   body: unknown;
 }
 
@@ -48,6 +46,7 @@ async function fetchJson(
     });
     return {
       status: response.status,
+      retryAfterSeconds: Number(response.headers.get('Retry-After')),
       body: response.status === 204 ? undefined : await response.json(),
     };
   } catch (error) {
@@ -57,12 +56,16 @@ async function fetchJson(
   }
 }
 
-/** A 4xx counts only with the backend's error body, so that a proxy's 401 does not end the session. */
-function buildResponseError({status, body}: ApiResponse): ShareApiError {
-  const kind = findClientErrorKind(status);
+/** A status counts only with the backend's error body, so that a proxy's 401 does not end the session. */
+function buildResponseError({
+  status,
+  retryAfterSeconds,
+  body,
+}: ApiResponse): ShareApiError {
+  const kind = findErrorKind(status);
   const errorBody = errorSchema.safeParse(body).data;
   return kind && errorBody?.error === kind
-    ? new ShareApiError(kind, errorBody.message)
+    ? new ShareApiError(kind, errorBody.message, retryAfterSeconds)
     : new ShareApiError('offline', `unexpected response with status ${status}`);
 }
 
@@ -117,7 +120,7 @@ export function createHttpShareApi(baseUrl: string): ShareApi {
     },
     async publishShare(token, snapshot) {
       return sendRequest(
-        {method: 'POST', path: '/shares', token, body: snapshot},
+        {method: 'POST', path: '/shares?replace=true', token, body: snapshot},
         publishedShareSchema,
       );
     },

@@ -1,5 +1,5 @@
 import type {ArenaSize} from '../../domain/arena/arenaLayout';
-import type {ClientErrorKind} from '../../domain/sharing/protocol';
+import type {ErrorKind} from '../../domain/sharing/protocol';
 import type {Snapshot} from '../../domain/snapshot/snapshotSchema';
 
 export interface Session {
@@ -38,6 +38,7 @@ export interface ShareApi {
   verifySignInCode(email: string, code: string): Promise<Session>;
   signOut(token: string): Promise<void>;
   deleteAccount(token: string): Promise<void>;
+  /** Atomically replaces the live shares of the snapshot's test. Repeating a version resolves to the same code. */
   publishShare(token: string, snapshot: Snapshot): Promise<{code: string}>;
   getShare(token: string, code: string): Promise<Share>;
   /** Resolves to the account's live shares, newest first. */
@@ -45,15 +46,22 @@ export interface ShareApi {
   revokeShare(token: string, code: string): Promise<void>;
 }
 
-/** `offline` is a timeout, no connection, a 5xx or a response that is not from the backend. */
-export type ShareApiErrorKind = ClientErrorKind | 'offline';
+/** `offline` is a timeout, no connection or a response that is not from the backend. */
+export type ShareApiErrorKind = ErrorKind | 'offline';
 
 export class ShareApiError extends Error {
   readonly kind: ShareApiErrorKind;
+  /** The time until a `rateLimited` request is accepted again. */
+  readonly retryAfterSeconds: number;
 
-  constructor(kind: ShareApiErrorKind, message = `request failed: ${kind}`) {
+  constructor(
+    kind: ShareApiErrorKind,
+    message = `request failed: ${kind}`,
+    retryAfterSeconds = 0,
+  ) {
     super(message);
     this.name = 'ShareApiError';
     this.kind = kind;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
