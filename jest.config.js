@@ -26,6 +26,7 @@ module.exports = {
       testMatch: ['<rootDir>/src/domain/**/*.test.ts'],
       transformIgnorePatterns: ['node_modules/(?!uuid/)'],
     },
+    {displayName: 'scripts', testMatch: ['<rootDir>/scripts/**/*.test.ts']},
     buildPlatformProject('ios', [
       '<rootDir>/src/**/*.test.{ts,tsx}',
       '<rootDir>/test/acceptance/**/*.test.tsx',
