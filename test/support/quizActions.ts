@@ -31,7 +31,7 @@ export async function submitTypedAnswer(text) {
   await pressEnter();
 }
 
-/** In tap mode, checks each of `answers` and moves on. */
+/** In tap mode, checks each of `answers` and opens the next question. */
 export async function answerSteps(answers) {
   for (const letters of answers) {
     await tapMarkers(letters);

@@ -8,6 +8,16 @@ it.each([
   expect(getUniqueName('Trial', takenNames)).toBe(expectedName);
 });
 
+it.each([
+  ['A (2)', ['A', 'A (2)'], 'A (3)'],
+  ['A (2)', ['A (2)', 'a (3)'], 'A (4)'],
+  ['A (9)', ['A (9)'], 'A (10)'],
+  ['A (2)', ['A'], 'A (2)'],
+  ['Novice (2027)', ['Novice (2027)'], 'Novice (2027) (2)'],
+])('names a copy of %j among %j %j', (name, takenNames, expectedName) => {
+  expect(getUniqueName(name, takenNames)).toBe(expectedName);
+});
+
 it('shortens a name so that its suffix fits in 80 characters', () => {
   const name = 'x'.repeat(80);
 

@@ -1,24 +1,39 @@
+import {buildSteps} from '../../../test/support/builders';
+import {resolveSteps} from '../steps/resolveSteps';
 import {findAnswerProblem, markAnswer} from './markAnswer';
 
-const STEP = {id: 'step-1', markers: [...'KVXRM']};
+const STEPS = resolveSteps(buildSteps(['XCMBFAK']), 'small');
+
+function markLetters(letters) {
+  return markAnswer([...letters], STEPS, 0, 'small');
+}
 
 describe('markAnswer', () => {
   it('marks the same markers in the same order as correct', () => {
-    expect(markAnswer(STEP, [...'KVXRM'])).toEqual({
-      stepId: 'step-1',
-      given: [...'KVXRM'],
+    expect(markLetters('XCMBFAK')).toMatchObject({
       correct: true,
+      differsOnlyInLetters: false,
+    });
+  });
+
+  it('marks the same route in other letters as wrong, with that reason', () => {
+    expect(markLetters('XCMFAK')).toMatchObject({
+      correct: false,
+      differsOnlyInLetters: true,
     });
   });
 
   it.each([
-    ['omitted markers', 'KXM'],
-    ['the reverse order', 'MRXVK'],
-    ['a prefix', 'KVXR'],
-    ['an extra marker', 'KVXRMC'],
+    ['another route', 'XCHEK'],
+    ['the reverse order', 'KAFBMCX'],
+    ['a prefix', 'XCMB'],
+    ['an extra marker', 'XCMBFAKE'],
     ['no markers', ''],
   ])('marks %s as wrong', (_description, letters) => {
-    expect(markAnswer(STEP, [...letters]).correct).toBe(false);
+    expect(markLetters(letters)).toMatchObject({
+      correct: false,
+      differsOnlyInLetters: false,
+    });
   });
 });
 

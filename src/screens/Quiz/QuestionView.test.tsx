@@ -43,7 +43,7 @@ describe('in tap mode', () => {
     expect(getRenderedLines('current')).toEqual([]);
   });
 
-  it('takes back the last letter', async () => {
+  it('removes the last letter', async () => {
     await tapMarkers('KVB');
 
     await pressControl('Remove the last marker');
@@ -66,7 +66,7 @@ describe('in tap mode', () => {
     await pressControl('Check');
 
     expect(screen.getAllByLabelText(/^Wrong/)[0]).toHaveTextContent(
-      ['Wrong', 'K V X R M', 'You gave K X M', 'Walk · Change rein'].join(''),
+      ['Wrong', 'You gave K X M', 'K V X R M', 'Walk', 'Change rein'].join(''),
     );
     expect(getRenderedLines('current')).toHaveLength(1);
   });
@@ -187,7 +187,7 @@ describe('in type mode', () => {
     );
   });
 
-  it('moves on with Enter and empties the same field', async () => {
+  it('shows the next question on Enter and empties the same field', async () => {
     const field = screen.getByLabelText('Your answer');
     await submitTypedAnswer('kvxrm');
     await advanceTime(DOUBLE_TAP_TIMEOUT_MS);

@@ -46,6 +46,12 @@ describe('after missing steps 1 and 3', () => {
     ]);
   });
 
+  it('stores no copy of a step with its answer', () => {
+    const [answer] = readAttempts(services)[0].answers;
+
+    expect(Object.keys(answer)).toEqual(['stepId', 'given', 'correct']);
+  });
+
   it('reviews only the missed steps, under their own numbers', async () => {
     await pressControl('Review missed steps');
 
@@ -99,6 +105,27 @@ describe('after checking the last answer', () => {
 
     expect(screen.getByText('Last score 100%')).toBeOnTheScreen();
   });
+});
+
+it('keeps the position of Review through a review of the missed steps', async () => {
+  await startQuiz({...TEST, resumeStepId: TEST.steps[1].id}, 'Tap');
+  await answerSteps(['AX', 'XC', 'CH']);
+  await pressControl('Review missed step');
+  await pressControl('Back to quiz');
+  await pressControl('Done');
+
+  await pressControl('Continue review');
+
+  expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
+});
+
+it('lists the same route in other letters as missed, with that reason', async () => {
+  await startQuiz(buildDressageTest({steps: ['KXM']}), 'Tap');
+
+  await answerSteps(['KM']);
+
+  expect(screen.getByText('0%')).toBeOnTheScreen();
+  expect(screen.getByText('Only the letters differ')).toBeOnTheScreen();
 });
 
 it('says that a learned test stays learned after a lower score', async () => {

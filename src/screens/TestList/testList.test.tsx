@@ -42,7 +42,6 @@ it('updates the study date on a later day', async () => {
   await pressControl('Trial');
   await pressControl('Start review');
   await pressControl('Back');
-  await advanceTime(1000);
 
   jest.setSystemTime(dayjs().add(3, 'day').valueOf());
   await pressControl('Back');
@@ -68,6 +67,41 @@ it('says when no test matches', async () => {
   await typeText('Search by name', 'Championship');
 
   expect(screen.getByText('No matching tests')).toBeOnTheScreen();
+});
+
+describe('after a search for "trial"', () => {
+  beforeEach(() => typeText('Search by name', 'trial'));
+
+  it('lists a new test with another name', async () => {
+    await pressControl('New test');
+    await typeText('Name', 'Novice');
+    await pressControl('Step by step');
+
+    await pressControl('Back');
+    await pressControl('Back');
+
+    expect(listNames()).toEqual(['Novice', 'Trial', 'Épreuve']);
+  });
+
+  it('lists a test that is renamed to another name', async () => {
+    await pressControl('Options for Trial');
+    await pressControl('Edit details');
+    await typeText('Name', 'Novice');
+
+    await pressControl('Save');
+
+    expect(listNames()).toEqual(['Novice', 'Épreuve']);
+  });
+
+  it('keeps the search while a test is studied', async () => {
+    await pressControl(/^Trial, /);
+    await pressControl('Start review');
+
+    await pressControl('Back');
+    await pressControl('Back');
+
+    expect(listNames()).toEqual(['Trial']);
+  });
 });
 
 it('duplicates a test without its study progress', async () => {

@@ -11,7 +11,11 @@ const TEST_WITH_NOTES = buildDressageTest({
   notes: 'Novice',
   steps: [
     {letters: 'AX', gait: 'halt', text: 'Enter and halt', notes: 'Salute'},
-    {letters: 'KXM', gait: 'walk', text: 'Change rein'},
+    [
+      {letters: 'FB', gait: 'walk'},
+      {letters: 'B', gait: 'halt'},
+      {letters: 'BM', gait: 'workingTrot'},
+    ],
   ],
 });
 
@@ -29,16 +33,23 @@ it('shows the name, arena and notes of the test', async () => {
   expect(screen.getByText('Novice')).toBeOnTheScreen();
 });
 
-it('shows each step in order with its markers, text, gait and notes', async () => {
+it('shows each step in order with its markers, text, gaits and notes', async () => {
   await renderTestScreen(TEST_WITH_NOTES, 'Written view');
 
   const rows = screen.getAllByLabelText(/^Step \d+, /);
   expect(rows).toHaveLength(2);
   expect(rows[0]).toHaveTextContent(
-    ['1', 'A X', 'Enter and halt', 'Halt', 'Salute'].join(''),
+    ['1', 'A X', 'Enter and halt', 'Working trot', 'Halt', 'Salute'].join(''),
   );
   expect(rows[1]).toHaveTextContent(
-    ['2', 'K X M', 'Change rein', 'Walk'].join(''),
+    [
+      '2',
+      'F B M',
+      'Follow the track, halt at B',
+      'Walk to B',
+      'Halt',
+      'Working trot',
+    ].join(''),
   );
 });
 
@@ -53,12 +64,12 @@ it('exports the page as plain text', async () => {
 Large arena, 40 m × 100 m
 Novice
 
-1. A X (Halt)
+1. A X (Working trot · Halt)
    Enter and halt
    Note: Salute
 
-2. K X M (Walk)
-   Change rein`,
+2. F B M (Walk to B · Halt · Working trot)
+   Follow the track, halt at B`,
   });
 });
 
@@ -71,7 +82,7 @@ it('exports the steps that the list has not rendered', async () => {
 });
 
 it('exports text that resembles a placeholder unchanged', async () => {
-  const text = '100% %{gait} {{number}} $& <b>';
+  const text = '100% %{gaitSummary} {{number}} $& <b>';
   const services = await renderTestScreen(
     buildDressageTest({steps: [{letters: 'AX', text, notes: text}]}),
     'Written view',
