@@ -8,6 +8,7 @@ import {BACKEND_URL} from './src/config/backendUrl';
 import {haptics} from './src/native/haptics';
 import {keyValueStore} from './src/native/keyValueStore';
 import {qrScanner} from './src/native/qrScanner';
+import {screenReader} from './src/native/screenReader';
 import {shareSheet} from './src/native/shareSheet';
 import {tokenStore} from './src/native/tokenStore';
 import {wakeLock} from './src/native/wakeLock';
@@ -24,6 +25,7 @@ const services = {
   shareSheet,
   haptics,
   wakeLock,
+  screenReader,
 };
 
 function Root() {

@@ -45,6 +45,7 @@ async function startPreview(): Promise<void> {
       acquire: () => console.debug('Wake lock acquired'),
       release: () => console.debug('Wake lock released'),
     },
+    screenReader: {isEnabled: async () => false},
   };
   // The start-up benchmark measures from this mark.
   performance.mark('app-mount');

@@ -1,13 +1,15 @@
 import {
   DarkTheme,
   NavigationContainer,
+  type NavigationState,
   type RouteProp,
 } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
 
 import {translate} from 'i18n';
 import {EditDetailsScreen} from 'screens/EditDetails';
@@ -26,11 +28,12 @@ import {TestEditorScreen} from 'screens/TestEditor';
 import {TestListScreen} from 'screens/TestList';
 import {TestSketchboardScreen} from 'screens/TestSketchboard';
 import {WrittenViewScreen} from 'screens/WrittenView';
-import {colors} from 'theme';
+import {colors, layoutStyles} from 'theme';
 
 import {LINKING, navigationRef} from './linking';
 import {TestLoader} from './TestLoader';
 import type {RootStackParamList} from './types';
+import {UndoBars} from './UndoBars';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -67,11 +70,27 @@ function renderScreenLayout({
   );
 }
 
+function renderStackLayout({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={layoutStyles.fill}>
+      {children}
+      <UndoBars screenName={state.routes[state.index].name} />
+    </View>
+  );
+}
+
 export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer ref={navigationRef} theme={THEME} linking={LINKING}>
       <Stack.Navigator
         screenOptions={SCREEN_OPTIONS}
+        layout={renderStackLayout}
         screenLayout={renderScreenLayout}>
         <Stack.Screen name="TestList" component={TestListScreen} />
         <Stack.Screen

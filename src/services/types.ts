@@ -48,6 +48,10 @@ export interface WakeLock {
   release(): void;
 }
 
+export interface ScreenReader {
+  isEnabled(): Promise<boolean>;
+}
+
 /** Everything that stores data or reaches the device or the network. */
 export interface Services {
   keyValueStore: KeyValueStore;
@@ -57,4 +61,5 @@ export interface Services {
   shareSheet: ShareSheet;
   haptics: Haptics;
   wakeLock: WakeLock;
+  screenReader: ScreenReader;
 }

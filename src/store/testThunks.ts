@@ -12,12 +12,14 @@ import {buildSummary} from 'domain/dressageTest/testSummary';
 import type {DressageTest, TestDetails} from 'domain/dressageTest/types';
 import type {Step} from 'domain/steps/types';
 import type {QuizAttempt, ReviewScope} from 'domain/study/types';
+import {translate} from 'i18n';
 import type {TestBody, TestChange} from 'repositories/testRepository';
 
 import {openTest} from './loadThunks';
 import {selectSummaries, selectTest, selectTestBody} from './testSelectors';
 import {testChanged} from './testsSlice';
 import type {AppThunk} from './types';
+import {stepsReplaced, type Replacement} from './undoSlice';
 
 function getTimestamp(): string {
   return new Date().toISOString();
@@ -57,6 +59,28 @@ export function editTest(
           ? getTimestamp()
           : editedTest.updatedAt;
       dispatch(saveTest({...editedTest, updatedAt}, {drawing}));
+    }
+  };
+}
+
+export type EditNotice = Pick<Replacement, 'message' | 'isRoutine'>;
+
+/** Applies `edit`, a change to the steps, and offers to undo it. */
+export function editTestWithUndo(
+  testId: string,
+  edit: (test: DressageTest) => DressageTest,
+  notice: EditNotice,
+  drawing?: Drawing,
+): AppThunk {
+  return (dispatch, getState) => {
+    const testBefore = selectTest(getState(), testId);
+    const drawingBefore = drawing && selectTestBody(getState(), testId).drawing;
+    dispatch(editTest(testId, edit, drawing));
+    const bodyAfter = selectTestBody(getState(), testId);
+    if (bodyAfter.steps !== testBefore.steps) {
+      dispatch(
+        stepsReplaced({...notice, testBefore, drawingBefore, bodyAfter}),
+      );
     }
   };
 }
@@ -143,11 +167,21 @@ export function saveDrawing(testId: string, drawing: Drawing): AppThunk {
 
 /** Appends `steps` and empties the drawing that they came from. */
 export function saveDrawingAsSteps(testId: string, steps: Step[]): AppThunk {
-  return editTest(
-    testId,
-    test => insertSteps(test, test.steps.length, steps),
-    EMPTY_DRAWING,
-  );
+  return (dispatch, getState) => {
+    const startIndex = selectTest(getState(), testId).steps.length;
+    const message = translate('editor.undo.added', {
+      count: steps.length,
+      number: startIndex + 1,
+    });
+    dispatch(
+      editTestWithUndo(
+        testId,
+        test => insertSteps(test, startIndex, steps),
+        {message, isRoutine: true},
+        EMPTY_DRAWING,
+      ),
+    );
+  };
 }
 
 export function saveStepReview(

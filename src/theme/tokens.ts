@@ -16,6 +16,8 @@ export const sizes = {
   stepText: 108,
   stopSymbol: 11,
   positionDot: 14,
+  /** The Step Editor's arena on a phone. */
+  markerArena: {width: 166, height: 336},
   penSample: {width: 30, height: 12},
   /** The width of a single column of content on a tablet. */
   column: 600,

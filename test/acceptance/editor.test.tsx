@@ -1,10 +1,13 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {buildDressageTest} from '../support/builders';
-import {listShownSteps, renderTestEditor} from '../support/editorActions';
+import {
+  dragStep,
+  listShownSteps,
+  renderTestEditor,
+} from '../support/editorActions';
 import {tapMarkers} from '../support/quizActions';
 import {
-  advanceTime,
   pressControl,
   renderApp,
   renderTestScreen,
@@ -31,23 +34,12 @@ it('check 2: lists a test written step by step with 1 step and the stage written
   expect(screen.getByText('Written')).toBeOnTheScreen();
 });
 
-describe('check 3: dropping step 3 at position 1', () => {
+describe('check 3: dragging step 3 to position 1', () => {
   const expectedSteps = ['1 C M B', '2 A X', '3 X C'];
 
   beforeEach(async () => {
-    const test = buildDressageTest();
-    await renderTestEditor(test);
-    // Jest has no layout to drag through. The browser tests make the drag with touches.
-    fireEvent(
-      screen.UNSAFE_getAllByProps({customHandle: true})[0],
-      'activeItemDropped',
-      {
-        key: test.steps[2].id,
-        fromIndex: 2,
-        toIndex: 0,
-      },
-    );
-    await advanceTime();
+    await renderTestEditor(buildDressageTest());
+    await dragStep(3, 1);
   });
 
   it('renumbers the steps from 1 to 3', () => {

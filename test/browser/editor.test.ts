@@ -21,14 +21,9 @@ function listStepLabels(preview) {
 async function startDrag(preview, number) {
   const {page, touchscreen} = preview;
   const handle = page.getByTestId('drag-handle').nth(number - 1);
-  // The grid takes drags once it has measured its cells and positioned them absolutely.
-  const cell = handle.locator(
-    'xpath=ancestor::*[contains(@style, "position: absolute")][1]',
-  );
-  await cell.waitFor();
   const position = await preview.getCenter(handle);
   await touchscreen.sendEvent('touchStart', [position]);
-  await page.locator('[aria-selected="true"]').waitFor();
+  await page.getByTestId('dragged-step').waitFor();
   return position;
 }
 
@@ -74,8 +69,8 @@ it('scrolls to the end while a dragged step is held at the bottom edge', async (
 
   await preview.getControl(/^Step 30, X C/).waitFor();
   expect((await listStepLabels(preview)).slice(-2)).toEqual([
-    'Step 29, A X',
-    'Step 30, X C',
+    'Step 29, X G',
+    'Step 30, X C M',
   ]);
 });
 
@@ -85,7 +80,7 @@ it('scrolls the list when a row is dragged outside its handle', async () => {
   await preview.touchscreen.dragFingers([{x: 150, y: 700}], [{x: 150, y: 100}]);
 
   await preview.getControl(/^Step 15,/).waitFor();
-  expect(await listStepLabels(preview)).toContain('Step 15, X');
+  expect(await listStepLabels(preview)).toContain('Step 15, F B M C H');
 });
 
 it('deletes a step that is swiped to the left', async () => {
@@ -98,6 +93,28 @@ it('deletes a step that is swiped to the left', async () => {
     'Step 1, A X',
     'Step 2, C M B',
   ]);
+});
+
+it('keeps a step after a short swipe', async () => {
+  const preview = await openEditor(buildDressageTest());
+
+  await swipeLeft(preview, 2, 50);
+  await preview.tapControl('Options for step 2');
+
+  expect(await listStepLabels(preview)).toHaveLength(3);
+});
+
+it('shows a step that is added to a long test', async () => {
+  const preview = await openEditor(buildLongTest(119));
+  await preview.tapControl('Add step');
+  await preview.tapControl('Marker B');
+
+  await preview.tapControl('Save');
+
+  const list = await preview.page.getByTestId('step-list').boundingBox();
+  const row = await preview.getControl(/^Step 120,/).boundingBox();
+  expect(row.y).toBeGreaterThan(list.y);
+  expect(row.y + row.height).toBeLessThan(list.y + list.height);
 });
 
 it('keeps a menu open that a double tap opened', async () => {

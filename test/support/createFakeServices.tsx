@@ -35,5 +35,6 @@ export function createFakeServices() {
     shareSheet: {shareText: jest.fn(async () => {})},
     haptics: {playTick: jest.fn()},
     wakeLock: {acquire: jest.fn(), release: jest.fn()},
+    screenReader: {isEnabled: jest.fn(async () => false)},
   };
 }

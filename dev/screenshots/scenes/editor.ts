@@ -7,26 +7,31 @@ export const captureScene: Scene = async ({
   captureScreen,
   captureWithKeyboard,
 }) => {
-  let preview = await openPreview({tests: [test]});
+  let preview = await openPreview({tests: [{...test, stage: 'learned'}]});
   await preview.openTest(test.name);
   await preview.tapControl(/^Edit steps/);
-  await preview.tapControl('Options for step 4');
+  await captureScreen('editor');
+  await preview.tapControl('Options for step 6');
   await captureScreen('editor-menu');
   await preview.tapControl('Split');
   await captureScreen('editor-split');
   await preview.tapControl('Split at X');
-  await captureScreen('editor');
+  await captureScreen('editor-undo');
+  await preview.tapControl('Undo');
 
-  await preview.tapControl(/^Step 3,/);
+  await preview.tapControl(/^Step 4,/);
+  await preview.tapControl(/^Part 2,/);
   await captureScreen('step');
+  await preview.tapControl('Pen');
+  await captureScreen('step-pen');
+  await preview.tapControl('Done');
   await preview.tapControl('Redraw path');
   await captureScreen('step-redraw-empty');
-  await preview.drawStroke(buildSamples(['CMB']));
+  await preview.drawStroke(buildSamples(['KAFB']));
   await captureScreen('step-redraw');
-  await preview.tapControl('Use these markers');
+  await preview.tapControl('Done');
+  await preview.tapControl('Halt', 'switch');
   await captureScreen('step-drawn');
-  await preview.tapControl('Marker F');
-  await captureScreen('step-replace-drawing');
 
   const emptyTest = buildDressageTest({steps: []});
   preview = await openPreview({tests: [emptyTest]});
@@ -36,9 +41,12 @@ export const captureScene: Scene = async ({
   await preview.tapControl('Add step');
   await preview.tapControl('Save');
   await captureScreen('step-error');
-  await preview.tapControl('Marker B');
+  await preview.tapControl('Marker X');
   await preview.tapControl('Circle', 'radio');
   await captureScreen('step-figure');
-  await preview.fillField('Step text', test.steps[7].text);
+  await preview.fillField(
+    'Step text',
+    'Circle at X with the reins in one hand, then carry on down the centre line',
+  );
   await captureWithKeyboard('step');
 };

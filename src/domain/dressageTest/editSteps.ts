@@ -14,8 +14,20 @@ export function getStepIndex(test: DressageTest, stepId: string): number {
   return stepIndex;
 }
 
+/** Returns the index of the first of `stepIds` that `steps` still holds, or else the index after the last step. */
+export function findAnchorIndex(
+  steps: Step[],
+  stepIds: (string | undefined)[],
+): number {
+  return (
+    stepIds
+      .map(stepId => steps.findIndex(({id}) => id === stepId))
+      .find(index => index >= 0) ?? steps.length
+  );
+}
+
 /** Compares as JSON, in which an undefined property equals an absent one. */
-function isSameStep(first: Step, second: Step): boolean {
+export function isSameStep(first: Step, second: Step): boolean {
   const toJsonValue = (step: Step): unknown => JSON.parse(JSON.stringify(step));
   return (
     first === second ||
@@ -28,6 +40,11 @@ function areSameSteps(first: Step[], second: Step[]): boolean {
     first.length === second.length &&
     first.every((step, index) => isSameStep(step, second[index]))
   );
+}
+
+/** Returns whether an edit to the steps would reset the stage of `test`. */
+export function isStudied({stage}: DressageTest): boolean {
+  return stage === 'reviewed' || stage === 'learned';
 }
 
 /** Every edit to the steps ends here. Returns `test` itself when nothing differs. */
@@ -77,10 +94,6 @@ export function insertSteps(
   return spliceSteps(test, index, 0, steps);
 }
 
-export function updateStep(test: DressageTest, step: Step): DressageTest {
-  return spliceSteps(test, getStepIndex(test, step.id), 1, [step]);
-}
-
 export function removeStep(test: DressageTest, stepId: string): DressageTest {
   return spliceSteps(test, getStepIndex(test, stepId), 1, []);
 }
@@ -113,14 +126,45 @@ export function revertSteps(
   };
 }
 
-/** Undoes `removeStep(testBeforeRemoval, stepId)`. The stage returns too, unless another edit came between. */
-export function restoreStep(
+/** The arguments of one `removeStep`. */
+export interface Removal {
+  testBefore: DressageTest;
+  stepId: string;
+}
+
+/** The step returns before the one that followed it. So does the stage, unless another edit came between. */
+function restoreStep(
   test: DressageTest,
-  testBeforeRemoval: DressageTest,
-  stepId: string,
+  {testBefore, stepId}: Removal,
 ): DressageTest {
-  const stepIndex = getStepIndex(testBeforeRemoval, stepId);
-  return areSameSteps(test.steps, removeStep(testBeforeRemoval, stepId).steps)
-    ? revertSteps(test, testBeforeRemoval)
-    : insertSteps(test, stepIndex, [testBeforeRemoval.steps[stepIndex]]);
+  if (areSameSteps(test.steps, removeStep(testBefore, stepId).steps)) {
+    return revertSteps(test, testBefore);
+  }
+  const [step, ...laterSteps] = testBefore.steps.slice(
+    getStepIndex(testBefore, stepId),
+  );
+  const laterIds = laterSteps.map(({id}) => id);
+  return insertSteps(test, findAnchorIndex(test.steps, laterIds), [step]);
+}
+
+/** Undoes `removals`, which are in the order that they were made. Check `canRestoreSteps` first. */
+export function restoreSteps(
+  test: DressageTest,
+  removals: Removal[],
+): DressageTest {
+  return removals.reduceRight(restoreStep, test);
+}
+
+export function canRestoreSteps(
+  test: DressageTest,
+  removals: Removal[],
+): boolean {
+  const removedSteps = removals.map(
+    ({testBefore, stepId}) =>
+      testBefore.steps[getStepIndex(testBefore, stepId)],
+  );
+  return (
+    removals.every(({testBefore}) => testBefore.arenaSize === test.arenaSize) &&
+    !findTestProblem([...test.steps, ...removedSteps])
+  );
 }

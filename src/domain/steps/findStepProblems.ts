@@ -75,3 +75,10 @@ export function findTestProblem(steps: StepContent[]): StepProblem | undefined {
     ? 'tooManyTestParts'
     : steps.map(findFirstStepProblem).find(Boolean);
 }
+
+/** Returns the limit that even the smallest new step would exceed in a test with `steps`. */
+export function findNewStepProblem(
+  steps: StepContent[],
+): StepProblem | undefined {
+  return findTestProblem([...steps, {parts: [{kind: 'halt', markers: ['X']}]}]);
+}

@@ -59,8 +59,15 @@ export const tests = {
     drawPath: 'Draw path',
   },
   arenaChange: {
-    blockedTitle: 'These steps don’t fit the small arena',
+    blockedTitle: {
+      small: 'These steps don’t fit the small arena',
+      large: 'These steps don’t fit the large arena',
+    },
     missingMarkers: 'Uses %{letters}, which the small arena doesn’t have',
+    unfittingFigures: {
+      one: '%{figures} doesn’t fit these letters in that arena',
+      other: '%{figures} don’t fit these letters in that arena',
+    },
     beyondLength: 'Is drawn beyond 80 m',
     shrink: 'Shrink the drawing to fit',
   },

@@ -6,27 +6,49 @@ import {Touchable} from 'components/controls/Touchable';
 import {ErrorText} from 'components/layout/ErrorText';
 import {Text} from 'components/layout/Text';
 import {StepSummary} from 'components/steps/StepSummary';
+import type {ArenaSize} from 'domain/arena/arenaLayout';
 import type {BlockingStep} from 'domain/dressageTest/changeArenaSize';
 import {translate} from 'i18n';
-import {formatStepLabel} from 'i18n/format';
+import {formatStepLabel} from 'i18n/formatStep';
+import {formatFigure} from 'i18n/suggestStepText';
 import {cardStyles, colors, layoutStyles, sizes} from 'theme';
 
 interface Props {
+  arenaSize: ArenaSize;
   blockingSteps: BlockingStep[];
   onOpen(stepId: string): void;
 }
 
-export function BlockingStepList({blockingSteps, onOpen}: Props): ReactElement {
+function formatReason({
+  missingLetters,
+  unfittingFigures,
+}: BlockingStep): string {
+  if (missingLetters.length > 0) {
+    return translate('tests.arenaChange.missingMarkers', {
+      letters: missingLetters.join(', '),
+    });
+  }
+  return unfittingFigures.length > 0
+    ? translate('tests.arenaChange.unfittingFigures', {
+        count: unfittingFigures.length,
+        figures: unfittingFigures.map(formatFigure).join(', '),
+      })
+    : translate('tests.arenaChange.beyondLength');
+}
+
+export function BlockingStepList({
+  arenaSize,
+  blockingSteps,
+  onOpen,
+}: Props): ReactElement {
   return (
     <View style={layoutStyles.column}>
-      <ErrorText message={translate('tests.arenaChange.blockedTitle')} />
-      {blockingSteps.map(({step, stepIndex, missingLetters}) => {
-        const reason =
-          missingLetters.length > 0
-            ? translate('tests.arenaChange.missingMarkers', {
-                letters: missingLetters.join(', '),
-              })
-            : translate('tests.arenaChange.beyondLength');
+      <ErrorText
+        message={translate(`tests.arenaChange.blockedTitle.${arenaSize}`)}
+      />
+      {blockingSteps.map(blockingStep => {
+        const {step, stepIndex} = blockingStep;
+        const reason = formatReason(blockingStep);
         return (
           <Touchable
             key={step.id}

@@ -41,10 +41,41 @@ it('shrinks a drawing that reaches beyond 80 m on request', async () => {
   await pressControl('Small', 'radio');
   await pressControl('Shrink the drawing to fit');
 
-  expect((await readStoredTest(services)).steps[0].path.points).toEqual([
+  expect(
+    (await readStoredTest(services)).steps[0].parts[0].drawnPoints,
+  ).toEqual([
     {x: 20, y: 40},
     {x: 20, y: 80},
   ]);
+});
+
+it.each([
+  ['Uses V, which the small arena doesn’t have', 'KV'],
+  ['Is drawn beyond 80 m', 'XC'],
+  [
+    '20 m deviation doesn’t fit these letters in that arena',
+    {letters: 'KE', figure: {kind: 'deviation', depthM: 20}},
+  ],
+])('lists a blocking step with the reason "%s"', async (reason, step) => {
+  await openEditDetails(markPathsAsDrawn(buildDressageTest({steps: [step]})));
+
+  await pressControl('Small', 'radio');
+
+  expect(screen.getByText(reason)).toBeOnTheScreen();
+});
+
+it('blocks the large arena for a half circle that fits only the small one', async () => {
+  const figure = {kind: 'halfCircle', direction: 'left', diameterM: 40};
+  await openEditDetails(
+    buildDressageTest({arenaSize: 'small', steps: [{letters: 'AX', figure}]}),
+  );
+
+  await pressControl('Large', 'radio');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'These steps don’t fit the large arena',
+  );
+  expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
 });
 
 it('does not offer to shrink when a marker also blocks the change', async () => {

@@ -32,6 +32,7 @@ export function EditDetailsScreen(
           arenaNotice={
             isBlocked && (
               <BlockingStepList
+                arenaSize={form.details.arenaSize}
                 blockingSteps={blockingSteps}
                 onOpen={openStep}
               />

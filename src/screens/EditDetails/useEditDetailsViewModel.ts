@@ -1,15 +1,12 @@
-import {useMemo} from 'react';
-
+import {useToast} from 'components/layout/Toast';
 import {
   findBlockingSteps,
-  hasMissingLetters,
+  needsEditing,
   type BlockingStep,
 } from 'domain/dressageTest/changeArenaSize';
 import {useDetailsForm, type DetailsForm} from 'hooks/useDetailsForm';
 import {useLeaveGuard, type LeaveGuard} from 'hooks/useLeaveGuard';
-import {useToast} from 'components/layout/Toast';
 import {translate} from 'i18n';
-import {suggestStepText} from 'i18n/suggestStepText';
 import type {ScreenProps} from 'navigation/types';
 import {useAppDispatch, useTest} from 'store/hooks';
 import {saveDetails} from 'store/testThunks';
@@ -34,21 +31,17 @@ export function useEditDetailsViewModel({
   const test = useTest(testId);
   const form = useDetailsForm(test);
   const leaveGuard = useLeaveGuard(form.hasChanges);
-  const {arenaSize} = form.details;
-  const blockingSteps = useMemo(
-    () => findBlockingSteps(test, arenaSize),
-    [test, arenaSize],
-  );
+  const blockingSteps = findBlockingSteps(test, form.details.arenaSize);
 
   return {
     form,
     leaveGuard,
     blockingSteps,
-    canShrink: blockingSteps.length > 0 && !hasMissingLetters(blockingSteps),
+    canShrink: blockingSteps.length > 0 && !blockingSteps.some(needsEditing),
     openStep: stepId => navigation.navigate('StepEditor', {testId, stepId}),
     saveAndClose: () => {
       if (form.validate()) {
-        dispatch(saveDetails(testId, form.details, suggestStepText));
+        dispatch(saveDetails(testId, form.details));
         leaveGuard.allowLeave();
         navigation.goBack();
       } else {

@@ -1,8 +1,9 @@
-import {useDeferredValue, useState, type ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
+import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 
+import {DrawStepView} from 'components/arena/DrawStepView';
 import {Button} from 'components/controls/Button';
-import {Dialog} from 'components/layout/Dialog';
 import {DiscardChangesDialog} from 'components/layout/DiscardChangesDialog';
 import {FormScreen} from 'components/layout/FormScreen';
 import {useAnnouncement} from 'hooks/useAnnouncement';
@@ -10,39 +11,47 @@ import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 import {layoutStyles, useScreenClass} from 'theme';
 
+import {GaitControls} from './GaitControls';
+import {PartBar} from './PartBar';
 import {PathControls} from './PathControls';
-import {RedrawView} from './RedrawView';
 import {StepArena} from './StepArena';
-import {StepFields} from './StepFields';
 import {styles} from './styles';
+import {TextFields} from './TextFields';
 import {useStepEditorViewModel} from './useStepEditorViewModel';
 
 export function StepEditorScreen(
   props: ScreenProps<'StepEditor'>,
 ): ReactElement {
-  const {isTablet, isShort} = useScreenClass();
-  const [isRedrawing, setIsRedrawing] = useState(false);
-  const viewModel = useStepEditorViewModel(props, isRedrawing);
-  const {form, pathChanges} = viewModel;
-  // The fields render after the first frame, so that the screen starts to open at once.
-  const showsFields = useDeferredValue(true, false);
-  const title = translate('steps.number', {number: form.stepIndex + 1});
+  const {isTablet} = useScreenClass();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const viewModel = useStepEditorViewModel(props, fieldName =>
+    fieldName === 'text' || fieldName === 'notes'
+      ? scrollRef.current?.scrollToEnd()
+      : scrollRef.current?.scrollTo({y: 0}),
+  );
+  const {form, setIsRedrawing} = viewModel;
+  const title = translate('steps.number', {
+    number: form.context.previousSteps.length + 1,
+  });
   useAnnouncement(form.followsSave ? title : undefined);
 
-  if (isRedrawing) {
-    return <RedrawView form={form} onClose={() => setIsRedrawing(false)} />;
+  if (viewModel.isRedrawing) {
+    return (
+      <DrawStepView
+        title={translate('editor.step.redraw')}
+        context={form.context}
+        oldStep={form.resolvedStep}
+        onDone={viewModel.finishRedraw}
+        onClose={() => setIsRedrawing(false)}
+      />
+    );
   }
 
-  const phoneArenaStyle = isShort ? styles.shortArena : styles.arena;
   const arena = (
     <StepArena
       form={form}
-      style={isTablet ? layoutStyles.fill : phoneArenaStyle}
-      onPick={pathChanges.addMarker}
+      style={isTablet ? layoutStyles.fill : styles.arena}
     />
-  );
-  const pathControls = showsFields && (
-    <PathControls viewModel={viewModel} onRedraw={() => setIsRedrawing(true)} />
   );
   const footer = (
     <View style={layoutStyles.buttonRow}>
@@ -66,28 +75,19 @@ export function StepEditorScreen(
         title={title}
         isNarrow={false}
         mainPane={isTablet && arena}
-        scrollRef={viewModel.fieldScroll.scrollRef}
+        scrollRef={scrollRef}
         footer={footer}>
-        <View style={layoutStyles.column}>
-          {isTablet ? (
-            pathControls
-          ) : (
-            <View style={styles.arenaRow}>
-              {arena}
-              <View style={layoutStyles.fill}>{pathControls}</View>
-            </View>
-          )}
-          {showsFields && <StepFields viewModel={viewModel} />}
+        <View style={styles.form}>
+          <PartBar form={form} />
+          <View style={styles.arenaRow}>
+            {!isTablet && arena}
+            <PathControls form={form} onRedraw={() => setIsRedrawing(true)} />
+          </View>
+          <GaitControls partEditor={form.partEditor} />
+          <TextFields form={form} />
         </View>
       </FormScreen>
-      {pathChanges.confirmation ? (
-        <Dialog
-          content={pathChanges.confirmation}
-          onClose={pathChanges.closeConfirmation}
-        />
-      ) : (
-        <DiscardChangesDialog leaveGuard={viewModel.leaveGuard} />
-      )}
+      <DiscardChangesDialog leaveGuard={viewModel.leaveGuard} />
     </>
   );
 }

@@ -3,9 +3,10 @@ import {StyleSheet} from 'react-native';
 import {colors, radius, sizes, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
-  // A fixed height keeps the letters still when the controls beside them grow.
-  arena: {width: '49%', height: 368},
-  shortArena: {width: '49%', height: 328},
+  form: {gap: spacing.sm},
+  arenaRow: {flexDirection: 'row', gap: spacing.sm},
+  // A fixed size keeps the letters still when the controls beside them grow.
+  arena: sizes.markerArena,
   endRing: {
     pointerEvents: 'none',
     borderRadius: radius.round,
@@ -13,14 +14,9 @@ export const styles = StyleSheet.create({
     borderColor: colors.pageText,
     backgroundColor: colors.highlight,
   },
-  arenaRow: {flexDirection: 'row', gap: spacing.sm},
-  pathControls: {gap: spacing.xs},
+  pathControls: {flex: 1, gap: spacing.xs},
   pathButton: {marginTop: spacing.xs, paddingHorizontal: spacing.sm},
-  swatches: {flexDirection: 'row', flexWrap: 'wrap'},
-  phoneSwatches: {width: 3 * sizes.touchTarget},
-  // The hint takes the height of the figure chips, so the fields below stay still between taps.
-  figure: {minHeight: sizes.touchTarget, justifyContent: 'center'},
+  penChip: {marginLeft: 'auto'},
   footerButton: {flexGrow: 1, flexShrink: 1},
-  saveButton: {flexGrow: 1, flexBasis: 96},
-  redrawPanel: {width: '100%', maxWidth: sizes.column, alignSelf: 'center'},
+  saveButton: {flexGrow: 1, flexBasis: 2 * sizes.control},
 });

@@ -1,71 +1,57 @@
+import {useState} from 'react';
 import {Keyboard} from 'react-native';
 
 import {useToast} from 'components/layout/Toast';
-import {
-  canAddSteps,
-  insertSteps,
-  updateStep,
-} from 'domain/dressageTest/editSteps';
-import type {DressageTest} from 'domain/dressageTest/types';
+import {redrawParts} from 'domain/editing/redrawParts';
+import {findNewStepProblem} from 'domain/steps/findStepProblems';
+import type {StepPart} from 'domain/steps/types';
 import {useLeaveGuard, type LeaveGuard} from 'hooks/useLeaveGuard';
 import {formatStepProblem} from 'i18n/format';
 import type {ScreenProps} from 'navigation/types';
-import {useAppDispatch, useAppStore} from 'store/hooks';
+import {useAppDispatch, useAppStore, useTest} from 'store/hooks';
+import {saveStep} from 'store/stepThunks';
 import {selectTest} from 'store/testSelectors';
-import {editTest} from 'store/testThunks';
 
-import {useFieldScroll, type FieldScroll} from './useFieldScroll';
-import {usePathChanges, type PathChanges} from './usePathChanges';
-import {useStepForm, type StepForm} from './useStepForm';
+import {useStepForm, type FieldName, type StepForm} from './useStepForm';
 
-export interface StepEditorViewModel {
+interface StepEditorViewModel {
   form: StepForm;
-  pathChanges: PathChanges;
-  fieldScroll: FieldScroll;
   leaveGuard: LeaveGuard;
+  isRedrawing: boolean;
+  setIsRedrawing(isRedrawing: boolean): void;
+  finishRedraw(drawnParts: StepPart[]): void;
   saveAndClose(): void;
   saveAndAddNext(): void;
 }
 
 export function useStepEditorViewModel(
   {navigation, route}: ScreenProps<'StepEditor'>,
-  isRedrawing: boolean,
+  scrollToField: (fieldName: FieldName) => void,
 ): StepEditorViewModel {
-  const {testId, stepId, insertIndex} = route.params;
+  const {testId} = route.params;
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const showToast = useToast();
-  const getTest = (): DressageTest => selectTest(store.getState(), testId);
-  const form = useStepForm(getTest, {stepId, insertIndex});
-  const pathChanges = usePathChanges(form);
-  const fieldScroll = useFieldScroll();
+  const form = useStepForm(useTest(testId), route.params);
+  const [isRedrawing, setIsRedrawing] = useState(false);
   // While the path is being redrawn, Back returns to the form instead.
   const leaveGuard = useLeaveGuard(form.hasChanges && !isRedrawing);
   const isUntouchedNextStep = form.followsSave && !form.hasChanges;
 
-  /** Returns whether the step is now stored. A second call updates the same step. */
-  function saveStep(): boolean {
-    const {step, stepIndex} = form;
-    const invalidField = form.validate();
+  /** Returns whether the test now holds the step. */
+  function submitForm(): boolean {
+    const invalidField = form.validateFields();
     if (invalidField) {
-      fieldScroll.scrollToField(invalidField);
+      scrollToField(invalidField);
       return false;
     }
-    const isNewStep = getTest().steps.every(({id}) => id !== step.id);
-    if (isNewStep && !canAddSteps(getTest(), 1)) {
-      showToast(formatStepProblem('tooManySteps'));
-      return false;
+    const problem =
+      form.hasChanges &&
+      dispatch(saveStep(testId, form.context.previousSteps.length, form.step));
+    if (problem) {
+      showToast(formatStepProblem(problem));
     }
-    if (form.hasChanges) {
-      dispatch(
-        editTest(testId, test =>
-          isNewStep
-            ? insertSteps(test, stepIndex, [step])
-            : updateStep(test, step),
-        ),
-      );
-    }
-    return true;
+    return !problem;
   }
 
   function closeScreen(): void {
@@ -74,26 +60,34 @@ export function useStepEditorViewModel(
   }
 
   function saveAndAddNext(): void {
-    if (isUntouchedNextStep || !saveStep()) {
+    if (isUntouchedNextStep || !submitForm()) {
       return;
     }
-    if (canAddSteps(getTest(), 1)) {
-      Keyboard.dismiss();
-      form.startNextStep();
-      fieldScroll.scrollToField('markers');
-    } else {
-      showToast(formatStepProblem('tooManySteps'));
+    const savedTest = selectTest(store.getState(), testId);
+    const problem = findNewStepProblem(savedTest.steps);
+    if (problem) {
+      showToast(formatStepProblem(problem));
       closeScreen();
+    } else {
+      Keyboard.dismiss();
+      form.startNextStep(savedTest);
+      scrollToField('markers');
     }
   }
 
   return {
     form,
-    pathChanges,
-    fieldScroll,
     leaveGuard,
+    isRedrawing,
+    setIsRedrawing,
+    finishRedraw: drawnParts => {
+      form.partEditor.replaceAllParts(
+        redrawParts(form.step.parts, drawnParts, form.context.arenaSize),
+      );
+      setIsRedrawing(false);
+    },
     saveAndClose: () => {
-      if (isUntouchedNextStep || saveStep()) {
+      if (isUntouchedNextStep || submitForm()) {
         closeScreen();
       }
     },

@@ -1,131 +1,133 @@
-import isEqual from 'fast-deep-equal';
-import {useCallback, useMemo, useState} from 'react';
+import {useState} from 'react';
 
-import {createStep} from 'domain/dressageTest/editSteps';
-import {getStepContext} from 'domain/dressageTest/getStepContext';
-import type {DressageTest, Step} from 'domain/dressageTest/types';
+import {
+  findAnchorIndex,
+  getStepIndex,
+  isSameStep,
+} from 'domain/dressageTest/editSteps';
+import type {DressageTest} from 'domain/dressageTest/types';
+import {finishSteps} from 'domain/editing/finishSteps';
+import {groupParts, ungroupParts} from 'domain/editing/partGroups';
 import {
   findStepProblems,
-  trimStep,
   type StepProblems,
 } from 'domain/steps/findStepProblems';
-import {
-  createStepDraft,
-  resolveStepDraft,
-  toStepDraft,
-  type StepDraft,
-} from 'domain/steps/stepDraft';
-import type {StepContext} from 'domain/steps/types';
+import {createStep} from 'domain/steps/parts';
+import {resolveSteps, type ResolvedStep} from 'domain/steps/resolveSteps';
+import type {Step, StepContext} from 'domain/steps/types';
 import {formatStepProblem} from 'i18n/format';
-import {suggestStepText} from 'i18n/suggestStepText';
 import type {RootStackParamList} from 'navigation/types';
-import {defaultLineStyle} from 'theme';
+
+import {
+  buildPartEditor,
+  type PartEditor,
+  type PartEditorState,
+} from './buildPartEditor';
 
 export type FieldName = keyof StepProblems;
 
 type StepTarget = Omit<RootStackParamList['StepEditor'], 'testId'>;
+type StepTexts = Pick<Step, 'typedText' | 'notes'>;
 
 export interface StepForm {
-  draft: StepDraft;
-  /** The step as Save would store it. */
   step: Step;
-  stepIndex: number;
-  previousSteps: Step[];
+  /** Without the typed text. Undefined while a part has no marker. */
+  resolvedStep: ResolvedStep | undefined;
   context: StepContext;
+  partEditor: PartEditor;
   hasChanges: boolean;
   /** True for a step that `startNextStep` began. */
   followsSave: boolean;
+  setTexts(texts: StepTexts): void;
   getError(fieldName: FieldName): string | undefined;
-  changeDraft(changes: Partial<StepDraft>): void;
-  /** Returns the first invalid field, and shows the errors of empty fields from now on. */
-  validate(): FieldName | undefined;
+  /** Returns the first invalid field, and from now on also shows the error for missing markers. */
+  validateFields(): FieldName | undefined;
   /** Empties the form for a new step after the one that has just been saved. */
-  startNextStep(): void;
+  startNextStep(savedTest: DressageTest): void;
 }
 
-interface FormState extends Pick<
-  StepForm,
-  'draft' | 'stepIndex' | 'previousSteps' | 'context' | 'followsSave'
-> {
+interface FormState extends StepTexts {
   initialStep: Step;
+  /** Locates a new step in the test, which an Undo can change while the form is open. */
+  followingStepId: string | undefined;
+  partState: PartEditorState;
   isValidated: boolean;
+  followsSave: boolean;
 }
 
 function createFormState(
   test: DressageTest,
   {stepId, insertIndex = test.steps.length}: StepTarget,
 ): FormState {
-  const savedStep = test.steps.find(({id}) => id === stepId);
-  const stepIndex = savedStep ? test.steps.indexOf(savedStep) : insertIndex;
-  const context = getStepContext(test, stepIndex);
-  const previousSteps = test.steps.slice(0, stepIndex);
-  const draft = savedStep
-    ? toStepDraft(savedStep, context, suggestStepText)
-    : createStepDraft(previousSteps, defaultLineStyle);
-  const content = resolveStepDraft(draft, context, suggestStepText);
+  const {steps, arenaSize} = test;
+  const stepIndex = stepId ? getStepIndex(test, stepId) : insertIndex;
+  const step = stepId ? steps[stepIndex] : createStep({parts: []});
+  const context = {arenaSize, previousSteps: steps.slice(0, stepIndex)};
+  const groups = groupParts(step.parts, context);
   return {
-    draft,
-    stepIndex,
-    previousSteps,
-    context,
-    initialStep: savedStep
-      ? {...content, id: savedStep.id}
-      : createStep(content),
+    initialStep: {...step, parts: ungroupParts(groups)},
+    followingStepId: steps.at(stepId ? stepIndex + 1 : stepIndex)?.id,
+    partState: {groups, selectedIndex: 0},
+    typedText: step.typedText,
+    notes: step.notes,
     isValidated: false,
     followsSave: false,
   };
 }
 
 export function useStepForm(
-  getTest: () => DressageTest,
+  test: DressageTest,
   initialTarget: StepTarget,
 ): StepForm {
-  const [{initialStep, isValidated, ...state}, setState] = useState(() =>
-    createFormState(getTest(), initialTarget),
+  const [state, setState] = useState(() =>
+    createFormState(test, initialTarget),
   );
-  const {draft, context} = state;
-  const step = useMemo(
-    () => ({
-      ...resolveStepDraft(draft, context, suggestStepText),
-      id: initialStep.id,
-    }),
-    [draft, context, initialStep.id],
+  const {initialStep, followingStepId, typedText, notes, isValidated} = state;
+  const {steps, arenaSize} = test;
+  const previousSteps = steps.slice(
+    0,
+    findAnchorIndex(steps, [initialStep.id, followingStepId]),
   );
-  const problems = findStepProblems(step);
-  const changeDraft = useCallback(
-    (changes: Partial<StepDraft>) =>
-      setState(current => ({
-        ...current,
-        draft: {...current.draft, ...changes},
-      })),
-    [],
-  );
+  const context = {arenaSize, previousSteps};
+  const updateState = (changes: Partial<FormState>): void =>
+    setState(current => ({...current, ...changes}));
 
-  function getError(fieldName: FieldName): string | undefined {
-    const problem = problems[fieldName];
-    // A suggested text is empty only for lack of markers, which have their own error.
-    const isHidden =
-      (problem === 'noMarkers' && !isValidated) ||
-      (problem === 'noText' && (!isValidated || draft.typedText === undefined));
-    return problem && !isHidden ? formatStepProblem(problem) : undefined;
-  }
+  const partEditor = buildPartEditor(state.partState, context, partState =>
+    updateState({partState}),
+  );
+  const {id} = initialStep;
+  const parts = ungroupParts(partEditor.groups);
+  const resolvedStep = parts.every(part => part.markers.length > 0)
+    ? resolveSteps([{id, parts}], arenaSize, previousSteps)[0]
+    : undefined;
+  const step = {id, parts, typedText, notes};
+  const [finishedStep, unchangedStep] = finishSteps([step, initialStep]);
+  const problems = findStepProblems(step);
 
   return {
-    ...state,
     step,
-    hasChanges: !isEqual(trimStep(step), trimStep(initialStep)),
-    getError,
-    changeDraft,
-    validate: () => {
+    resolvedStep,
+    context,
+    partEditor,
+    hasChanges: !isSameStep(finishedStep, unchangedStep),
+    followsSave: state.followsSave,
+    setTexts: updateState,
+    getError: fieldName => {
+      const problem = problems[fieldName];
+      return problem && (isValidated || problem !== 'noMarkers')
+        ? formatStepProblem(problem)
+        : undefined;
+    },
+    validateFields: () => {
       const invalidField = (Object.keys(problems) as FieldName[]).at(0);
       if (invalidField) {
-        setState(current => ({...current, isValidated: true}));
+        updateState({isValidated: true});
       }
       return invalidField;
     },
-    startNextStep: () =>
+    startNextStep: savedTest =>
       setState({
-        ...createFormState(getTest(), {insertIndex: state.stepIndex + 1}),
+        ...createFormState(savedTest, {insertIndex: previousSteps.length + 1}),
         followsSave: true,
       }),
   };

@@ -2,13 +2,12 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type {ReactElement} from 'react';
 import {View, type AccessibilityActionEvent} from 'react-native';
-import Sortable from 'react-native-sortables';
 
 import {Touchable} from 'components/controls/Touchable';
 import {StepSummary} from 'components/steps/StepSummary';
-import type {Step} from 'domain/dressageTest/types';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {translate} from 'i18n';
-import {formatStepLabel} from 'i18n/format';
+import {formatStepLabel} from 'i18n/formatStep';
 import {cardStyles, colors, sizes} from 'theme';
 
 import {styles} from './styles';
@@ -17,30 +16,21 @@ const MOVE_UP = {name: 'moveUp', label: translate('editor.list.moveUp')};
 const MOVE_DOWN = {name: 'moveDown', label: translate('editor.list.moveDown')};
 const DELETE = {name: 'delete', label: translate('common.delete')};
 
-// React skips constant elements when a row is renumbered.
-const MENU_ICON = (
-  <EllipsisVertical size={sizes.icon} color={colors.secondaryText} />
-);
-const DRAG_HANDLE = (
-  <Sortable.Handle style={styles.rowControl}>
-    <View aria-hidden testID="drag-handle">
-      <GripVertical size={sizes.icon} color={colors.secondaryText} />
-    </View>
-  </Sortable.Handle>
-);
-
 export interface RowHandlers {
+  onSelect(stepId: string): void;
   onEdit(stepId: string): void;
   onOpenMenu(stepId: string): void;
   onMove(stepId: string, toIndex: number): void;
   onDelete(stepId: string): void;
 }
 
-export interface StepCardProps extends RowHandlers {
-  step: Step;
+export interface StepCardProps {
+  step: ResolvedStep;
   index: number;
   isLast: boolean;
   isSelected: boolean;
+  height: number;
+  handlers: RowHandlers;
 }
 
 export function StepCard({
@@ -48,7 +38,8 @@ export function StepCard({
   index,
   isLast,
   isSelected,
-  ...handlers
+  height,
+  handlers,
 }: StepCardProps): ReactElement {
   const accessibilityActions = [
     ...(index > 0 ? [MOVE_UP] : []),
@@ -69,7 +60,12 @@ export function StepCard({
 
   return (
     <View
-      style={[cardStyles.card, styles.row, isSelected && cardStyles.selected]}>
+      style={[
+        cardStyles.card,
+        styles.row,
+        {height},
+        isSelected && cardStyles.selected,
+      ]}>
       <Touchable
         aria-label={formatStepLabel(step, index + 1)}
         aria-selected={isSelected}
@@ -83,9 +79,11 @@ export function StepCard({
         aria-label={translate('editor.list.options', {number: index + 1})}
         onPress={() => handlers.onOpenMenu(step.id)}
         style={[styles.rowControl, styles.menuButton]}>
-        {MENU_ICON}
+        <EllipsisVertical size={sizes.icon} color={colors.secondaryText} />
       </Touchable>
-      {DRAG_HANDLE}
+      <View aria-hidden testID="drag-handle" style={styles.rowControl}>
+        <GripVertical size={sizes.icon} color={colors.secondaryText} />
+      </View>
     </View>
   );
 }

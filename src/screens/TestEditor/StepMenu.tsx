@@ -1,48 +1,47 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Merge from 'lucide-react-native/icons/merge';
+import Pencil from 'lucide-react-native/icons/pencil';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState, type ReactElement} from 'react';
 
 import {Dialog, type DialogContent} from 'components/layout/Dialog';
-import {buildSplitLetterDialog} from 'components/layout/Dialog/buildSplitLetterDialog';
-import {listSplitLetters} from 'domain/steps/splitStep';
+import {buildSplitDialog} from 'components/steps/SplitDialog/buildSplitDialog';
+import {listSplitPoints} from 'domain/editing/splitStep';
 import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';
 
 import type {TestEditorViewModel} from './useTestEditorViewModel';
 
-interface Props {
-  viewModel: TestEditorViewModel;
-  /** The menu is open while this is set. */
-  stepId: string | undefined;
-  onClose(): void;
-}
-
 /** A step's menu, and the choice of letter that follows Split. */
-export function StepMenu({viewModel, stepId, onClose}: Props): ReactElement {
+export function StepMenu({
+  viewModel,
+}: {
+  viewModel: TestEditorViewModel;
+}): ReactElement {
   const {steps, arenaSize} = viewModel.test;
+  const {onMove, onDelete} = viewModel.rowHandlers;
   const [splitDialog, setSplitDialog] = useState<DialogContent>();
 
   function handleClose(): void {
     setSplitDialog(undefined);
-    onClose();
+    viewModel.closeMenu();
   }
 
-  function buildSplitDialog(index: number): DialogContent {
-    return buildSplitLetterDialog(
-      listSplitLetters(steps[index], arenaSize),
-      passIndex => {
+  function openSplitDialog(index: number): void {
+    setSplitDialog(
+      buildSplitDialog(listSplitPoints(steps[index], arenaSize), splitPoint => {
         handleClose();
-        viewModel.splitAtPass(index, passIndex);
-      },
+        viewModel.splitAtPoint(index, splitPoint);
+      }),
     );
   }
 
   function buildMenu(index: number): DialogContent {
-    const {id, markers} = steps[index];
+    const {id, markers} = viewModel.resolvedSteps[index];
     return {
       title: translate('steps.number', {number: index + 1}),
       message: formatMarkers(markers),
@@ -53,6 +52,16 @@ export function StepMenu({viewModel, stepId, onClose}: Props): ReactElement {
           onPress: () => viewModel.addStep(index + 1),
         },
         {
+          label: translate('editor.list.drawAfter'),
+          icon: PencilLine,
+          onPress: () => viewModel.startDrawing({stepId: id, isNew: true}),
+        },
+        {
+          label: translate('editor.list.redraw'),
+          icon: Pencil,
+          onPress: () => viewModel.startDrawing({stepId: id, isNew: false}),
+        },
+        {
           label: translate('steps.join'),
           icon: Merge,
           isDisabled: index === 0,
@@ -61,31 +70,31 @@ export function StepMenu({viewModel, stepId, onClose}: Props): ReactElement {
         {
           label: translate('steps.split'),
           icon: Scissors,
-          onPress: () => setSplitDialog(buildSplitDialog(index)),
+          onPress: () => openSplitDialog(index),
         },
         {
           label: translate('editor.list.moveUp'),
           icon: ArrowUp,
           isDisabled: index === 0,
-          onPress: () => viewModel.reorderStep(id, index - 1),
+          onPress: () => onMove(id, index - 1),
         },
         {
           label: translate('editor.list.moveDown'),
           icon: ArrowDown,
           isDisabled: index === steps.length - 1,
-          onPress: () => viewModel.reorderStep(id, index + 1),
+          onPress: () => onMove(id, index + 1),
         },
         {
           label: translate('common.delete'),
           icon: Trash,
           variant: 'destructive',
-          onPress: () => viewModel.deleteStep(id),
+          onPress: () => onDelete(id),
         },
       ],
     };
   }
 
-  const stepIndex = steps.findIndex(({id}) => id === stepId);
+  const stepIndex = steps.findIndex(({id}) => id === viewModel.menuStepId);
   const menu = stepIndex >= 0 ? buildMenu(stepIndex) : undefined;
   return <Dialog content={splitDialog ?? menu} onClose={handleClose} />;
 }

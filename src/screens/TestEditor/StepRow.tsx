@@ -1,39 +1,53 @@
-import {createContext, memo, useDeferredValue, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import {Text} from 'components/layout/Text';
+import {translate} from 'i18n';
 
 import {StepCard, type StepCardProps} from './StepCard';
-import {SwipeToDelete} from './SwipeToDelete';
+import {styles} from './styles';
 
-/** Carries the card's props past `SwipeToDelete`, so that renumbering does not re-render its gesture. */
-const CardContext = createContext<StepCardProps | undefined>(undefined);
-
-const CARD = (
-  <CardContext.Consumer>
-    {cardProps => cardProps && <StepCard {...cardProps} />}
-  </CardContext.Consumer>
-);
+/** A shorter swipe slides back. */
+const DELETE_DISTANCE = 120;
 
 interface Props extends StepCardProps {
-  height: number;
-  /** Such a row mounts in the background, after the delete or scroll that brought it near. */
-  isBelowViewport: boolean;
+  /** The row leaves a gap while its copy follows the finger. */
+  isDragged: boolean;
 }
 
-export const StepRow = memo(
-  ({height, isBelowViewport, ...cardProps}: Props): ReactElement => {
-    const isMountPending = useDeferredValue(false, isBelowViewport);
-    if (isMountPending && isBelowViewport) {
-      return <View style={{height}} />;
-    }
-    return (
-      <CardContext value={cardProps}>
-        <SwipeToDelete
-          height={height}
-          stepId={cardProps.step.id}
-          onDelete={cardProps.onDelete}>
-          {CARD}
-        </SwipeToDelete>
-      </CardContext>
-    );
-  },
-);
+function renderDeleteAction(): ReactElement {
+  return (
+    <View aria-hidden style={styles.deleteAction}>
+      <Text variant="strong">{translate('common.delete')}</Text>
+    </View>
+  );
+}
+
+/** A swipe to the left deletes the step. */
+export function StepRow({
+  step,
+  index,
+  isLast,
+  isSelected,
+  isDragged,
+  height,
+  handlers,
+}: Props): ReactElement {
+  return (
+    <ReanimatedSwipeable
+      rightThreshold={DELETE_DISTANCE}
+      renderRightActions={renderDeleteAction}
+      onSwipeableWillOpen={() => handlers.onDelete(step.id)}
+      containerStyle={[styles.cell, isDragged && styles.hidden]}>
+      <StepCard
+        step={step}
+        index={index}
+        isLast={isLast}
+        isSelected={isSelected}
+        height={height}
+        handlers={handlers}
+      />
+    </ReanimatedSwipeable>
+  );
+}

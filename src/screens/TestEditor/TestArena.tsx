@@ -2,24 +2,29 @@ import type {ReactElement} from 'react';
 
 import {Arena} from 'components/arena/Arena';
 import {LineLayer} from 'components/arena/Arena/LineLayer';
-import type {DressageTest} from 'domain/dressageTest/types';
-import {getStepLine} from 'domain/steps/stepPath';
+import type {ArenaSize} from 'domain/arena/arenaLayout';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 
 interface Props {
-  test: DressageTest;
+  arenaSize: ArenaSize;
+  steps: ResolvedStep[];
   selectedStepId: string | undefined;
 }
 
 /** The whole test beside a tablet's list. It fades behind the selected step. */
-export function TestArena({test, selectedStepId}: Props): ReactElement {
-  const selectedSteps = test.steps.filter(({id}) => id === selectedStepId);
+export function TestArena({
+  arenaSize,
+  steps,
+  selectedStepId,
+}: Props): ReactElement {
+  const selectedSteps = steps.filter(({id}) => id === selectedStepId);
   return (
-    <Arena arenaSize={test.arenaSize}>
+    <Arena arenaSize={arenaSize}>
       <LineLayer
-        lines={test.steps.map(getStepLine)}
+        steps={steps}
         variant={selectedSteps.length > 0 ? 'background' : 'diagram'}
       />
-      <LineLayer lines={selectedSteps.map(getStepLine)} variant="current" />
+      <LineLayer steps={selectedSteps} variant="current" />
     </Arena>
   );
 }

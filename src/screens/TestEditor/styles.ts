@@ -3,11 +3,29 @@ import {StyleSheet} from 'react-native';
 import {colors, radius, sizes, spacing} from 'theme';
 
 export const ROW_GAP = spacing.sm;
-export const ROW_ANIMATION_MS = 150;
 
 export const styles = StyleSheet.create({
   lineSample: {position: 'absolute', opacity: 0},
-  row: {flex: 1, flexDirection: 'row', padding: 0},
+  // The last row can scroll clear of the Undo bar.
+  listContent: {paddingBottom: sizes.control + spacing.lg},
+  cell: {marginBottom: ROW_GAP},
+  hidden: {opacity: 0},
+  draggedRow: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    pointerEvents: 'none',
+  },
+  handleColumn: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: sizes.touchTarget,
+  },
+  drawing: {backgroundColor: colors.background},
+  row: {flexDirection: 'row', padding: 0},
   summary: {flex: 1, flexDirection: 'row', paddingLeft: spacing.md},
   rowControl: {
     width: sizes.touchTarget,
@@ -17,6 +35,7 @@ export const styles = StyleSheet.create({
   // The menu's icon is narrow, so the step's text may run under the edge of its touch target.
   menuButton: {marginLeft: -spacing.lg, paddingLeft: spacing.lg},
   deleteAction: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -1,27 +1,22 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useRef} from 'react';
-import useLatestCallback from 'use-latest-callback';
-
-import type {Step} from 'domain/dressageTest/types';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useRef} from 'react';
 
 /** Calls `onAdded` for the last of any new `steps`, once the screen has focus. */
 export function useAddedStepEffect(
-  steps: Step[],
+  steps: {id: string}[],
   onAdded: (stepIndex: number) => void,
 ): void {
+  const isFocused = useIsFocused();
   const knownSteps = useRef(steps);
-  const handleAdded = useLatestCallback(onAdded);
 
-  useFocusEffect(
-    useCallback(() => {
+  useEffect(() => {
+    if (isFocused) {
       const knownIds = new Set(knownSteps.current.map(({id}) => id));
-      const stepIndex = steps
-        .map(({id}) => knownIds.has(id))
-        .lastIndexOf(false);
+      const stepIndex = steps.findLastIndex(({id}) => !knownIds.has(id));
       knownSteps.current = steps;
       if (stepIndex >= 0) {
-        handleAdded(stepIndex);
+        onAdded(stepIndex);
       }
-    }, [steps, handleAdded]),
-  );
+    }
+  }, [steps, isFocused, onAdded]);
 }

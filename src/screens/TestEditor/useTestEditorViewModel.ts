@@ -1,42 +1,52 @@
 import {useState} from 'react';
 
 import {useToast} from 'components/layout/Toast';
-import {
-  canAddSteps,
-  createStep,
-  moveStep,
-  removeStep,
-  spliceSteps,
-} from 'domain/dressageTest/editSteps';
-import {getStepContext} from 'domain/dressageTest/getStepContext';
 import type {DressageTest} from 'domain/dressageTest/types';
-import {findFirstStepProblem} from 'domain/steps/findStepProblems';
-import {joinSteps} from 'domain/steps/joinSteps';
-import {splitStep} from 'domain/steps/splitStep';
+import {joinSteps} from 'domain/editing/joinSteps';
+import {redrawParts} from 'domain/editing/redrawParts';
+import {splitStep, type SplitPoint} from 'domain/editing/splitStep';
+import {
+  findNewStepProblem,
+  type StepProblem,
+} from 'domain/steps/findStepProblems';
+import {createStep} from 'domain/steps/parts';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
+import type {Step, StepPart} from 'domain/steps/types';
 import {translate} from 'i18n';
 import {formatStepProblem} from 'i18n/format';
-import {suggestStepText} from 'i18n/suggestStepText';
 import type {ScreenProps} from 'navigation/types';
-import {useAppDispatch, useAppStore, useTest} from 'store/hooks';
-import {selectTest} from 'store/testSelectors';
-import {editTest} from 'store/testThunks';
+import {useAppDispatch, useResolvedSteps, useTest} from 'store/hooks';
+import {deleteStep, reorderStep, replaceSteps} from 'store/stepThunks';
 
-import {useUndo} from './useUndo';
+import type {RowHandlers} from './StepCard';
+
+interface DrawRequest {
+  stepId: string;
+  /** Draws a new step after `stepId` instead of redrawing it. */
+  isNew: boolean;
+}
+
+interface DrawTarget extends DrawRequest {
+  /** The index that the drawn step will have. */
+  stepIndex: number;
+}
 
 export interface TestEditorViewModel {
   test: DressageTest;
+  resolvedSteps: ResolvedStep[];
   /** The step that was touched last, which a tablet's arena highlights. */
   selectedStepId: string | undefined;
-  undoMessage: string | undefined;
-  selectStep(stepId: string): void;
+  menuStepId: string | undefined;
+  drawTarget: DrawTarget | undefined;
+  rowHandlers: RowHandlers;
+  closeMenu(): void;
   openWrittenView(): void;
-  editStep(stepId: string): void;
   addStep(insertIndex: number): void;
-  reorderStep(stepId: string, toIndex: number): void;
-  deleteStep(stepId: string): void;
   joinWithPrevious(stepIndex: number): void;
-  splitAtPass(stepIndex: number, passIndex: number): void;
-  undoEdit(): void;
+  splitAtPoint(stepIndex: number, splitPoint: SplitPoint): void;
+  startDrawing(request: DrawRequest): void;
+  finishDrawing(target: DrawTarget, drawnParts: StepPart[]): void;
+  closeDrawing(): void;
 }
 
 export function useTestEditorViewModel({
@@ -45,122 +55,107 @@ export function useTestEditorViewModel({
 }: ScreenProps<'TestEditor'>): TestEditorViewModel {
   const {testId} = route.params;
   const dispatch = useAppDispatch();
-  const store = useAppStore();
   const showToast = useToast();
   const test = useTest(testId);
-  const undo = useUndo(test);
+  const resolvedSteps = useResolvedSteps(testId);
+  const {steps, arenaSize} = test;
   const [selectedStepId, selectStep] = useState<string>();
-
-  /** Returns whether the test has room for one more step, and names the limit when it has not. */
-  function checkStepLimit(): boolean {
-    const hasRoom = canAddSteps(test, 1);
-    if (!hasRoom) {
-      showToast(formatStepProblem('tooManySteps'));
-    }
-    return hasRoom;
-  }
-
-  function replaceSteps(
-    editedTest: DressageTest,
-    message: string,
-    testBefore = test,
-  ): void {
-    dispatch(editTest(testId, () => editedTest));
-    undo.recordReplacement({
-      message,
-      testBefore,
-      stepsAfter: editedTest.steps,
-    });
-  }
-
-  /** A gesture can end after its step was deleted, or before `test` shows the last edit. */
-  function findTestWithStep(stepId: string): DressageTest | undefined {
-    const currentTest = selectTest(store.getState(), testId);
-    return currentTest.steps.some(({id}) => id === stepId)
-      ? currentTest
+  const [menuStepId, setMenuStepId] = useState<string>();
+  const [drawRequest, setDrawRequest] = useState<DrawRequest>();
+  const requestIndex = steps.findIndex(({id}) => id === drawRequest?.stepId);
+  const drawTarget =
+    drawRequest && requestIndex >= 0
+      ? {...drawRequest, stepIndex: requestIndex + (drawRequest.isNew ? 1 : 0)}
       : undefined;
-  }
 
-  function deleteStep(stepId: string): void {
-    const testBefore = findTestWithStep(stepId);
-    if (testBefore) {
-      dispatch(editTest(testId, () => removeStep(testBefore, stepId)));
-      undo.recordRemoval({testBefore, stepId});
-    }
-  }
+  const rowHandlers: RowHandlers = {
+    onSelect: selectStep,
+    onEdit: stepId => {
+      selectStep(stepId);
+      navigation.navigate('StepEditor', {testId, stepId});
+    },
+    onOpenMenu: stepId => {
+      selectStep(stepId);
+      setMenuStepId(stepId);
+    },
+    onMove: (stepId, toIndex) => dispatch(reorderStep(testId, stepId, toIndex)),
+    onDelete: stepId => dispatch(deleteStep(testId, stepId)),
+  };
 
-  function reorderStep(stepId: string, toIndex: number): void {
-    const testBefore = findTestWithStep(stepId);
-    if (testBefore) {
-      replaceSteps(
-        moveStep(testBefore, stepId, toIndex),
-        translate('editor.list.moved', {number: toIndex + 1}),
-        testBefore,
-      );
-    }
-  }
-
-  function joinWithPrevious(stepIndex: number): void {
-    const [first, second] = test.steps.slice(stepIndex - 1);
-    const joinedStep = joinSteps(first, second, test.arenaSize);
-    const problem = findFirstStepProblem(joinedStep);
+  /** Returns true without a `problem`, and otherwise names its limit. */
+  function checkLimit(problem: StepProblem | undefined): boolean {
     if (problem) {
-      showToast(
-        translate('editor.list.cannotJoin', {
-          reason: formatStepProblem(problem),
-        }),
-      );
-      return;
+      showToast(formatStepProblem(problem));
     }
-    selectStep(joinedStep.id);
-    replaceSteps(
-      spliceSteps(test, stepIndex - 1, 2, [joinedStep]),
-      translate('editor.list.joined', {
-        first: stepIndex,
-        second: stepIndex + 1,
-      }),
+    return !problem;
+  }
+
+  /** Returns whether the splice was within the limits. */
+  function applySplice(
+    startIndex: number,
+    removeCount: number,
+    newSteps: Step[],
+    message: string,
+  ): boolean {
+    selectStep(newSteps[0].id);
+    return checkLimit(
+      dispatch(
+        replaceSteps(testId, {startIndex, removeCount, newSteps}, {message}),
+      ),
     );
   }
 
-  function splitAtPass(stepIndex: number, passIndex: number): void {
-    if (!checkStepLimit()) {
-      return;
+  function finishDrawing(
+    {stepIndex, isNew}: DrawTarget,
+    drawnParts: StepPart[],
+  ): void {
+    const oldStep = steps[stepIndex];
+    const step = isNew
+      ? createStep({parts: drawnParts})
+      : {...oldStep, parts: redrawParts(oldStep.parts, drawnParts, arenaSize)};
+    const message = translate(`editor.undo.${isNew ? 'added' : 'redrawn'}`, {
+      count: 1,
+      number: stepIndex + 1,
+    });
+    if (applySplice(stepIndex, isNew ? 0 : 1, [step], message)) {
+      setDrawRequest(undefined);
     }
-    const step = test.steps[stepIndex];
-    const [first, second] = splitStep(
-      step,
-      passIndex,
-      getStepContext(test, stepIndex),
-      suggestStepText,
-    );
-    replaceSteps(
-      spliceSteps(test, stepIndex, 1, [
-        {...first, id: step.id},
-        createStep(second),
-      ]),
-      translate('editor.list.split', {number: stepIndex + 1}),
-    );
   }
 
   return {
     test,
+    resolvedSteps,
     selectedStepId,
-    undoMessage: undo.message,
-    selectStep,
+    menuStepId,
+    drawTarget,
+    rowHandlers,
+    closeMenu: () => setMenuStepId(undefined),
     openWrittenView: () => navigation.navigate('WrittenView', {testId}),
-    editStep: stepId => {
-      selectStep(stepId);
-      navigation.navigate('StepEditor', {testId, stepId});
-    },
     addStep: insertIndex => {
-      if (checkStepLimit()) {
+      if (checkLimit(findNewStepProblem(steps))) {
         navigation.navigate('StepEditor', {testId, insertIndex});
       }
     },
-    reorderStep,
-    deleteStep,
-    joinWithPrevious,
-    splitAtPass,
-    undoEdit: undo.undoEdit,
+    joinWithPrevious: index =>
+      applySplice(
+        index - 1,
+        2,
+        [joinSteps(steps[index - 1], steps[index])],
+        translate('editor.undo.joined', {first: index, second: index + 1}),
+      ),
+    splitAtPoint: (index, splitPoint) =>
+      applySplice(
+        index,
+        1,
+        splitStep(steps[index], splitPoint, arenaSize),
+        translate('editor.undo.split', {number: index + 1}),
+      ),
+    startDrawing: request => {
+      if (!request.isNew || checkLimit(findNewStepProblem(steps))) {
+        setDrawRequest(request);
+      }
+    },
+    finishDrawing,
+    closeDrawing: () => setDrawRequest(undefined),
   };
 }

@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {
   StyleSheet,
   type LayoutChangeEvent,
@@ -16,6 +16,8 @@ interface Props {
   onPress(): void;
   role?: 'button' | 'radio' | 'switch';
   icon?: LucideIcon;
+  /** A picture before the label, for which there is no `icon`. */
+  symbol?: ReactNode;
   /** The state of a `radio` or `switch`. */
   isChecked?: boolean;
   isDisabled?: boolean;
@@ -27,6 +29,7 @@ export function Chip({
   label,
   role = 'button',
   icon: Icon,
+  symbol,
   isChecked,
   isDisabled,
   style,
@@ -41,6 +44,7 @@ export function Chip({
       disabled={isDisabled}
       style={[styles.chip, isChecked && styles.checked, style]}>
       {Icon && <Icon size={sizes.smallIcon} color={colors.text} />}
+      {symbol}
       <Text variant="label">{label}</Text>
     </Touchable>
   );

@@ -8,6 +8,8 @@ import {colors, radius, sizes, spacing} from 'theme';
 
 interface Props {
   message: string;
+  /** A second, smaller line. */
+  detail?: string;
   actionLabel: string;
   onAction(): void;
 }
@@ -15,15 +17,21 @@ interface Props {
 /** A message with one action, laid out in the flow of its parent. */
 export function Snackbar({
   message,
+  detail,
   actionLabel,
   onAction,
 }: Props): ReactElement {
-  useAnnouncement(message);
+  useAnnouncement(detail ? `${message}. ${detail}` : message);
   return (
     <View style={styles.snackbar}>
-      <Text role="alert" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.message}>
+        <Text role="alert">{message}</Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="secondaryText">
+            {detail}
+          </Text>
+        )}
+      </View>
       <Touchable
         aria-label={actionLabel}
         onPress={onAction}

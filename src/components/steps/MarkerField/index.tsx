@@ -16,7 +16,7 @@ interface Props {
   onChange(markers: string[]): void;
 }
 
-/** Shows the letters picked so far, and takes the last one back. */
+/** Shows the letters picked so far, with a button that removes the last one. */
 export function MarkerField({markers, error, onChange}: Props): ReactElement {
   const isEmpty = markers.length === 0;
   const text = isEmpty ? translate('steps.tapLetters') : formatMarkers(markers);
