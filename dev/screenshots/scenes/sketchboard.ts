@@ -70,9 +70,6 @@ export const captureScene: Scene = async ({
   await preview.openTest(test.name);
   await preview.tapControl('Sketchboard');
   await captureScreen('sketchboard-first-step');
-  await preview.tapControl('Step 1, A X');
-  await captureScreen('sketchboard-whole-step');
-  await preview.tapControl('Close');
   await preview.tapControl(/^Step 1 of/);
   await captureScreen('sketchboard-step-menu');
   await preview.tapControl('Step 5');

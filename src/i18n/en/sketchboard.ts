@@ -21,7 +21,6 @@ export const sketchboard = {
   noSteps: 'No steps yet. Draw the path first.',
   position: '%{number} of %{total}',
   goToStep: 'Go to a step',
-  readStep: 'Read the whole step',
   stepStart: 'The step starts at %{letter}',
   drivenGait: 'Now: %{gait}',
   playback: {

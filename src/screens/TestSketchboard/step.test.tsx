@@ -137,10 +137,10 @@ describe.each(['Step', 'Animate'])('the caption in %s', modeName => {
   });
 
   it('opens a text that overflows it in a dialog', async () => {
-    fireEvent(screen.getByTestId('step-text-frame'), 'layout', {
+    fireEvent(screen.getByTestId('study-card'), 'layout', {
       nativeEvent: {layout: {width: 340, height: 66}},
     });
-    fireEvent(screen.getByTestId('step-text'), 'contentSizeChange', 340, 200);
+    fireEvent(screen.getByTestId('study-card'), 'contentSizeChange', 340, 200);
 
     await pressControl('Read the whole step');
 

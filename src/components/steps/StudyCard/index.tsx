@@ -23,6 +23,8 @@ interface Props {
   /** When set, content that does not fit can also be read in a dialog with this title. */
   dialogTitle?: string;
   borderColor?: ColorName;
+  /** Covers its parent, without a border or padding, inside another panel. */
+  isEmbedded?: boolean;
   children: ReactNode;
 }
 
@@ -33,6 +35,7 @@ interface Props {
 export function StudyCard({
   dialogTitle,
   borderColor = 'border',
+  isEmbedded,
   children,
 }: Props): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
@@ -51,7 +54,13 @@ export function StudyCard({
   }, [hasOverflow]);
 
   return (
-    <Panel style={[styles.card, {maxHeight, borderColor: colors[borderColor]}]}>
+    <Panel
+      style={[
+        styles.card,
+        isEmbedded
+          ? styles.embedded
+          : [styles.standalone, {maxHeight, borderColor: colors[borderColor]}],
+      ]}>
       <ScrollView
         ref={scrollViewRef}
         testID="study-card"
@@ -62,7 +71,7 @@ export function StudyCard({
         onLayout={handleLayout}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         style={layoutStyles.fill}
-        contentContainerStyle={styles.content}>
+        contentContainerStyle={!isEmbedded && styles.content}>
         {children}
       </ScrollView>
       {hasOverflow && <BottomFade />}
@@ -88,14 +97,9 @@ export function StudyCard({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    height: '22%',
-    minHeight: sizes.studyCard.minHeight,
-    flexDirection: 'row',
-    gap: 0,
-    padding: 0,
-    overflow: 'hidden',
-  },
+  standalone: {height: '22%', minHeight: sizes.studyCard.minHeight},
+  embedded: {position: 'absolute', inset: 0, borderWidth: 0, borderRadius: 0},
+  card: {flexDirection: 'row', gap: 0, padding: 0, overflow: 'hidden'},
   content: {
     flexGrow: 1,
     justifyContent: 'center',
