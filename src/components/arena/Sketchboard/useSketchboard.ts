@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {weakMapMemoize} from 'reselect';
 
 import {
   useDrawingEditor,
@@ -49,21 +50,13 @@ export interface SketchboardState {
 
 const NO_DRIVE: {count: number; part?: ResolvedPart} = {count: 0};
 
-function useAllSteps({
-  savedSteps,
-  drawing,
-  arenaSize,
-}: SketchboardOptions): ResolvedStep[] {
-  return resolveSteps([...savedSteps, ...drawing.steps], arenaSize);
-}
-
-function useTimeline(
-  steps: ResolvedStep[],
-  isAnimating: boolean,
-): Timeline | undefined {
-  const parts = listParts(steps);
-  return isAnimating && hasPath(parts) ? buildTimeline(parts) : undefined;
-}
+/** The same `steps` give the same timeline, since a new one stops playback. */
+const getTimeline = weakMapMemoize(
+  (...steps: ResolvedStep[]): Timeline | undefined => {
+    const parts = listParts(steps);
+    return hasPath(parts) ? buildTimeline(parts) : undefined;
+  },
+);
 
 export function useSketchboard(options: SketchboardOptions): SketchboardState {
   const {arenaSize, savedSteps, drawing, initialStepIndex = 0} = options;
@@ -80,14 +73,14 @@ export function useSketchboard(options: SketchboardOptions): SketchboardState {
     {arenaSize, previousSteps: savedSteps},
     options.onDrawingChange,
   );
-  const steps = useAllSteps(options);
+  const steps = resolveSteps([...savedSteps, ...drawing.steps], arenaSize);
   const stepIndexByPart = steps.flatMap((step, index) =>
     step.parts.map(() => index),
   );
   // Undo and Clear can remove the chosen part.
   const partIndex =
     chosenPartIndex < stepIndexByPart.length ? chosenPartIndex : 0;
-  const timeline = useTimeline(steps, mode === 'animate');
+  const timeline = mode === 'animate' ? getTimeline(...steps) : undefined;
   const playback = usePlayback(
     timeline,
     options.initialSpeed,
