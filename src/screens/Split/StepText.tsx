@@ -36,7 +36,11 @@ export function StepText({
   return (
     <View style={styles.stepText}>
       {!problem && (
-        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+        <Text
+          testID="step-summary"
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={2}>
           {showsNumber && (
             <Text variant="label">
               {translate('steps.number', {number: firstNumber + stepIndex})}

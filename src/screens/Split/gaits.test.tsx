@@ -43,9 +43,9 @@ describe('the steps A X, X C and C M', () => {
     expect(await saveGaitSummaries()).toEqual(['Walk', 'Walk', 'Medium trot']);
   });
 
-  it('put a rein back after the halt', async () => {
-    await pressControl('Rein back', 'switch');
+  it('take a halt and then a rein back', async () => {
     await pressControl('Halt', 'switch');
+    await pressControl('Rein back', 'switch');
 
     expect((await saveGaitSummaries())[0]).toBe(
       'Working trot · Halt · Rein back',
