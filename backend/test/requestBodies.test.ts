@@ -80,12 +80,13 @@ describe('an invalid request', () => {
 
   it.each([
     ['600,000 objects', JSON.stringify(Array(600000).fill({}))],
+    ['300,000 strings', JSON.stringify(Array(300000).fill('ab'))],
     ['a million nested arrays', '['.repeat(1e6) + ']'.repeat(1e6)],
   ])('is refused before parsing for %s', async (_description, json) => {
     const {body} = await client.postShare(json);
 
     expect(body.message).toBe(
-      'body: expected at most 80000 objects and arrays',
+      'body: expected at most 80000 objects, arrays and strings',
     );
   });
 
@@ -142,7 +143,7 @@ describe('the body size limit', () => {
     expect((await client.postShare(body)).status).toBe(201);
   });
 
-  it('admits a test that is at every limit', async () => {
+  it('accepts a test that is at every limit', async () => {
     const snapshot = buildSnapshot({
       stepCount: 120,
       test: {name: '馬'.repeat(80), notes: '馬'.repeat(500)},

@@ -42,7 +42,7 @@ const THEME = {
 const SCREEN_OPTIONS: NativeStackNavigationOptions = {
   title: translate('common.appName'),
   headerShown: false,
-  // iOS 26 swipes back from anywhere on the screen, which would take over swiping a step or a row of chips.
+  // iOS 26 swipes back from anywhere on the screen, which would intercept swiping a step or a row of chips.
   fullScreenGestureEnabled: false,
 };
 

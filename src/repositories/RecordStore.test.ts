@@ -45,7 +45,7 @@ it('writes the changes that queue up behind a slow write in one call', async () 
   expect(keyValueStore.setMany).toHaveBeenCalledTimes(2);
 });
 
-it('does not let an earlier write bring back removed keys', async () => {
+it('does not let an earlier write restore removed keys', async () => {
   await startSlowWrite();
   recordStore.write({'test:1:drawing': {revision: 1}});
 

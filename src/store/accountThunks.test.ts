@@ -103,7 +103,7 @@ describe('signOut', () => {
     });
   });
 
-  it('holds after a restart when the token cannot be deleted', async () => {
+  it('persists after a restart when the token cannot be deleted', async () => {
     jest
       .spyOn(services.tokenStore, 'deleteToken')
       .mockRejectedValue(new Error('keychain failed'));

@@ -2,26 +2,31 @@ import express, {type RequestHandler} from 'express';
 
 import {ClientError} from './errors';
 
-/** A test at every limit has about 61,000. `JSON.parse` blocks for 0.6 s on the million that fit in 2 MB. */
-const MAX_CONTAINER_COUNT = 80000;
+/** A test at every limit has under 70,000. `JSON.parse` blocks for 0.6 s on the million that fit in 2 MB. */
+const MAX_ALLOCATION_COUNT = 80000;
 
 const [QUOTE, BACKSLASH, OPEN_BRACE, OPEN_BRACKET] = Buffer.from('"\\{[');
 
-/** Returns the number of objects and arrays in the UTF-8 text `json`. */
-function countContainers(json: Buffer): number {
-  let containerCount = 0;
-  let isInString = false;
-  for (let index = 0; index < json.length; index++) {
-    const byte = json[index];
-    if (byte === BACKSLASH) {
-      index++;
+/** Counts the objects, arrays and strings in the UTF-8 text `json`, except one-byte strings such as a point's keys. */
+function countAllocations(json: Buffer): number {
+  let allocationCount = 0;
+  let index = 0;
+  while (index < json.length) {
+    const byte = json[index++];
+    if (byte === OPEN_BRACE || byte === OPEN_BRACKET) {
+      allocationCount++;
     } else if (byte === QUOTE) {
-      isInString = !isInString;
-    } else if (!isInString && (byte === OPEN_BRACE || byte === OPEN_BRACKET)) {
-      containerCount++;
+      const startIndex = index;
+      while (index < json.length && json[index] !== QUOTE) {
+        index += json[index] === BACKSLASH ? 2 : 1;
+      }
+      if (index - startIndex > 1) {
+        allocationCount++;
+      }
+      index++;
     }
   }
-  return containerCount;
+  return allocationCount;
 }
 
 /** Returns middleware that parses a UTF-8 JSON body of up to `maxBytes`. */
@@ -32,10 +37,13 @@ export function readJsonBody(maxBytes: number): RequestHandler {
       if (charset !== 'utf-8') {
         throw new ClientError('invalid', 'body: expected the charset utf-8');
       }
-      if (countContainers(body) > MAX_CONTAINER_COUNT) {
+      if (
+        body.length > MAX_ALLOCATION_COUNT &&
+        countAllocations(body) > MAX_ALLOCATION_COUNT
+      ) {
         throw new ClientError(
           'invalid',
-          `body: expected at most ${MAX_CONTAINER_COUNT} objects and arrays`,
+          `body: expected at most ${MAX_ALLOCATION_COUNT} objects, arrays and strings`,
         );
       }
     },

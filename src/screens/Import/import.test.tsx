@@ -102,7 +102,7 @@ describe('finding a test', () => {
     expect(screen.getByText('Level 1 Test A')).toBeOnTheScreen();
   });
 
-  it('keeps the code when the user backs out of Sign-in', async () => {
+  it('keeps the code when the user cancels Sign-in', async () => {
     services.shareApi.expireSessions();
     await submitShareCode(CODE);
 

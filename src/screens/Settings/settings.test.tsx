@@ -196,7 +196,7 @@ describe('the shared tests', () => {
     expect(screen.getByText(code)).toBeOnTheScreen();
   });
 
-  it('lose only the share that is stopped', async () => {
+  it('omit only the share that is stopped', async () => {
     const keptCode = insertShare(services, LOCAL_TEST);
     insertShare(services, DELETED_TEST);
     await renderSettings();

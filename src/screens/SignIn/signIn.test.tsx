@@ -220,7 +220,7 @@ it('reports a token that cannot be stored', async () => {
   expect(screen.getByText(/wrong on this device/)).toBeOnTheScreen();
 });
 
-it('stays closed after the user backs out', async () => {
+it('stays closed after the user cancels it', async () => {
   await pressControl('Back');
   await advanceTime(REQUEST_TIMEOUT_MS);
 
