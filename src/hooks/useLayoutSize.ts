@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 
 import type {Size} from 'domain/arena/viewport.worklet';
@@ -10,7 +10,7 @@ export function useLayoutSize(): [
 ] {
   const [size, setSize] = useState<Size>();
 
-  const handleLayout = useCallback((event: LayoutChangeEvent) => {
+  function handleLayout(event: LayoutChangeEvent): void {
     const {width, height} = event.nativeEvent.layout;
     if (width > 0 && height > 0) {
       setSize(current =>
@@ -19,7 +19,7 @@ export function useLayoutSize(): [
           : {width, height},
       );
     }
-  }, []);
+  }
 
   return [size, handleLayout];
 }

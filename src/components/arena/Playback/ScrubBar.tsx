@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import {memo, useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useAnimatedReaction} from 'react-native-reanimated';
 import Svg, {Path} from 'react-native-svg';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -49,7 +49,25 @@ export function ScrubBar({
   playback: Playback;
 }): ReactElement {
   const [shownTimeS, setShownTimeS] = useState(0);
+  // The slider keeps this `value` during a drag: on iOS a late update pulls the thumb back.
+  const [dragStartFraction, setDragStartFraction] = useState<number>();
   const durationS = timeline?.durationS ?? 0;
+  const shownFraction = durationS > 0 ? shownTimeS / durationS : 0;
+
+  function toTimeS(fraction: number): number {
+    return Math.min(fraction, 1) * durationS;
+  }
+
+  function startDrag(): void {
+    setDragStartFraction(shownFraction);
+    setIsScrubbing(true);
+  }
+
+  function endDrag(fraction: number): void {
+    setShownTimeS(toTimeS(fraction));
+    setDragStartFraction(undefined);
+    setIsScrubbing(false);
+  }
 
   useAnimatedReaction(
     () =>
@@ -73,17 +91,17 @@ export function ScrubBar({
         <Slider
           accessibilityLabel={translate('sketchboard.playback.position')}
           disabled={!timeline}
-          value={durationS > 0 ? shownTimeS / durationS : 0}
+          value={dragStartFraction ?? shownFraction}
           step={0.001}
           tapToSeek
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.raised}
           thumbTintColor={timeline ? colors.text : colors.raised}
-          onSlidingStart={() => setIsScrubbing(true)}
+          onSlidingStart={startDrag}
           onValueChange={fraction =>
-            seekToTime(Math.min(fraction, 1) * durationS)
+            seekToTime(toTimeS(fraction))
           }
-          onSlidingComplete={() => setIsScrubbing(false)}
+          onSlidingComplete={endDrag}
           style={styles.slider}
         />
       </View>
@@ -96,6 +114,10 @@ export function ScrubBar({
 
 const styles = StyleSheet.create({
   time: {minWidth: 38, textAlign: 'center'},
-  slider: {height: sizes.touchTarget},
+  slider: {
+    height: sizes.touchTarget,
+    // The style reaches only a wrapper. A row stretches Android's slider to its height; that of iOS is fixed.
+    flexDirection: Platform.OS === 'ios' ? 'column' : 'row',
+  },
   ticks: {left: THUMB_RADIUS, right: THUMB_RADIUS, justifyContent: 'center'},
 });

@@ -1,5 +1,8 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
   useRef,
   useState,
   type ReactElement,
@@ -7,14 +10,17 @@ import {
   type Ref,
 } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
+  type FocusEvent,
   type TextInputProps,
   type TextInputSubmitEditingEvent,
 } from 'react-native';
 
 import {DOUBLE_TAP_TIMEOUT_MS} from 'components/controls/Touchable/acceptTap';
+import {ModalStateContext} from 'components/layout/Dialog/DialogModal';
 import {ErrorText} from 'components/layout/ErrorText';
 import {Text} from 'components/layout/Text';
 import {colors, fieldStyles, sizes, spacing, textVariants} from 'theme';
@@ -43,6 +49,8 @@ export function TextField({
   icon: Icon,
   accessory,
   style,
+  ref,
+  autoFocus,
   onFocus,
   onBlur,
   onChangeText,
@@ -50,8 +58,28 @@ export function TextField({
   ...inputProps
 }: Props): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const modalState = useContext(ModalStateContext);
+  const inputRef = useRef<TextInput>(null);
   const submitTimeMs = useRef(-Infinity);
   const {length} = inputProps.value.trim();
+
+  useImperativeHandle(ref, () => inputRef.current!, []);
+
+  // Android opens no keyboard for a field that takes focus while its modal is opening.
+  useEffect(() => {
+    if (autoFocus && modalState === 'open') {
+      inputRef.current?.focus();
+    }
+  }, [autoFocus, modalState]);
+
+  function handleFocus(event: FocusEvent): void {
+    setIsFocused(true);
+    onFocus?.(event);
+    // After a tap, iOS ignores `selectTextOnFocus` and positions the caret later in this frame.
+    if (inputProps.selectTextOnFocus && Platform.OS === 'ios') {
+      requestAnimationFrame(() => inputRef.current?.setSelection(0, inputProps.value.length));
+    }
+  }
 
   function handleChangeText(text: string): void {
     submitTimeMs.current = -Infinity;
@@ -91,12 +119,11 @@ export function TextField({
           selectionColor={colors.accent}
           keyboardAppearance="dark"
           {...inputProps}
+ref={inputRef}
+autoFocus={autoFocus && modalState === undefined}
           onChangeText={handleChangeText}
           onSubmitEditing={handleSubmit}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={handleFocus}
           onBlur={event => {
             setIsFocused(false);
             onBlur?.(event);

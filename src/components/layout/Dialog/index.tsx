@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement, ReactNode} from 'react';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -11,6 +11,8 @@ import {Panel} from 'components/layout/Panel';
 import {Text} from 'components/layout/Text';
 import {translate} from 'i18n';
 import {colors, layoutStyles, spacing, useScreenClass} from 'theme';
+
+import {DialogModal} from './DialogModal';
 
 export interface DialogAction {
   label: string;
@@ -52,12 +54,7 @@ export function Dialog({content, onClose}: Props): ReactElement | null {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}>
+    <DialogModal onClose={onClose}>
       <Pressable
         accessible={false}
         aria-hidden
@@ -107,7 +104,7 @@ export function Dialog({content, onClose}: Props): ReactElement | null {
           </Panel>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </DialogModal>
   );
 }
 
