@@ -6,15 +6,15 @@ import {
 import {useRef, useState} from 'react';
 
 export interface LeaveGuard {
-  /** True while the screen should ask whether to leave. */
+  /** True while a navigation waits for `confirmLeave` or `cancelLeave`. */
   isConfirmationOpen: boolean;
   cancelLeave(): void;
   confirmLeave(): void;
-  /** Call before the navigation that follows a save, so that it does not ask. */
+  /** Call before the navigation that follows a save, so that it needs no confirmation. */
   allowLeave(): void;
 }
 
-/** Intercepts every way out of the screen, Android's back button included, while `hasUnsavedWork`. */
+/** Intercepts every navigation that removes the screen, Android's back button included, while `hasUnsavedWork`. */
 export function useLeaveGuard(hasUnsavedWork: boolean): LeaveGuard {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction>();

@@ -1,7 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {buildDressageTest} from '../../../../test/support/builders';
-import {advanceTime, pressControl, renderTestScreen} from '../../../../test/support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  renderTestScreen,
+} from '../../../../test/support/renderApp';
 
 function getSlider() {
   return screen.getByLabelText('Position in the test');

@@ -98,9 +98,7 @@ export function ScrubBar({
           maximumTrackTintColor={colors.raised}
           thumbTintColor={timeline ? colors.text : colors.raised}
           onSlidingStart={startDrag}
-          onValueChange={fraction =>
-            seekToTime(toTimeS(fraction))
-          }
+          onValueChange={fraction => seekToTime(toTimeS(fraction))}
           onSlidingComplete={endDrag}
           style={styles.slider}
         />

@@ -8,8 +8,13 @@ import {TextField} from './index';
 /** Returns the native input, with its commands mocked. */
 function renderField(props, wrapper) {
   const ref = createRef();
-  render(<TextField ref={ref} label="Text" value="Change rein" {...props} />, {wrapper});
-  return Object.assign(ref.current, {focus: jest.fn(), setSelection: jest.fn()});
+  render(<TextField ref={ref} label="Text" value="Change rein" {...props} />, {
+    wrapper,
+  });
+  return Object.assign(ref.current, {
+    focus: jest.fn(),
+    setSelection: jest.fn(),
+  });
 }
 
 function tapField() {

@@ -77,7 +77,9 @@ export function TextField({
     onFocus?.(event);
     // After a tap, iOS ignores `selectTextOnFocus` and positions the caret later in this frame.
     if (inputProps.selectTextOnFocus && Platform.OS === 'ios') {
-      requestAnimationFrame(() => inputRef.current?.setSelection(0, inputProps.value.length));
+      requestAnimationFrame(() =>
+        inputRef.current?.setSelection(0, inputProps.value.length),
+      );
     }
   }
 
@@ -119,8 +121,8 @@ export function TextField({
           selectionColor={colors.accent}
           keyboardAppearance="dark"
           {...inputProps}
-ref={inputRef}
-autoFocus={autoFocus && modalState === undefined}
+          ref={inputRef}
+          autoFocus={autoFocus && modalState === undefined}
           onChangeText={handleChangeText}
           onSubmitEditing={handleSubmit}
           onFocus={handleFocus}

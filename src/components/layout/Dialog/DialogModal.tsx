@@ -1,10 +1,17 @@
-import {createContext, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  createContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {Modal} from 'react-native';
 
 type ModalState = 'opening' | 'open';
 
 /** Undefined outside a dialog. */
-export const ModalStateContext = createContext<ModalState | undefined>(undefined);
+export const ModalStateContext = createContext<ModalState | undefined>(
+  undefined,
+);
 
 interface Props {
   children: ReactNode;

@@ -9,7 +9,7 @@ interface Props {
   icon: LucideIcon;
   title: string;
   message: string;
-  /** Buttons that lead on from this state. */
+  /** Buttons for the next actions. */
   children?: ReactNode;
 }
 

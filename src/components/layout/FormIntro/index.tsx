@@ -11,7 +11,7 @@ interface Props {
   message: string;
 }
 
-/** The heading of a one-field form. A short screen omits the icon, to leave room for the keyboard. */
+/** The heading of a one-field form. A short screen omits the icon, so that the form fits above the keyboard. */
 export function FormIntro({icon: Icon, title, message}: Props): ReactElement {
   const {isShort, isTablet, isWide} = useScreenClass();
   return (
