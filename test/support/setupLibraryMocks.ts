@@ -1,3 +1,4 @@
+import {ScrollView} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 import {setScreenSize} from './setScreenSize';
@@ -14,12 +15,24 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// react-native-sortables passes Reanimated dependency arrays for the web, and Jest gives its scroll view no native tag.
-const SORTABLES_WARNING =
-  /^\[Reanimated\] (Dependencies should only be used|animatedRef is not initialized in useScrollOffset)/;
+// The preset's ScrollView has no native tag, which Reanimated needs to follow its offset.
+ScrollView.prototype.getScrollableNode = () => 1;
+
+/** react-native-sortables passes dependency arrays to Reanimated's hooks. From another caller the warning is printed. */
+function isSortablesWarning(message, stack) {
+  const callerFrame = stack
+    .split('\n')
+    .slice(2)
+    .find(frame => !frame.includes('react-native-reanimated'));
+  return (
+    /^\[Reanimated\] Dependencies should only be used/.test(message) &&
+    callerFrame.includes('react-native-sortables')
+  );
+}
+
 const printWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!SORTABLES_WARNING.test(message)) {
+  if (!isSortablesWarning(message, new Error().stack)) {
     printWarning(message, ...details);
   }
 };
