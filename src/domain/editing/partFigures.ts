@@ -6,6 +6,7 @@ import {isCurvedFigure} from '../figures/figureParameters';
 import {listFigures} from '../figures/listFigures';
 import {isOnTrack} from '../figures/track';
 import type {Figure} from '../figures/types';
+import {fitsArena} from '../steps/fitsArena';
 import {
   haveSameEnds,
   listEndLetters,
@@ -65,12 +66,15 @@ export function setPartFigure(
     (part.typedMarkers || !part.drawnPoints) &&
     haveSameEnds(markers, shownMarkers);
   const isBetweenMarkers = isCurvedFigure(figure) && figure.kind !== 'circle';
+  // A circle is offered if it fits at the letter, which it may not do at a start beside it.
+  const keepsStart =
+    !isBetweenMarkers && fitsArena({...part, markers, figure}, arenaSize);
   return respellPart(
     {
       ...part,
       markers,
       figure,
-      startPoint: isBetweenMarkers ? undefined : part.startPoint,
+      startPoint: keepsStart ? part.startPoint : undefined,
       endPoint: isCurvedFigure(figure) ? undefined : part.endPoint,
     },
     keepsSpelling ? shownMarkers : markers,
