@@ -2,8 +2,10 @@ import type {ArenaSize} from '../arena/arenaLayout';
 import {isCurvedFigure} from '../figures/figureParameters';
 import {listFigures} from '../figures/listFigures';
 import {getJointAngle} from '../geometry/joints';
+import {getPolylineLength} from '../geometry/polyline';
 import {simplifyPath} from '../path/simplifyPath';
 import {appendSegment} from '../split/appendSegment';
+import {MAX_FIGURE_LENGTH_M} from '../split/findCheapestChain';
 import type {PartLabel} from '../split/types';
 import {
   getEndLetter,
@@ -87,6 +89,9 @@ export function mergeCurve(
     return undefined;
   }
   const points = pieces.flatMap(piece => getPartLine(piece, arenaSize));
+  if (getPolylineLength(points) > MAX_FIGURE_LENGTH_M) {
+    return undefined;
+  }
   const parts = appendSegment([], {points, startsStroke: true}, arenaSize);
   const isOneCurve =
     parts.length === 1 &&
