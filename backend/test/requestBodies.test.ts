@@ -1,3 +1,5 @@
+import {createSnapshot} from '../../src/domain/snapshot/convertSnapshot';
+import {buildLargestTest} from '../../test/contract/buildLargestTest';
 import {buildSnapshot} from '../../test/contract/buildSnapshot';
 import {createSignedInClient, setUpBackend} from './support/suiteBackend';
 
@@ -143,16 +145,10 @@ describe('the body size limit', () => {
   });
 
   it('admits a test that is at every limit', async () => {
-    const snapshot = buildSnapshot({
-      stepCount: 120,
-      test: {name: '馬'.repeat(80), notes: '馬'.repeat(500)},
-      step: {
-        text: '馬'.repeat(300),
-        notes: '馬'.repeat(500),
-        markers: Array(20).fill('X'),
-      },
-      path: {points: Array(500).fill({x: 39.99, y: 99.99})},
-    });
+    const snapshot = createSnapshot(
+      buildLargestTest(),
+      step => step.typedText ?? '',
+    );
 
     expect((await client.postShare(snapshot)).status).toBe(201);
   });

@@ -96,7 +96,7 @@ describe('GET /shares/:code', () => {
       name: 'Novice 2',
       arenaSize: 'small',
       stepCount: 2,
-      schemaVersion: 1,
+      schemaVersion: 2,
       snapshot,
     });
   });

@@ -4,7 +4,7 @@ import type {SegmentStart} from 'domain/split/types';
 import type {Step} from 'domain/steps/types';
 
 /** The characters past their limit that the texts of one record may have in all. It keeps the record under 2 MB. */
-export const MAX_EXCESS_TEXT_LENGTH = 50000;
+const MAX_EXCESS_TEXT_LENGTH = 50000;
 
 function limitExcessText<T extends {typedText?: string}>(steps: T[]): T[] {
   const isTooLong = ({typedText = ''}: T): boolean =>

@@ -3,79 +3,75 @@ import fc from 'fast-check';
 import {
   changeArenaSize,
   findBlockingSteps,
-  hasMissingLetters,
+  needsEditing,
 } from 'domain/dressageTest/changeArenaSize';
 import {
-  createStep,
   insertSteps,
   moveStep,
   removeStep,
-  restoreStep,
+  restoreSteps,
   spliceSteps,
-  updateStep,
 } from 'domain/dressageTest/editSteps';
+import {joinSteps} from 'domain/editing/joinSteps';
+import {setPartMarkers} from 'domain/editing/setPartMarkers';
+import {listSplitPoints, splitStep} from 'domain/editing/splitStep';
 import {findFirstStepProblem} from 'domain/steps/findStepProblems';
-import {joinSteps} from 'domain/steps/joinSteps';
-import {listSplitLetters, splitStep} from 'domain/steps/splitStep';
-import {suggestStepText} from 'i18n/suggestStepText';
 
 import {buildSteps} from '../../test/support/builders';
 import {createFakeServices} from '../../test/support/createFakeServices';
 import {readStoredTest} from '../../test/support/readStoredTest';
+import {shareTest} from '../../test/support/shareTest';
 import {createStore} from './createStore';
 import {selectTest, selectTestBody} from './testSelectors';
 import {addTest, editTest} from './testThunks';
 
 const SEED = 20270108;
 
-function buildContent(test, outline) {
-  return buildSteps([outline], test.arenaSize)[0];
+/** The screens refuse an edit that exceeds a limit. */
+function replaceSteps(test, startIndex, removeCount, newSteps) {
+  return newSteps.some(findFirstStepProblem)
+    ? test
+    : spliceSteps(test, startIndex, removeCount, newSteps);
 }
 
 /** Each edit receives a valid `index` into a test that has steps. */
 const EDITS = {
   insert: (test, {index, outline}) =>
-    insertSteps(test, index, [createStep(buildContent(test, outline))]),
-  update: (test, {index, outline}) =>
-    updateStep(test, {
-      ...buildContent(test, outline),
-      id: test.steps[index].id,
-    }),
+    insertSteps(test, index, buildSteps([outline])),
+  tapMarkers: (test, {index, markers}) => {
+    const step = test.steps[index];
+    const part = setPartMarkers(step.parts[0], markers, test.arenaSize);
+    return replaceSteps(test, index, 1, [
+      {...step, parts: step.parts.with(0, part)},
+    ]);
+  },
   remove: (test, {index}) => removeStep(test, test.steps[index].id),
-  removeAndUndo: (test, {index}) =>
-    restoreStep(
-      removeStep(test, test.steps[index].id),
-      test,
-      test.steps[index].id,
-    ),
+  removeAndUndo: (test, {index}) => {
+    const stepId = test.steps[index].id;
+    return restoreSteps(removeStep(test, stepId), [{testBefore: test, stepId}]);
+  },
   move: (test, {index}) => moveStep(test, test.steps[0].id, index),
   resize: test => {
     const arenaSize = test.arenaSize === 'large' ? 'small' : 'large';
-    return hasMissingLetters(findBlockingSteps(test, arenaSize))
+    return findBlockingSteps(test, arenaSize).some(needsEditing)
       ? test
-      : changeArenaSize(test, arenaSize, suggestStepText);
+      : changeArenaSize(test, arenaSize);
   },
   join: (test, {index}) => {
-    const joinedStep =
-      index > 0 &&
-      joinSteps(test.steps[index - 1], test.steps[index], test.arenaSize);
-    return joinedStep && !findFirstStepProblem(joinedStep)
-      ? spliceSteps(test, index - 1, 2, [joinedStep])
+    const [first, second] = test.steps.slice(index);
+    return second
+      ? replaceSteps(test, index, 2, [joinSteps(first, second)])
       : test;
   },
   split: (test, {index}) => {
-    const context = {
-      arenaSize: test.arenaSize,
-      previousSteps: test.steps.slice(0, index),
-    };
-    return listSplitLetters(test.steps[index], test.arenaSize).length > 0
-      ? spliceSteps(
+    const step = test.steps[index];
+    const [splitPoint] = listSplitPoints(step, test.arenaSize);
+    return splitPoint
+      ? replaceSteps(
           test,
           index,
           1,
-          splitStep(test.steps[index], 0, context, suggestStepText).map(
-            createStep,
-          ),
+          splitStep(step, splitPoint, test.arenaSize),
         )
       : test;
   },
@@ -84,6 +80,10 @@ const EDITS = {
 const editArbitrary = fc.record({
   name: fc.constantFrom('insert', ...Object.keys(EDITS)),
   position: fc.nat(),
+  markers: fc.array(fc.constantFrom(...'ABCEHKX'), {
+    minLength: 1,
+    maxLength: 3,
+  }),
   outline: fc.constantFrom(
     'AX',
     'HCM',
@@ -93,6 +93,12 @@ const editArbitrary = fc.record({
     {letters: 'X', gait: 'halt', notes: '"Salute" 🐴'},
     {letters: 'X', gait: 'reinBack'},
     {letters: 'B', figure: {kind: 'circle', direction: 'left', diameterM: 40}},
+    {
+      letters: 'AC',
+      text: 'Loops',
+      figure: {kind: 'serpentine', direction: 'left', loopCount: 4},
+    },
+    {letters: 'HK', figure: {kind: 'deviation', depthM: 20}},
   ),
 });
 
@@ -100,12 +106,12 @@ async function applyEdits(edits) {
   const services = createFakeServices();
   const store = createStore(services);
   const {id} = store.dispatch(addTest({name: 'Trial', arenaSize: 'large'}));
-  for (const {name, position, outline} of edits) {
+  for (const {name, position, ...input} of edits) {
     store.dispatch(
       editTest(id, test =>
         test.steps.length === 0
-          ? EDITS.insert(test, {index: 0, outline})
-          : EDITS[name](test, {index: position % test.steps.length, outline}),
+          ? EDITS.insert(test, {...input, index: 0})
+          : EDITS[name](test, {...input, index: position % test.steps.length}),
       ),
     );
   }
@@ -145,4 +151,9 @@ it('stores exactly the paths that steps refer to', () =>
 it('reads back what the store holds', () =>
   assertAfterAnyEdits(async ({services, test}) => {
     expect(await readStoredTest(services)).toEqual(test);
+  }));
+
+it('shares what the store holds', () =>
+  assertAfterAnyEdits(({test}) => {
+    expect(shareTest(test).content?.steps).toEqual(test.steps);
   }));

@@ -1,17 +1,22 @@
+import drawingRecords from '../../test/fixtures/format-1/drawing.json';
 import records from '../../test/fixtures/format-1/storage.json';
-import {createFakeServices} from '../../test/support/createFakeServices';
+import {listGaitSummaries, listTexts} from '../../test/support/describeSteps';
 import {readStoredTest} from '../../test/support/readStoredTest';
+import {changeRecord, createDevice} from '../../test/support/storedRecords';
 import {createStore} from './createStore';
 import {loadSettingsAndSummaries} from './loadThunks';
+import {selectSummaries} from './testSelectors';
 
-// The fixture is what devices hold. A format change needs a migration, never an edit to the fixture.
-const services = createFakeServices();
-Object.entries(records).forEach(([key, record]) =>
-  services.keyValueStore.entries.set(key, JSON.stringify(record)),
-);
+// The fixtures are what devices hold. A format change needs a conversion, never an edit to a fixture.
+
+async function startApp(services) {
+  const store = createStore(services);
+  await store.dispatch(loadSettingsAndSummaries());
+  return store.getState();
+}
 
 it('opens the details and the study progress', async () => {
-  const test = await readStoredTest(services);
+  const test = await readStoredTest(createDevice(records));
 
   expect(test).toMatchObject({
     name: 'Épreuve 1',
@@ -25,57 +30,113 @@ it('opens the details and the study progress', async () => {
 });
 
 it('opens the steps with their paths', async () => {
-  expect((await readStoredTest(services)).steps).toMatchObject([
+  const {steps} = await readStoredTest(createDevice(records));
+
+  expect(steps).toMatchObject([
     {
-      text: 'Enter at A',
-      markers: ['A', 'X'],
-      gait: 'walk',
+      typedText: 'Enter at A',
       notes: 'Look up',
-      color: '#C91D24',
-      dash: 'dashed',
-      path: {
-        source: 'drawn',
-        points: [
-          {x: 20, y: 0},
-          {x: 20, y: 40},
-        ],
-      },
+      parts: [
+        {
+          markers: ['A', 'X'],
+          chosenGait: 'walk',
+          lineStyle: {color: '#C91D24', dash: 'dashed'},
+          drawnPoints: [
+            {x: 20, y: 0},
+            {x: 20, y: 40},
+          ],
+        },
+      ],
     },
-    {gait: 'halt', path: undefined},
+    {parts: [{kind: 'halt', markers: ['X']}]},
     {
-      path: {
-        source: 'markers',
-        figure: {kind: 'circle', direction: 'right', diameterM: 20, side: 'B'},
-      },
+      parts: [
+        {
+          figure: {
+            kind: 'circle',
+            direction: 'right',
+            diameterM: 20,
+            side: 'B',
+          },
+        },
+      ],
     },
   ]);
 });
 
 it('opens the unfinished drawing with its corrections', async () => {
-  expect(await readStoredTest(services)).toMatchObject({
-    strokes: [
-      {
-        dash: 'dotted',
-        points: [
-          {x: 20, y: 40, timeMs: 0},
-          {x: 20, y: 70, timeMs: 300},
-        ],
-      },
-    ],
-    splitDraft: {steps: [{typedText: 'Halt and salute', chosenGait: 'halt'}]},
+  const {drawing} = await readStoredTest(createDevice(records));
+
+  expect(listTexts(drawing.steps, 'small')).toEqual(['Halt and salute']);
+  expect(listGaitSummaries(drawing.steps, 'small')[0]).toMatch(/Halt$/);
+});
+
+it('opens a test that was imported with unrounded points', async () => {
+  const withPoint = changeRecord(records, 'steps', ({paths}) => {
+    paths[0].points[0].y = 1e-7;
   });
+  const withThumbnail = changeRecord(withPoint, 'summary', ({thumbnail}) => {
+    thumbnail[0].pathData = 'M20 1e-7L20 40';
+  });
+
+  const {steps} = await readStoredTest(createDevice(withThumbnail));
+
+  expect(steps[0].parts[0].drawnPoints[0]).toEqual({x: 20, y: 0});
 });
 
 it('opens the settings', async () => {
-  const store = createStore(services);
+  const {settings} = await startApp(createDevice(records));
 
-  await store.dispatch(loadSettingsAndSummaries());
-
-  expect(store.getState().settings).toMatchObject({
+  expect(settings).toMatchObject({
     playbackSpeed: 2,
     snapsToFigures: true,
     showsDrawingCue: false,
     showsTextCue: false,
     quizMode: 'type',
+  });
+});
+
+describe('the summary of a test with an unfinished drawing', () => {
+  it('counts the drawn steps, and keeps its time of last use', async () => {
+    const state = await startApp(createDevice(drawingRecords));
+
+    expect(selectSummaries(state)).toMatchObject([
+      {drawnStepCount: 12, lastUsedAt: '2027-01-05T09:00:00.000Z'},
+    ]);
+  });
+
+  it('needs no drawing at the second start', async () => {
+    const services = createDevice(drawingRecords);
+    await startApp(services);
+    const getMany = jest.spyOn(services.keyValueStore, 'getMany');
+
+    const state = await startApp(services);
+
+    expect(selectSummaries(state)).toMatchObject([{drawnStepCount: 12}]);
+    expect(getMany.mock.calls.join()).not.toContain(':drawing');
+  });
+
+  it('is listed when the device cannot store it', async () => {
+    const services = createDevice(drawingRecords);
+    jest
+      .spyOn(services.keyValueStore, 'setMany')
+      .mockRejectedValue(new Error('disk is full'));
+
+    expect(selectSummaries(await startApp(services))).toMatchObject([
+      {drawnStepCount: 12},
+    ]);
+  });
+
+  it('leaves a damaged drawing untouched', async () => {
+    const services = createDevice(
+      changeRecord(drawingRecords, 'split', split => {
+        split.steps = null;
+      }),
+    );
+    const oldEntries = new Map(services.keyValueStore.entries);
+
+    await startApp(services);
+
+    expect(services.keyValueStore.entries).toEqual(oldEntries);
   });
 });

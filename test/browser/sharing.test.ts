@@ -2,12 +2,15 @@ import jsQR from 'jsqr';
 import {PNG} from 'pngjs';
 
 import {createTest} from 'domain/dressageTest/createTest';
-import {fromStepRecords} from 'domain/snapshot/stepRecords';
+import {fromStepRecords} from 'domain/snapshot/fromStepRecords';
 
 import {startTestBackend} from '../../backend/test/startTestBackend';
-import {routeApiRequests} from '../../dev/browser/routeApiRequests';
 import {SAMPLE_TESTS} from '../../dev/sampleTests';
-import {openPreview} from './support/openPreview';
+import {
+  createShareCode,
+  importQrCode,
+  openDevice,
+} from './support/sharingActions';
 
 const SHARED_TEST = createTest(
   {...SAMPLE_TESTS[1], name: '<b>O\'Neill\'s "Épreuve"</b> 馬 🐴'},
@@ -21,33 +24,10 @@ beforeAll(async () => {
 });
 afterAll(() => backend.stop());
 
-async function openDevice(tests = []) {
-  const device = await openPreview({tests});
-  await routeApiRequests(device.page, async (route, backendPath) =>
-    route.fulfill({
-      response: await route.fetch({url: backend.url + backendPath}),
-    }),
-  );
-  return device;
-}
-
-async function signIn(device, email) {
-  await device.fillField('Email address', email);
-  await device.tapControl('Email me a code');
-  await device.fillField(
-    '6-digit code',
-    await backend.waitForSignInCode(email),
-  );
-}
-
 async function shareTest(email) {
-  const sender = await openDevice([SHARED_TEST]);
+  const sender = await openDevice(backend, [SHARED_TEST]);
   await sender.openTest(SHARED_TEST.name);
-  await sender.tapControl('Share');
-  await signIn(sender, email);
-  await sender.tapControl('Create share code');
-  const code = await sender.page.getByLabel(/^Share code /).innerText();
-  return {sender, code};
+  return {sender, code: await createShareCode(sender, backend, email)};
 }
 
 async function decodeQrCode(device) {
@@ -65,18 +45,14 @@ describe('check 9: sharing through the backend', () => {
 
   it('creates an identical copy with new ids on a second device', async () => {
     const {sender, code} = await shareTest('driver@wheeltrack.test');
-    const recipient = await openDevice();
+    const recipient = await openDevice(backend);
 
-    await recipient.tapControl('Import');
-    await recipient.tapControl('Scan QR code');
-    await recipient.fillField(
-      'Text of the QR code',
+    await importQrCode(
+      recipient,
+      backend,
+      'coach@wheeltrack.test',
       await decodeQrCode(sender),
     );
-    await recipient.page.keyboard.press('Enter');
-    await signIn(recipient, 'coach@wheeltrack.test');
-    await recipient.tapControl('Import test');
-    await recipient.getText('Learn this test').waitFor();
 
     expect(await recipient.readRecord(':summary')).toMatchObject({
       id: expect.not.stringContaining(SHARED_TEST.id),
@@ -85,7 +61,12 @@ describe('check 9: sharing through the backend', () => {
       notes: SHARED_TEST.notes,
       importedFromCode: code,
     });
-    expect(fromStepRecords(await recipient.readRecord(':steps'))).toEqual(
+    expect(
+      fromStepRecords(
+        await recipient.readRecord(':steps'),
+        SHARED_TEST.arenaSize,
+      ),
+    ).toEqual(
       SHARED_TEST.steps.map(step => ({
         ...step,
         id: expect.not.stringContaining(step.id),

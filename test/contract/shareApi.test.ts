@@ -4,7 +4,7 @@ import {startTestBackend} from '../../backend/test/startTestBackend';
 import {buildWrongCode} from '../../backend/test/support/TestClient';
 import {createHttpShareApi} from '../../src/services/shareApi/createHttpShareApi';
 import {FakeShareApi} from '../FakeShareApi';
-import {buildSnapshot} from './buildSnapshot';
+import {buildFormat1Snapshot, buildSnapshot} from './buildSnapshot';
 
 async function startFakeSubject() {
   const signInCode = '246810';
@@ -131,19 +131,25 @@ describe.each([
     await expectErrorKind(api[method](token, argument), 'unauthorized');
   });
 
-  it('returns a published snapshot to another user', async () => {
-    const snapshot = buildSnapshot({stepCount: 3});
-    const {code} = await publishAsNewUser(snapshot);
-    const recipient = await signIn();
+  it.each([
+    [1, buildFormat1Snapshot],
+    [2, buildSnapshot],
+  ])(
+    'returns a published snapshot of format %d to another user',
+    async (schemaVersion, buildAnySnapshot) => {
+      const snapshot = buildAnySnapshot({stepCount: 3});
+      const {code} = await publishAsNewUser(snapshot);
+      const recipient = await signIn();
 
-    expect(await api.getShare(recipient.token, code)).toEqual({
-      name: snapshot.test.name,
-      arenaSize: 'large',
-      stepCount: 3,
-      schemaVersion: 1,
-      snapshot,
-    });
-  });
+      expect(await api.getShare(recipient.token, code)).toEqual({
+        name: snapshot.test.name,
+        arenaSize: 'large',
+        stepCount: 3,
+        schemaVersion,
+        snapshot,
+      });
+    },
+  );
 
   it.each([
     ['in lower case with spaces', code => [...code.toLowerCase()].join(' ')],

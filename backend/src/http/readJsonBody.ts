@@ -2,7 +2,7 @@ import express, {type RequestHandler} from 'express';
 
 import {ClientError} from './errors';
 
-/** A test at every limit has about 61,000. `JSON.parse` blocks for 0.6 s on the million that fit in 2 MB. */
+/** A test at every limit has about 63,000. `JSON.parse` blocks for 0.6 s on the million that fit in 2 MB. */
 const MAX_CONTAINER_COUNT = 80000;
 
 const [QUOTE, BACKSLASH, OPEN_BRACE, OPEN_BRACKET] = Buffer.from('"\\{[');

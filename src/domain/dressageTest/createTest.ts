@@ -1,12 +1,12 @@
 import {v4 as generateId} from 'uuid';
 
 import {createStep} from '../steps/parts';
-import type {StepContent} from '../steps/types';
+import type {Step} from '../steps/types';
 import {getNextStage} from './getNextStage';
 import type {DressageTest, TestDetails} from './types';
 
 export interface TestContent extends TestDetails {
-  steps: StepContent[];
+  steps: Step[];
   importedFromCode?: string;
 }
 

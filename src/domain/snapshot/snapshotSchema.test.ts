@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 
-import {buildSnapshot} from '../../../test/contract/buildSnapshot';
+import {
+  buildFormat1Snapshot,
+  buildSnapshot,
+} from '../../../test/contract/buildSnapshot';
 import {ARENA_LAYOUTS, ARENA_SIZES} from '../arena/arenaLayout';
 import {listFigures} from '../figures/listFigures';
 import {buildMarkerPath} from '../path/buildMarkerPath';
@@ -10,9 +13,24 @@ function getFirstIssue(snapshot) {
   return snapshotSchema.safeParse(snapshot).error?.issues[0];
 }
 
+/** Returns the options for steps with one part for each of `overrides`. */
+function buildPartOptions(...overrides) {
+  const parts = overrides.map(fields => ({
+    kind: 'travel',
+    markers: ['X'],
+    ...fields,
+  }));
+  return {step: {parts}};
+}
+
+function buildRange(startIndex, endIndex) {
+  return {drawnRange: {startIndex, endIndex}};
+}
+
 describe('a valid snapshot', () => {
   it.each([
     ['steps with paths', buildSnapshot()],
+    ['steps of format 1', buildFormat1Snapshot()],
     ['no steps', buildSnapshot({stepCount: 0})],
     [
       'steps without paths',
@@ -42,6 +60,29 @@ describe('a valid snapshot', () => {
       {x: 1, y: 2},
     ]);
   });
+
+  it.each([buildFormat1Snapshot, buildSnapshot])(
+    'has its points rounded when it comes from %p',
+    buildAnySnapshot => {
+      const snapshot = buildAnySnapshot({
+        path: {points: [{x: 1 / 3, y: 1e-7}]},
+      });
+
+      expect(snapshotSchema.parse(snapshot).paths[0].points).toEqual([
+        {x: 0.33, y: 0},
+      ]);
+    },
+  );
+
+  it('loses the fields of a part that only a drawing has', () => {
+    const snapshot = buildSnapshot(
+      buildPartOptions({segmentStarts: [], drawnPoints: [], isCorrected: true}),
+    );
+
+    expect(snapshotSchema.parse(snapshot)).toEqual(
+      buildSnapshot(buildPartOptions({})),
+    );
+  });
 });
 
 describe('an invalid field', () => {
@@ -64,37 +105,59 @@ describe('an invalid field', () => {
       {path: {points: Array(501).fill({x: 1, y: 1})}},
     ],
     ['paths.0.points', 'not numeric', {path: {points: [{x: '1', y: 1}]}}],
-    ['paths.0.figure.kind', 'unknown', {path: {figure: {kind: 'spiral'}}}],
+    ['steps.0.parts', 'empty', buildPartOptions()],
+    ['steps.0.parts', 'too long', buildPartOptions(...Array(21))],
+    [
+      'steps.0.parts.0.figure.kind',
+      'unknown',
+      buildPartOptions({figure: {kind: 'spiral'}}),
+    ],
+    ['steps.0.parts.0.endPoint', 'null', buildPartOptions({endPoint: null})],
   ])('is reported when %s is %s', (field, _problem, options) => {
     expect(getFirstIssue(buildSnapshot(options)).path.join('.')).toBe(field);
   });
 
   it('is reported for a newer schemaVersion', () => {
-    expect(getFirstIssue({...buildSnapshot(), schemaVersion: 2}).path).toEqual([
+    expect(getFirstIssue({...buildSnapshot(), schemaVersion: 3}).path).toEqual([
       'schemaVersion',
     ]);
   });
 
-  it('never makes safeParse throw', () => {
-    const figure = {kind: 'halfCircle', direction: 'left', diameterM: 40};
-    const options = {test: {}, step: {markers: ['E', 'B']}, path: {figure}};
-    const {test, steps, paths} = buildSnapshot(options);
-    const records = {test, step: steps[0], path: paths[0]};
+  it.each([
+    ['string', {test: {updatedAt: 'x'.repeat(1000)}}],
+    ['array', {stepCount: 1, step: {parts: Array(1000).fill(null)}}],
+  ])(
+    'is checked no further when it is a %s that is too long',
+    (_type, options) => {
+      expect(
+        snapshotSchema.safeParse(buildSnapshot(options)).error.issues,
+      ).toHaveLength(1);
+    },
+  );
 
-    const property = fc.property(fc.jsonValue(), value => {
-      for (const [name, record] of Object.entries(records)) {
-        for (const field of Object.keys(record)) {
-          const snapshot = buildSnapshot({
-            ...options,
-            [name]: {...options[name], [field]: value},
-          });
-          expect(() => snapshotSchema.safeParse(snapshot)).not.toThrow();
+  it.each([buildFormat1Snapshot, buildSnapshot])(
+    'never makes safeParse throw after %p',
+    buildAnySnapshot => {
+      const figure = {kind: 'halfCircle', direction: 'left', diameterM: 40};
+      const options = {test: {}, step: {markers: ['E', 'B']}, path: {figure}};
+      const {test, steps, paths} = buildAnySnapshot(options);
+      const records = {test, step: steps[0], path: paths[0]};
+
+      const property = fc.property(fc.jsonValue(), value => {
+        for (const [name, record] of Object.entries(records)) {
+          for (const field of Object.keys(record)) {
+            const snapshot = buildAnySnapshot({
+              ...options,
+              [name]: {...options[name], [field]: value},
+            });
+            expect(() => snapshotSchema.safeParse(snapshot)).not.toThrow();
+          }
         }
-      }
-    });
+      });
 
-    fc.assert(property, {examples: [[[]], [''], [null], [[null]]]});
-  });
+      fc.assert(property, {seed: 9, examples: [[[]], [''], [null], [[null]]]});
+    },
+  );
 });
 
 describe('inconsistent fields', () => {
@@ -103,9 +166,16 @@ describe('inconsistent fields', () => {
     ['path ids are not unique', {path: {id: 'path'}}],
     ['steps.1.order is 1, expected 2', {step: {order: 1}}],
     ['steps.0.testId differs from test.id', {step: {testId: 'other'}}],
-    ['steps.0.pathId matches no path', {step: {pathId: 'other'}}],
     [
-      'steps.0.markers has a letter that is not in the small arena',
+      'steps.0.pathId matches no path, or the path of an earlier step',
+      {step: {pathId: 'other'}},
+    ],
+    [
+      'steps.1.pathId matches no path, or the path of an earlier step',
+      {step: {pathId: 'path-1'}},
+    ],
+    [
+      'steps.0 has a letter that is not in the small arena',
       {test: {arenaSize: 'small'}, step: {markers: ['V']}},
     ],
     [
@@ -114,10 +184,61 @@ describe('inconsistent fields', () => {
     ],
   ])('are reported as "%s"', (message, options) => {
     expect(getFirstIssue(buildSnapshot(options)).message).toBe(message);
+    expect(getFirstIssue(buildFormat1Snapshot(options)).message).toBe(message);
+  });
+});
+
+describe('parts', () => {
+  it.each([
+    ['an unknown letter', /letter/, buildPartOptions({markers: ['Z']})],
+    [
+      'an unknown typed letter',
+      /letter/,
+      buildPartOptions({typedMarkers: ['Z']}),
+    ],
+    [
+      'an end outside the arena',
+      /outside/,
+      buildPartOptions({startPoint: {x: 41, y: 0}}),
+    ],
+    ['an empty range', /drawnRange/, buildPartOptions(buildRange(1, 1))],
+    ['a negative range', /drawnRange/, buildPartOptions(buildRange(-1, 1))],
+    [
+      'a range beyond the path',
+      /drawnRange/,
+      buildPartOptions(buildRange(0, 3)),
+    ],
+    [
+      'ranges that overlap',
+      /drawnRange/,
+      buildPartOptions(buildRange(0, 2), buildRange(1, 2)),
+    ],
+    [
+      '21 markers in one step',
+      /over 20 markers/,
+      buildPartOptions(...Array(7).fill({markers: [...'KXM']})),
+    ],
+    [
+      '243 of them in the test',
+      /over 240 parts/,
+      {stepCount: 81, ...buildPartOptions({}, {}, {})},
+    ],
+  ])('are rejected with %s', (_problem, pattern, options) => {
+    expect(getFirstIssue(buildSnapshot(options)).message).toMatch(pattern);
   });
 });
 
 describe('figures', () => {
+  /** Returns one snapshot of each format. */
+  function buildFigureSnapshots(markers, figure, arenaSize) {
+    const options = {
+      test: {arenaSize},
+      step: {markers, parts: [{kind: 'travel', markers, figure}]},
+      path: {figure, points: buildMarkerPath(markers, arenaSize, figure)},
+    };
+    return [buildFormat1Snapshot(options), buildSnapshot(options)];
+  }
+
   it.each([
     ['K', {kind: 'circle', direction: 'right', diameterM: 40}],
     ['AC', {kind: 'halfCircle', direction: 'left', diameterM: 20}],
@@ -126,14 +247,14 @@ describe('figures', () => {
   ])(
     'rejects at %s the figure %j, which leaves the arena',
     (letters, figure) => {
-      const snapshot = buildSnapshot({
-        step: {markers: [...letters]},
-        path: {figure},
-      });
+      const snapshots = buildFigureSnapshots([...letters], figure, 'large');
 
-      expect(getFirstIssue(snapshot).message).toBe(
-        `the ${figure.kind} at steps.0.markers leaves the large arena`,
-      );
+      expect(
+        snapshots.map(snapshot => getFirstIssue(snapshot).message),
+      ).toEqual([
+        'the figure at steps.0.markers leaves the large arena',
+        'steps.0.parts has a figure that does not fit its markers in the large arena',
+      ]);
     },
   );
 
@@ -152,13 +273,7 @@ describe('figures', () => {
           {kind: 'line'},
           {kind: 'track'},
           ...listFigures(markers, arenaSize),
-        ].map(figure =>
-          buildSnapshot({
-            test: {arenaSize},
-            step: {markers},
-            path: {figure, points: buildMarkerPath(markers, arenaSize, figure)},
-          }),
-        ),
+        ].flatMap(figure => buildFigureSnapshots(markers, figure, arenaSize)),
       );
 
       expect(snapshots.filter(getFirstIssue)).toEqual([]);

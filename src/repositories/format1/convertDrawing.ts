@@ -3,7 +3,11 @@ import {EMPTY_DRAWING, type Drawing} from 'domain/drawing/drawing';
 import {drawSegment} from 'domain/drawing/drawSegment';
 import {isDrawnPart} from 'domain/drawing/drawnParts';
 import {recordUndoneSteps} from 'domain/drawing/undoneSteps';
-import {roundPoint, type Point} from 'domain/geometry/point.worklet';
+import {
+  getDistance,
+  roundPoint,
+  type Point,
+} from 'domain/geometry/point.worklet';
 import {appendSegment} from 'domain/split/appendSegment';
 import type {DrawnPart, SegmentStart} from 'domain/split/types';
 import {listParts} from 'domain/steps/parts';
@@ -16,7 +20,7 @@ import {
   listSegments,
   type Format1Segment,
 } from './listSegments';
-import {locateProposals} from './proposalKeys';
+import {locateProposals, type Proposal} from './proposalKeys';
 import {restoreChangedSteps} from './restoreChangedSteps';
 import type {Format1Stroke, SplitRecord, SplitStep} from './schemas';
 
@@ -31,27 +35,23 @@ function countKeptProposals(steps: SplitStep[], drawnCount: number): number {
   );
 }
 
-/** Records the pauses and lifts of `segments` in the lines of `steps`, which Undo needs. */
-function markSegmentStarts(steps: Step[], segments: Format1Segment[]): Step[] {
-  const formatPoint = ({x, y}: Point): string => `${x} ${y}`;
-  const segmentsByStart = new Map(
-    segments.map(segment => [
-      formatPoint(roundPoint(segment.points[0])),
-      segment,
-    ]),
-  );
-  const listStarts = (points: Point[]): SegmentStart[] =>
-    points.slice(0, -1).flatMap((point, pointIndex) => {
-      const segment = segmentsByStart.get(formatPoint(point));
-      return segment ? {pointIndex, startsStroke: segment.startsStroke} : [];
+/** Records the pauses and lifts, which Undo needs, in the lines of the `step` that came from `proposals`. */
+function markSegmentStarts(step: Step, proposals: Proposal[]): Step {
+  const listStarts = (drawnPoints: Point[]): SegmentStart[] =>
+    proposals.flatMap(({points, startsSegment, startsStroke}) => {
+      const start = roundPoint(points[0]);
+      const pointIndex = drawnPoints
+        .slice(0, -1)
+        .findIndex(point => getDistance(point, start) === 0);
+      return startsSegment && pointIndex >= 0 ? {pointIndex, startsStroke} : [];
     });
-  return steps.map(step => ({
+  return {
     ...step,
     parts: step.parts.map(part => ({
       ...part,
       segmentStarts: part.drawnPoints && listStarts(part.drawnPoints),
     })),
-  }));
+  };
 }
 
 /** If the first of `segments` is short, it extends the last of `steps`, as it would on the Sketchboard. */
@@ -112,14 +112,14 @@ export function convertDrawing(
     split.proposalKeys,
   );
   const keptCount = countKeptProposals(split.steps, proposals.length);
-  const keptSteps = markSegmentStarts(
-    split.steps
-      .filter(step => step.lastProposalIndex < keptCount)
-      .map((step, index) =>
+  const keptSteps = split.steps
+    .filter(step => step.lastProposalIndex < keptCount)
+    .map((step, index) =>
+      markSegmentStarts(
         convertSplitStep(step, split.steps[index - 1], arenaSize),
+        proposals.slice(step.firstProposalIndex, step.lastProposalIndex + 1),
       ),
-    segments,
-  );
+    );
   const {extendedSteps, otherSegments} = extendLastStep(
     keptSteps,
     [...proposals.slice(keptCount), ...newSegments],

@@ -11,9 +11,14 @@ const MAX_INTERVAL_COUNT = 20000;
 /** Twice the longest figure. It bounds the search for a proposal that ends inside its segment. */
 const MAX_PROPOSAL_INTERVAL_COUNT = 600;
 
+/** The piece of a segment that format 1 proposed as one step. */
+export interface Proposal extends Format1Segment {
+  startsSegment: boolean;
+}
+
 interface LocatedProposals {
-  /** The line of each proposal, up to the first that has changed. */
-  proposals: Format1Segment[];
+  /** Up to the first that has changed. */
+  proposals: Proposal[];
   /** Everything that is drawn after those. */
   newSegments: Format1Segment[];
 }
@@ -75,17 +80,15 @@ function divideSegment(
     return undefined;
   }
 
-  const buildPiece = (
-    startIndex: number,
-    endIndex: number,
-  ): Format1Segment => ({
+  const buildPiece = (startIndex: number, endIndex: number): Proposal => ({
     ...segment,
     points: sliceLine(startIndex, endIndex),
     trailingPoints: endIndex === intervalCount ? segment.trailingPoints : [],
     startsStroke: segment.startsStroke && startIndex === 0,
+    startsSegment: startIndex === 0,
   });
 
-  const proposals: Format1Segment[] = [];
+  const proposals: Proposal[] = [];
   let startIndex = 0;
   for (const key of keys) {
     const lastPiece = buildPiece(startIndex, intervalCount);
@@ -118,7 +121,7 @@ export function locateProposals(
   segments: Format1Segment[],
   proposalKeys: string[],
 ): LocatedProposals {
-  const proposals: Format1Segment[] = [];
+  const proposals: Proposal[] = [];
   for (const [index, segment] of segments.entries()) {
     const result = divideSegment(segment, proposalKeys.slice(proposals.length));
     proposals.push(...result.proposals);

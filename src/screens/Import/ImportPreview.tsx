@@ -11,10 +11,10 @@ import {Text} from 'components/layout/Text';
 import {TwoPane} from 'components/layout/TwoPane';
 import {StepSummary} from 'components/steps/StepSummary';
 import type {TestContent} from 'domain/dressageTest/createTest';
-import type {StepContent} from 'domain/dressageTest/types';
+import {resolveSteps, type ResolvedStep} from 'domain/steps/resolveSteps';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {translate} from 'i18n';
-import {formatStepLabel} from 'i18n/format';
+import {formatStepLabel} from 'i18n/formatStep';
 import {cardStyles, layoutStyles, useScreenClass} from 'theme';
 
 import {EarlierImportNotice} from './EarlierImportNotice';
@@ -30,7 +30,7 @@ interface Props {
 function renderStep({
   item: step,
   index,
-}: ListRenderItemInfo<StepContent>): ReactElement {
+}: ListRenderItemInfo<ResolvedStep>): ReactElement {
   return (
     <View
       accessible
@@ -60,7 +60,7 @@ export function ImportPreview({
     <>
       <EarlierImportNotice code={code} />
       <FlatList
-        data={test.steps}
+        data={resolveSteps(test.steps, test.arenaSize)}
         renderItem={renderStep}
         windowSize={3}
         contentContainerStyle={layoutStyles.column}

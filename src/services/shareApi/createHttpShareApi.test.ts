@@ -150,7 +150,7 @@ it('returns a share of a newer schemaVersion without validating it', async () =>
     name: 'Cones',
     arenaSize: 'indoor',
     stepCount: 1,
-    schemaVersion: 2,
+    schemaVersion: 99,
     snapshot: {course: []},
   };
   mockResponse(200, JSON.stringify(share));
