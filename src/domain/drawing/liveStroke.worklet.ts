@@ -2,7 +2,7 @@ import {getDistance, type Point} from '../geometry/point.worklet';
 import {hasResumed, isPausedAt} from './pauses.worklet';
 import type {Sample} from './types';
 
-/** Separates movement from the sensor noise of a resting finger. */
+/** Separates movement from the sensor noise of a resting finger, at zoom 1. */
 const MIN_SAMPLE_SPACING_M = 0.1;
 
 /** Separates the second finger of a pinch from a palm that lands during a stroke. */
@@ -47,7 +47,10 @@ export function appendSample(
 ): void {
   'worklet';
   const {samples, restIndex, zoomScale} = stroke;
-  if (getDistance(samples[samples.length - 1], point) < MIN_SAMPLE_SPACING_M) {
+  if (
+    getDistance(samples[samples.length - 1], point) * zoomScale <
+    MIN_SAMPLE_SPACING_M
+  ) {
     return;
   }
   const sample = {x: point.x, y: point.y, timeMs: nowMs - stroke.startMs};

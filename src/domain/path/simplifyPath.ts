@@ -20,7 +20,7 @@ function simplifyInChunks(points: Point[], toleranceM: number): Point[] {
   return simplifiedPoints;
 }
 
-/** Returns `points` as a path stores them: at most `maxPointCount`, rounded to 0.01 m, x and y only. */
+/** Returns `points` as a path stores them: at most `maxPointCount` (2 or more), rounded to 0.01 m, x and y only. */
 export function simplifyPath(
   points: Point[],
   maxPointCount = MAX_POINTS_PER_PATH,

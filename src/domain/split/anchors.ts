@@ -5,8 +5,13 @@ import {
   type Marker,
 } from '../arena/arenaLayout';
 import {findNearestMarker} from '../arena/arenaPosition.worklet';
-import {projectOntoTrack} from '../figures/track';
-import {getDistance, roundPoint, type Point} from '../geometry/point.worklet';
+import {isOnTrack, projectOntoTrack} from '../figures/track';
+import {
+  clampNumber,
+  getDistance,
+  roundPoint,
+  type Point,
+} from '../geometry/point.worklet';
 import {projectOntoLine} from '../geometry/projectOntoLine';
 import {APPROACH_RADIUS_M} from '../path/findMarkerApproaches';
 import {isCornerMarker} from './routeMarkers';
@@ -20,6 +25,9 @@ export const MAX_LINE_OFFSET_M = 4;
 
 /** Separates a stop on a diagonal from one on a line that only crosses it. */
 const MAX_DIAGONAL_OFFSET_M = 3;
+
+/** A line follows a diagonal when it is also on it this many samples from the stop. */
+const DIRECTION_SAMPLE_COUNT = 20;
 
 /** The lines through X, other than the centre line. */
 const DIAGONALS = ['KXM', 'FXH', 'VXR', 'PXS', 'EXB'];
@@ -51,14 +59,24 @@ function buildPointAnchor(
   };
 }
 
-/** The track from a corner marker to the start of the short side counts as that marker. */
-function buildTrackAnchor(trackPoint: Point, layout: ArenaLayout): Anchor {
-  const anchor = buildPointAnchor(trackPoint, layout);
-  const centerY = layout.lengthM / 2;
+/** Returns the corner of the arena that a track anchor is in, which its marker names, if any. */
+export function findCornerAnchor(
+  {marker, position}: Anchor,
+  layout: ArenaLayout,
+): Anchor | undefined {
+  const cornerY = marker.y < layout.lengthM / 2 ? 0 : layout.lengthM;
   const isInCorner =
-    isCornerMarker(anchor.marker) &&
-    Math.abs(trackPoint.y - centerY) > Math.abs(anchor.marker.y - centerY);
-  return {...anchor, isBetweenLetters: !isInCorner};
+    isCornerMarker(marker) &&
+    isOnTrack(position, layout) &&
+    Math.abs(position.y - cornerY) < Math.abs(marker.y - cornerY);
+  return isInCorner
+    ? {
+        marker,
+        position: {x: marker.x, y: cornerY},
+        isBetweenLetters: false,
+        cost: ON_LINE_COST,
+      }
+    : undefined;
 }
 
 /** Returns `point` on the track or the centre line, or undefined when it is near neither. */
@@ -68,7 +86,7 @@ export function findLineAnchor(
 ): Anchor | undefined {
   const trackPoint = projectOntoTrack(point, layout);
   if (getDistance(point, trackPoint) <= MAX_LINE_OFFSET_M) {
-    return buildTrackAnchor(trackPoint, layout);
+    return buildPointAnchor(trackPoint, layout);
   }
   const centerPoint = {x: layout.widthM / 2, y: point.y};
   return getDistance(point, centerPoint) <= MAX_LINE_OFFSET_M
@@ -76,48 +94,58 @@ export function findLineAnchor(
     : undefined;
 }
 
-/** Returns `point` on the diagonal that also passes `otherPoint`, with a marker of that diagonal. */
-function findDiagonalAnchor(
+/** Returns `point` on each diagonal that also passes `otherPoint`, with a marker of that diagonal. */
+function listDiagonalAnchors(
   point: Point,
   otherPoint: Point,
-  layout: ArenaLayout,
-): Anchor | undefined {
-  for (const letters of DIAGONALS.filter(([letter]) =>
-    hasMarker(letter, layout),
-  )) {
-    const markers = [...letters].map(letter => getMarker(letter, layout));
-    const project = (drawnPoint: Point): Point =>
-      projectOntoLine(drawnPoint, markers[0], markers[2]);
-    if (
-      [point, otherPoint].every(
-        drawnPoint =>
-          getDistance(drawnPoint, project(drawnPoint)) <= MAX_DIAGONAL_OFFSET_M,
-      )
-    ) {
-      return buildPointAnchor(project(point), {...layout, markers});
-    }
-  }
-  return undefined;
-}
-
-/**
- * Returns the true position of a stop or turn at `point`, unless it is within `radiusM` of a
- * letter. `otherPoint` lies on the line that was drawn to or from it.
- */
-export function listPointAnchors(
-  point: Point,
-  otherPoint: Point,
-  radiusM: number,
   layout: ArenaLayout,
 ): Anchor[] {
+  return DIAGONALS.filter(([letter]) => hasMarker(letter, layout)).flatMap(
+    letters => {
+      const markers = [...letters].map(letter => getMarker(letter, layout));
+      const [start, , end] = markers;
+      const followsDiagonal = [point, otherPoint].every(
+        sample =>
+          getDistance(sample, projectOntoLine(sample, start, end)) <=
+          MAX_DIAGONAL_OFFSET_M,
+      );
+      return followsDiagonal
+        ? [
+            buildPointAnchor(projectOntoLine(point, start, end), {
+              ...layout,
+              markers,
+            }),
+          ]
+        : [];
+    },
+  );
+}
+
+/** Returns the true position of a stop or turn at `index`, unless it is within `radiusM` of a letter. */
+export function findPointAnchor(
+  samples: Point[],
+  index: number,
+  radiusM: number,
+  layout: ArenaLayout,
+): Anchor | undefined {
+  const point = samples[index];
   if (getDistance(point, findNearestMarker(point, layout)) <= radiusM) {
-    return [];
+    return undefined;
   }
-  const anchor =
-    findLineAnchor(point, layout) ??
-    findDiagonalAnchor(point, otherPoint, layout) ??
-    buildPointAnchor(point, layout, OFF_LINE_COST);
-  return getDistance(anchor.position, anchor.marker) > radiusM ? [anchor] : [];
+  const otherIndex =
+    index === 0 ? DIRECTION_SAMPLE_COUNT : index - DIRECTION_SAMPLE_COUNT;
+  const otherPoint = samples[clampNumber(otherIndex, 0, samples.length - 1)];
+  const [anchor = buildPointAnchor(point, layout, OFF_LINE_COST)] =
+    listDiagonalAnchors(point, otherPoint, layout)
+      .concat(findLineAnchor(point, layout) ?? [])
+      .sort(
+        (left, right) =>
+          getDistance(point, left.position) -
+          getDistance(point, right.position),
+      );
+  return getDistance(anchor.position, anchor.marker) > radiusM
+    ? anchor
+    : undefined;
 }
 
 /** Returns the markers that a stop at `point` may mean: the nearest one, and any other close one. */

@@ -7,6 +7,7 @@ import {findFirstOpenIndex} from './findFirstOpenIndex';
 import {getEndJunction} from './junctions';
 import {recognizeParts} from './recognizeParts';
 import {removeSlip} from './removeSlip';
+import {simplifyPart} from './simplifyPart';
 import type {DrawnLine, DrawnPart, Segment} from './types';
 
 /** Separates a tap or a long press from a line. */
@@ -45,7 +46,9 @@ export function appendSegment(
     getDistance(getLastPoint(lastPart), points[0]) > MAX_SLIP_M
   ) {
     return parts.concat(
-      recognizeParts(buildLine(points, segment.startsStroke), layout),
+      recognizeParts(buildLine(points, segment.startsStroke), layout).map(
+        simplifyPart,
+      ),
     );
   }
   const previousEnd = getLastPoint(lastPart);
@@ -58,10 +61,14 @@ export function appendSegment(
   if (isWithinRadius(line.drawnPoints, TAP_RADIUS_M)) {
     return parts;
   }
-  const openIndex = startsPart ? parts.length : findFirstOpenIndex(parts);
+  const openIndex = startsPart
+    ? parts.length
+    : findFirstOpenIndex(parts, line, layout);
   const newParts =
     openIndex < parts.length
       ? extendParts(parts.slice(openIndex), line, layout)
-      : recognizeParts(line, layout, getEndJunction(lastPart, layout));
+      : recognizeParts(line, layout, getEndJunction(lastPart, layout)).map(
+          simplifyPart,
+        );
   return parts.slice(0, openIndex).concat(newParts);
 }

@@ -14,6 +14,7 @@ import {
   getTurnAngle,
   type Point,
 } from '../geometry/point.worklet';
+import {LETTER_RADIUS_M} from './anchors';
 import {countTemplateSegments, insetPoints} from './buildTemplate';
 import type {Span} from './span';
 import type {Template} from './types';
@@ -22,8 +23,9 @@ import type {Template} from './types';
 const MIN_TURN_COUNT = 0.77;
 const MAX_TURN_COUNT = 1.35;
 
-/** The length of the smallest circle at `MIN_TURN_COUNT`. */
+/** The lengths of a 10 m circle at `MIN_TURN_COUNT` and of a 40 m one at `MAX_TURN_COUNT`. */
 const MIN_LENGTH_M = 22;
+const MAX_LENGTH_M = 175;
 
 /** Separates a circle at `MIN_TURN_COUNT` from an open curve, by its chord per metre of length. */
 const MAX_CHORD_RATIO = 0.33;
@@ -82,23 +84,28 @@ function buildCircleTemplate(
   };
 }
 
-/**
- * Returns the circles that `span` may be. A circle returns to its marker, except that at a pause
- * or lift it may end before or after its start.
- */
+/** Returns whether a span ends at the marker or the point at which it starts. */
+export function isClosed({start, end}: Span): boolean {
+  return getDistance(start.position, end.position) <= LETTER_RADIUS_M;
+}
+
+/** A circle is closed, except that at a pause or lift it may end before or after its start. */
+export function canBeCircle(span: Span): boolean {
+  const {line, start, end, lengthM} = span;
+  return (
+    lengthM >= MIN_LENGTH_M &&
+    lengthM <= MAX_LENGTH_M &&
+    (end.isPause || isClosed(span)) &&
+    getDistance(line.samples[start.index], line.samples[end.index]) <=
+      MAX_CHORD_RATIO * lengthM
+  );
+}
+
+/** Returns the circles from the start of a span that pass near its line, in its direction. */
 export function listCircleTemplates(
-  {line, start, end, lengthM}: Span,
+  {line: {samples}, start, end}: Span,
   layout: ArenaLayout,
 ): Template[] {
-  const {samples} = line;
-  if (
-    (start.marker !== end.marker && !end.isPause) ||
-    lengthM < MIN_LENGTH_M ||
-    getDistance(samples[start.index], samples[end.index]) >
-      MAX_CHORD_RATIO * lengthM
-  ) {
-    return [];
-  }
   const thirdCount = Math.round((end.index - start.index) / 3);
   const earlySample = samples[start.index + thirdCount];
   const lateSample = samples[end.index - thirdCount];

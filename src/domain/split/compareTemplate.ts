@@ -1,3 +1,4 @@
+import {getDistance} from '../geometry/point.worklet';
 import type {SampledLine} from './sampleLine';
 import type {Template} from './types';
 
@@ -43,22 +44,28 @@ export function compareTemplate(
     return undefined;
   }
   const segmentCount = points.length - 1;
+  const samplesPerSegment = (endIndex - startIndex) / segmentCount;
   const maxOffsetM = MAX_OFFSET_M + OFFSET_TOLERANCE_PER_M * templateLengthM;
+  // Figures between the same markers differ most in the middle, so one test there rejects most.
+  const middleIndex = Math.floor(segmentCount / 2);
+  const middleSample =
+    samples[Math.round(startIndex + middleIndex * samplesPerSegment)];
+  if (getDistance(middleSample, points[middleIndex]) > maxOffsetM) {
+    return undefined;
+  }
   let squaredOffsetSum = 0;
   let squaredChangeSum = 0;
   let previousX = 0;
   let previousY = 0;
   // This loop dominates the running time, so it interpolates without allocating points.
   for (let index = 0; index <= segmentCount; index++) {
-    const position =
-      startIndex + ((endIndex - startIndex) * index) / segmentCount;
-    const before = samples[Math.floor(position)];
-    const after = samples[Math.ceil(position)];
+    const position = startIndex + index * samplesPerSegment;
     const fraction = position % 1;
-    const offsetX =
-      before.x + (after.x - before.x) * fraction - points[index].x;
-    const offsetY =
-      before.y + (after.y - before.y) * fraction - points[index].y;
+    const before = samples[position - fraction];
+    const after = samples[position - fraction + 1] ?? before;
+    const point = points[index];
+    const offsetX = before.x + (after.x - before.x) * fraction - point.x;
+    const offsetY = before.y + (after.y - before.y) * fraction - point.y;
     const squaredOffset = offsetX * offsetX + offsetY * offsetY;
     if (squaredOffset > maxOffsetM * maxOffsetM) {
       return undefined;

@@ -1,4 +1,5 @@
-import type {Boundary} from './findBoundaries';
+import {getVertexAngle} from '../geometry/curves';
+import type {Boundary} from './boundary';
 import {isCornerMarker} from './routeMarkers';
 import type {SampledLine} from './sampleLine';
 import type {PartCategory} from './types';
@@ -18,10 +19,22 @@ export const FREEFORM_PART_COST = 1.5;
 const SMOOTH_FREEFORM_CUT_COST = 6;
 
 /** Keeps a bowed line from being cut where it is tangent to the track or the centre line. */
+const MISSING_CORNER_COST = 2;
+
+/** A line that meets the track or the centre line at less than this angle, 25°, shows no corner. */
+const MIN_VISIBLE_TURN_ANGLE = (25 * Math.PI) / 180;
+
+/** Keeps the end of a curved figure from being read as a line. */
 const SMOOTH_LINE_CUT_COST = 1;
 
 /** Keeps a bowed line from being cut into two lines at a slight corner. */
 const WEAK_CORNER_COST = 2;
+
+/** Two lines whose directions differ by more than this angle meet at a corner, however round. */
+const MIN_LINE_TURN_ANGLE = Math.PI / 4;
+
+/** Separates two lines with a round turn between them from one smooth curve. */
+const ROUND_TURN_COST = 0.2;
 
 /** Makes a part end at a sharp corner. */
 export const SKIPPED_CORNER_COST = 3.2;
@@ -49,48 +62,84 @@ export function getSkipCost({
   return corner?.isSharp && position === marker ? SKIPPED_CORNER_COST : 0;
 }
 
-/** Returns the additional cost of a cut at a boundary if the line were perfectly smooth there. */
-function getSmoothCutCost(
-  {marker, corner}: Boundary,
-  before: PartCategory,
-  after: PartCategory,
+/** A candidate for the part before or after a cut. */
+export interface PartOutline {
+  start: Boundary;
+  end: Boundary;
+  category: PartCategory;
+}
+
+/** `getSmoothCutCost` where one of the parts is a line, and the other has `otherCategory`. */
+function getSmoothLineCutCost(
+  before: PartOutline,
+  after: PartOutline,
+  otherCategory: PartCategory,
 ): number {
-  if (before === 'freeform' || after === 'freeform') {
+  const turnAngle = Math.abs(
+    getVertexAngle(
+      before.start.position,
+      before.end.position,
+      after.end.position,
+    ),
+  );
+  if (otherCategory === 'track' || otherCategory === 'centerLine') {
+    return turnAngle > MIN_VISIBLE_TURN_ANGLE
+      ? MISSING_CORNER_COST
+      : SMOOTH_LINE_CUT_COST;
+  }
+  if (otherCategory !== 'line') {
+    return SMOOTH_LINE_CUT_COST;
+  }
+  if (turnAngle > MIN_LINE_TURN_ANGLE) {
+    return ROUND_TURN_COST;
+  }
+  return before.end.corner ? WEAK_CORNER_COST : Infinity;
+}
+
+/** Returns the additional cost of a cut between two parts if the line were perfectly smooth there. */
+function getSmoothCutCost(before: PartOutline, after: PartOutline): number {
+  const {marker, corner} = before.end;
+  const categories = [before.category, after.category];
+  if (categories.includes('freeform')) {
     return SMOOTH_FREEFORM_CUT_COST;
   }
-  if ((before === 'track' || after === 'track') && isCornerMarker(marker)) {
+  if (categories.includes('track') && isCornerMarker(marker)) {
     return 0;
   }
-  if (before !== after || after === 'curve') {
-    return before === 'line' || after === 'line' ? SMOOTH_LINE_CUT_COST : 0;
+  if (categories.includes('line')) {
+    return getSmoothLineCutCost(
+      before,
+      after,
+      before.category === 'line' ? after.category : before.category,
+    );
+  }
+  if (before.category !== after.category || after.category === 'curve') {
+    return 0;
   }
   return corner ? WEAK_CORNER_COST : Infinity;
 }
 
-/** Beside the centre line, a half circle through a corner is that corner and a turn at A or C. */
-function isTurnAtShortSide(before: PartCategory, after: PartCategory): boolean {
-  return (
-    (before === 'cornerHalfCircle' && after === 'centerLine') ||
-    (before === 'centerLine' && after === 'cornerHalfCircle')
-  );
+/** Returns whether a rule forbids a cut between two parts where the finger did not pause. */
+function isCutForbidden(before: PartOutline, after: PartOutline): boolean {
+  const {marker, corner, isBetweenLetters} = before.end;
+  const categories = [before.category, after.category];
+  // Without a turn back to the track, such a half circle is a corner and a turn at A or C.
+  if (categories.includes('cornerHalfCircle') && !isCornerMarker(marker)) {
+    return categories.includes('centerLine') || categories.includes('curve');
+  }
+  // Only a circle starts or ends between letters on a smooth line.
+  return isBetweenLetters && !corner && !categories.includes('curve');
 }
 
-/** Returns the cost of a cut at `boundary`, or Infinity when no rule ends a part there. */
-export function getCutCost(
-  boundary: Boundary,
-  before: PartCategory,
-  after: PartCategory,
-): number {
-  if (boundary.isPause) {
-    return boundary.cost;
+/** Returns the cost of the cut between two parts, or Infinity when no rule ends a part there. */
+export function getCutCost(before: PartOutline, after: PartOutline): number {
+  const {isPause, corner, cost} = before.end;
+  if (isPause) {
+    return cost;
   }
-  if (isTurnAtShortSide(before, after)) {
+  if (isCutForbidden(before, after)) {
     return Infinity;
   }
-  const smoothness = 1 - (boundary.corner?.strength ?? 0);
-  return (
-    CUT_COST +
-    boundary.cost +
-    smoothness * getSmoothCutCost(boundary, before, after)
-  );
+  const smoothness = 1 - (corner?.strength ?? 0);
+  return CUT_COST + cost + smoothness * getSmoothCutCost(before, after);
 }

@@ -1,7 +1,8 @@
 import {getDistance, type Point} from '../geometry/point.worklet';
-import {slicePolyline} from '../geometry/polyline';
-import {MAX_POINTS_PER_PATH} from '../limits';
-import {simplifyPath} from '../path/simplifyPath';
+import {
+  findIntervalIndex,
+  getPointAtDistance,
+} from '../geometry/polyline.worklet';
 import type {DrawnLine, SegmentStart} from './types';
 
 /** Measures from the first point, since the jitter of a resting finger adds length without travel. */
@@ -29,51 +30,28 @@ export function joinLines(lines: DrawnLine[]): DrawnLine {
   return {drawnPoints, segmentStarts};
 }
 
-/** Simplifies each of `lines` to its share of the point limit, so that their ends are kept. */
-function simplifyLines(lines: DrawnLine[]): DrawnLine[] {
-  const pointCount = lines.reduce(
-    (count, line) => count + line.drawnPoints.length,
-    0,
-  );
-  const innerPointShare = (MAX_POINTS_PER_PATH - 2 * lines.length) / pointCount;
-  return lines.map(({drawnPoints, segmentStarts}) => ({
-    drawnPoints: simplifyPath(
-      drawnPoints,
-      2 + Math.floor(drawnPoints.length * innerPointShare),
-    ),
-    segmentStarts,
-  }));
-}
-
-/**
- * Returns `line` from `fromM` to `toM`, simplified as a part stores it. `distancesM` holds the
- * cumulative distance of each of its points.
- */
+/** Returns a line from `fromM` to `toM`. `distancesM` holds the cumulative distance of each point. */
 export function sliceLine(
   {drawnPoints, segmentStarts}: DrawnLine,
   fromM: number,
   toM: number,
   distancesM: number[],
 ): DrawnLine {
-  const startDistancesM = segmentStarts.map(
-    ({pointIndex}) => distancesM[pointIndex],
-  );
-  const cutsM = [
-    fromM,
-    ...startDistancesM.filter(
-      distanceM => distanceM > fromM && distanceM < toM,
-    ),
-  ];
-  const sections = cutsM.map((cutM, index) => ({
-    drawnPoints: slicePolyline(
-      drawnPoints,
-      cutM,
-      cutsM[index + 1] ?? toM,
-      distancesM,
+  const startIndex = findIntervalIndex(distancesM, fromM);
+  const endIndex = findIntervalIndex(distancesM, toM);
+  return {
+    drawnPoints: [getPointAtDistance(drawnPoints, distancesM, fromM)].concat(
+      drawnPoints.slice(startIndex + 1, endIndex + 1),
+      getPointAtDistance(drawnPoints, distancesM, toM),
     ),
     segmentStarts: segmentStarts
-      .filter(({pointIndex}) => distancesM[pointIndex] === cutM)
-      .map(({startsStroke}) => ({pointIndex: 0, startsStroke})),
-  }));
-  return joinLines(simplifyLines(sections));
+      .filter(
+        ({pointIndex}) =>
+          distancesM[pointIndex] >= fromM && distancesM[pointIndex] < toM,
+      )
+      .map(({pointIndex, startsStroke}) => ({
+        pointIndex: Math.max(0, pointIndex - startIndex),
+        startsStroke,
+      })),
+  };
 }

@@ -5,6 +5,7 @@ import {getDistance} from '../geometry/point.worklet';
 import {getLastPoint, joinLines} from './drawnLine';
 import {getEndJunction, getStartJunction} from './junctions';
 import {recognizeParts} from './recognizeParts';
+import {simplifyPart} from './simplifyPart';
 import type {DrawnLine, DrawnPart} from './types';
 
 /** Separates the same cut, found among other samples, from another cut. */
@@ -56,5 +57,5 @@ export function extendParts(
         layout,
         getEndJunction(lastKeptPart, layout),
       );
-  return parts.slice(0, keptCount).concat(laterParts);
+  return parts.slice(0, keptCount).concat(laterParts.map(simplifyPart));
 }

@@ -5,8 +5,9 @@ import {
   getCutCost,
   getFreeformCost,
   getSkipCost,
+  type PartOutline,
 } from './costs';
-import type {Boundary} from './findBoundaries';
+import type {Boundary} from './boundary';
 import {getTemplateCost} from './getTemplateCost';
 import {listTemplates} from './listTemplates';
 import type {SampledLine} from './sampleLine';
@@ -20,10 +21,7 @@ const MIN_FIGURE_LENGTH_M = 3;
 export const MAX_FIGURE_LENGTH_M = 300;
 
 /** The last part of a chain that covers the line from its start to `end`. */
-export interface ChainLink {
-  start: Boundary;
-  end: Boundary;
-  category: PartCategory;
+export interface ChainLink extends PartOutline {
   figure?: Figure;
   /** The cost of the whole chain, without that of `end`. */
   cost: number;
@@ -39,16 +37,17 @@ interface SearchNode {
 /** A chain up to the start of its next part. Its cost includes the cut. */
 type ChainPrefix = Pick<ChainLink, 'start' | 'cost' | 'previous'>;
 
-/** Returns the cheapest chain to precede a part of `category` at `node`. */
+/** Returns the cheapest chain to precede a part of `category` from a node to `end`. */
 function findPrefix(
   {boundary, chains}: SearchNode,
+  end: Boundary,
   category: PartCategory,
 ): ChainPrefix {
+  const nextPart = {start: boundary, end, category};
   let cost = boundary.index === 0 ? boundary.cost : Infinity;
   let previous: ChainLink | undefined;
   for (const chain of chains) {
-    const chainCost =
-      chain.cost + getCutCost(boundary, chain.category, category);
+    const chainCost = chain.cost + getCutCost(chain, nextPart);
     if (chainCost < cost) {
       cost = chainCost;
       previous = chain;
@@ -83,7 +82,7 @@ function listFigureChains(
         start,
         previous,
         cost: prefixCost,
-      } = findPrefix(nodes[nodeIndex], category);
+      } = findPrefix(nodes[nodeIndex], end, category);
       const cost = prefixCost + templateCost;
       if (cost < (chains[category]?.cost ?? Infinity)) {
         chains[category] = {start, end, category, figure, cost, previous};
@@ -112,7 +111,7 @@ function updateFreeformPrefix(
   openPrefix?: ChainPrefix,
 ): ChainPrefix {
   const {boundary} = node;
-  const prefix = findPrefix(node, 'freeform');
+  const prefix = findPrefix(node, boundary, 'freeform');
   if (!openPrefix) {
     return prefix;
   }

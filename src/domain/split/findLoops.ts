@@ -1,6 +1,6 @@
 import {CENTER_LINE_X, type ArenaLayout} from '../arena/arenaLayout';
 import {getDistanceToTrack} from '../figures/track';
-import {getDistance} from '../geometry/point.worklet';
+import {getDistance, type Point} from '../geometry/point.worklet';
 import {MAX_LINE_OFFSET_M} from './anchors';
 import type {SampledLine} from './sampleLine';
 
@@ -50,9 +50,26 @@ function findReturnIndex(
   return returnIndex;
 }
 
+function getCentroid(points: Point[]): Point {
+  return {
+    x: points.reduce((sum, {x}) => sum + x, 0) / points.length,
+    y: points.reduce((sum, {y}) => sum + y, 0) / points.length,
+  };
+}
+
+/** Returns the loop of `run` that starts level with its centre, where a circle touches a line. */
+function findTangentLoop({samples}: SampledLine, run: Loop[]): Loop {
+  const {startIndex, endIndex} = run[Math.floor(run.length / 2)];
+  const center = getCentroid(samples.slice(startIndex, endIndex));
+  const offsetsM = run
+    .map(loop => samples[loop.startIndex])
+    .map(({x, y}) => Math.min(Math.abs(x - center.x), Math.abs(y - center.y)));
+  return run[offsetsM.indexOf(Math.min(...offsetsM))];
+}
+
 /**
  * Returns where `line` leaves the track or the centre line and returns to the same point, as a
- * circle does. Of consecutive samples that it returns to, the middle one is the tangent point.
+ * circle does.
  */
 export function findLoops(line: SampledLine, layout: ArenaLayout): Loop[] {
   const runs: Loop[][] = [];
@@ -80,5 +97,5 @@ export function findLoops(line: SampledLine, layout: ArenaLayout): Loop[] {
       runs.push(run);
     }
   }
-  return runs.map(loops => loops[Math.floor(loops.length / 2)]);
+  return runs.map(loops => findTangentLoop(line, loops));
 }

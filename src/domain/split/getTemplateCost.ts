@@ -1,8 +1,9 @@
-import type {ArenaLayout} from '../arena/arenaLayout';
+import {CENTER_LINE_X, type ArenaLayout} from '../arena/arenaLayout';
 import {findNearestMarker} from '../arena/arenaPosition.worklet';
 import type {Figure, FigureOfKind} from '../figures/types';
 import {getDistance} from '../geometry/point.worklet';
 import {LETTER_RADIUS_M} from './anchors';
+import {isClosed} from './circleTemplates';
 import {compareTemplate} from './compareTemplate';
 import {SKIPPED_CORNER_COST} from './costs';
 import {countSharpCorners} from './sampleLine';
@@ -18,6 +19,15 @@ const END_TURN_SAMPLE_COUNT = 6;
 /** Keeps a rounded corner or a loop of a serpentine from being read as a half circle. */
 const HALF_CIRCLE_COST = 1.2;
 
+/** Lower, since a pause at each end is evidence of a whole figure. */
+const PAUSED_HALF_CIRCLE_COST = 0.5;
+
+/** A pause within this fraction of a circle's diameter from the opposite marker is halfway round. */
+const HALFWAY_RADIUS_PER_DIAMETER = 0.2;
+
+/** Scales the cost of a circle's corners, which clamping creates where it leaves the arena. */
+const CIRCLE_CORNER_WEIGHT = 0.4;
+
 /** Separates a circle that overshoots from a circle followed by a part to the next marker. */
 const UNCLOSED_CIRCLE_COST = 2;
 
@@ -28,19 +38,30 @@ const CIRCLE_ERROR_WEIGHT = 0.6;
 const SERPENTINE_ERROR_WEIGHT = 0.3;
 
 /** Separates a hesitation inside a figure from a pause between two parts that resemble it. */
-const HESITATION_COST = 0.3;
+const HESITATION_COST = 0.15;
 
 const COMMON_DIAMETERS_M = [15, 20, 30, 40];
 const COMMON_DEPTH_M = 10;
 
 /** With these two, a less common size wins only when it fits clearly better than a common one. */
 const UNCOMMON_SIZE_COST = 0.15;
-const UNCOMMON_SIZE_ERROR_WEIGHT = 1.25;
+const UNCOMMON_SIZE_ERROR_WEIGHT = 1.6;
+
+/** With these two, a line that reaches the centre line is two diagonals unless it is cleanly curved. */
+const FULL_DEPTH_COST = 0.3;
+const FULL_DEPTH_ERROR_WEIGHT = 2;
+
+/** A short, deep deviation turns within this radius, so it has a corner even when exact. */
+const MAX_CORNER_RADIUS_M = 5;
 
 function weightBySize(error: number, isCommonSize: boolean): number {
   return isCommonSize
     ? error
     : error * UNCOMMON_SIZE_ERROR_WEIGHT + UNCOMMON_SIZE_COST;
+}
+
+function isBetweenPauses({start, end}: Span): boolean {
+  return start.isPause && end.isPause;
 }
 
 function getCornerCost({line, start, end}: Span): number {
@@ -58,12 +79,16 @@ function isPausedHalfway(
   {diameterM}: FigureOfKind<'circle'>,
   layout: ArenaLayout,
 ): boolean {
+  const radiusM = Math.min(
+    LETTER_RADIUS_M,
+    HALFWAY_RADIUS_PER_DIAMETER * diameterM,
+  );
   return listInnerPauses(span).some(index => {
     const sample = span.line.samples[index];
     const marker = findNearestMarker(sample, layout);
     return (
       getDistance(span.start.position, marker) === diameterM &&
-      getDistance(sample, marker) <= LETTER_RADIUS_M
+      getDistance(sample, marker) <= radiusM
     );
   });
 }
@@ -77,14 +102,27 @@ function getCircleCost(
   if (isPausedHalfway(span, circle, layout)) {
     return Infinity;
   }
-  const isClosed =
-    getDistance(span.start.position, span.end.position) <= LETTER_RADIUS_M;
   return (
     weightBySize(
       error * CIRCLE_ERROR_WEIGHT,
       COMMON_DIAMETERS_M.includes(circle.diameterM),
-    ) + (isClosed ? 0 : UNCLOSED_CIRCLE_COST)
+    ) + (isClosed(span) ? 0 : UNCLOSED_CIRCLE_COST)
   );
+}
+
+function getDeviationCost(
+  span: Span,
+  {depthM}: FigureOfKind<'deviation'>,
+  error: number,
+): number {
+  const apexRadiusM =
+    (getDistance(span.start.marker, span.end.marker) / Math.PI) ** 2 /
+    (2 * depthM);
+  const cornerCost =
+    apexRadiusM > MAX_CORNER_RADIUS_M ? getCornerCost(span) : 0;
+  return depthM === CENTER_LINE_X
+    ? cornerCost + error * FULL_DEPTH_ERROR_WEIGHT + FULL_DEPTH_COST
+    : cornerCost + weightBySize(error, depthM === COMMON_DEPTH_M);
 }
 
 function getFigureCost(
@@ -97,20 +135,35 @@ function getFigureCost(
     case 'line':
       return error + getCornerCost(span);
     case 'deviation':
+      return getDeviationCost(span, figure, error);
+    case 'halfCircle':
       return (
-        weightBySize(error, figure.depthM === COMMON_DEPTH_M) +
+        error +
+        (isBetweenPauses(span) ? PAUSED_HALF_CIRCLE_COST : HALF_CIRCLE_COST) +
         getCornerCost(span)
       );
-    case 'halfCircle':
-      return error + HALF_CIRCLE_COST + getCornerCost(span);
     case 'circle':
-      return getCircleCost(span, figure, error, layout) + getCornerCost(span);
+      return (
+        getCircleCost(span, figure, error, layout) +
+        CIRCLE_CORNER_WEIGHT * getCornerCost(span)
+      );
     // Tight turns are part of a serpentine and of the track.
     case 'serpentine':
       return error * SERPENTINE_ERROR_WEIGHT;
     case 'track':
       return error;
   }
+}
+
+/**
+ * Returns the shape error that a line or track has only because it stops short of its marker.
+ * The cost of its anchor already covers that distance.
+ */
+function getLengthError(span: Span, {figure, lengthM}: Template): number {
+  const isRoute = figure.kind === 'line' || figure.kind === 'track';
+  return isRoute && isBetweenPauses(span) && span.lengthM < lengthM
+    ? (lengthM - span.lengthM) ** 2 / lengthM
+    : 0;
 }
 
 /** Returns the cost of reading `span` as `template`, or Infinity. */
@@ -128,7 +181,10 @@ export function getTemplateCost(
   if (!errors) {
     return Infinity;
   }
-  const error = errors.shapeError + OFFSET_WEIGHT * errors.positionError;
+  const error =
+    errors.shapeError +
+    OFFSET_WEIGHT * errors.positionError -
+    getLengthError(span, template);
   return (
     getFigureCost(span, template.figure, error, layout) +
     HESITATION_COST * listInnerPauses(span).length

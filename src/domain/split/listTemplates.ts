@@ -1,71 +1,88 @@
 import type {ArenaLayout} from '../arena/arenaLayout';
 import {getTrackOffset, isOnTrack} from '../figures/track';
 import {getDistance} from '../geometry/point.worklet';
-import {listCircleTemplates} from './circleTemplates';
+import {canBeCircle, listCircleTemplates} from './circleTemplates';
 import {areLengthsSimilar} from './compareTemplate';
-import {listCurveTemplates} from './curveTemplates';
+import {canBeCurve, listCurveTemplates} from './curveTemplates';
 import {listLineTemplates, listTrackTemplates} from './routeTemplates';
 import {listInnerPauses, type Span} from './span';
-import type {Template} from './types';
+import type {Anchor, Template} from './types';
 
-type TemplateCache = Map<string, Template[]>;
+/** Longer than a rough line or track from one corner of the large arena to another. */
+const MAX_ROUTE_LENGTH_M = 125;
 
-const routeCache: TemplateCache = new Map();
-const curveCache: TemplateCache = new Map();
+const TEMPLATE_BUILDERS = {
+  line: listLineTemplates,
+  track: listTrackTemplates,
+  curve: listCurveTemplates,
+};
 
-function getCachedTemplates(
-  cache: TemplateCache,
-  {start, end}: Span,
+const templateCache = new Map<string, Template[]>();
+
+function getAnchorKey({marker, position}: Anchor): string {
+  return position === marker ? marker.letter : `${marker.letter} corner`;
+}
+
+/** Templates between two markers are built on first use and cached. */
+function getTemplates(
+  group: keyof typeof TEMPLATE_BUILDERS,
+  start: Anchor,
+  end: Anchor,
   layout: ArenaLayout,
-  buildTemplates: () => Template[],
 ): Template[] {
-  const key = layout.size + start.marker.letter + end.marker.letter;
-  let templates = cache.get(key);
+  if (group !== 'curve' && (start.isBetweenLetters || end.isBetweenLetters)) {
+    return TEMPLATE_BUILDERS[group](start, end, layout);
+  }
+  const key = group + layout.size + getAnchorKey(start) + getAnchorKey(end);
+  let templates = templateCache.get(key);
   if (!templates) {
-    templates = buildTemplates();
-    cache.set(key, templates);
+    templates = TEMPLATE_BUILDERS[group](start, end, layout);
+    templateCache.set(key, templates);
   }
   return templates;
 }
 
-/** A route between two markers is cached. Any other is built only if its length suits `span`. */
-function listRouteTemplates(span: Span, layout: ArenaLayout): Template[] {
+/** A line or the track travels, and a pause ends it. */
+function canBeRoute(span: Span): boolean {
   const {start, end, lengthM} = span;
-  if (
-    start.marker === end.marker &&
-    !start.isBetweenLetters &&
-    !end.isBetweenLetters
-  ) {
-    return [];
-  }
-  if (start.position === start.marker && end.position === end.marker) {
-    return getCachedTemplates(routeCache, span, layout, () => [
-      ...listLineTemplates(start, end, layout),
-      ...listTrackTemplates(start, end, layout),
-    ]);
-  }
-  const canBeLine = areLengthsSimilar(
-    lengthM,
-    getDistance(start.position, end.position),
+  return (
+    lengthM <= MAX_ROUTE_LENGTH_M &&
+    (start.marker !== end.marker ||
+      start.isBetweenLetters ||
+      end.isBetweenLetters) &&
+    listInnerPauses(span).length === 0
   );
-  const canBeTrack =
+}
+
+function canBeLine({start, end, lengthM}: Span): boolean {
+  return areLengthsSimilar(lengthM, getDistance(start.position, end.position));
+}
+
+function canBeTrack({start, end, lengthM}: Span, layout: ArenaLayout): boolean {
+  return (
     isOnTrack(start.position, layout) &&
+    isOnTrack(end.position, layout) &&
     areLengthsSimilar(
       lengthM,
       Math.abs(getTrackOffset(start.position, end.position, layout)),
-    );
-  return [
-    ...(canBeLine ? listLineTemplates(start, end, layout) : []),
-    ...(canBeTrack ? listTrackTemplates(start, end, layout) : []),
-  ];
+    )
+  );
 }
 
-/** Returns the templates of the figures that `span` may be. A pause ends a line or the track. */
+/** Returns the templates of the figures that `span` may be, judging by its ends and its length. */
 export function listTemplates(span: Span, layout: ArenaLayout): Template[] {
-  const routes =
-    listInnerPauses(span).length === 0 ? listRouteTemplates(span, layout) : [];
-  const curves = getCachedTemplates(curveCache, span, layout, () =>
-    listCurveTemplates(span.start.marker, span.end.marker, layout),
-  );
-  return routes.concat(curves, listCircleTemplates(span, layout));
+  const {start, end} = span;
+  const templates = canBeCircle(span) ? listCircleTemplates(span, layout) : [];
+  if (canBeCurve(span, layout)) {
+    templates.push(...getTemplates('curve', start, end, layout));
+  }
+  if (canBeRoute(span)) {
+    if (canBeLine(span)) {
+      templates.push(...getTemplates('line', start, end, layout));
+    }
+    if (canBeTrack(span, layout)) {
+      templates.push(...getTemplates('track', start, end, layout));
+    }
+  }
+  return templates;
 }

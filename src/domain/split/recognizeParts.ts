@@ -1,7 +1,8 @@
 import type {ArenaLayout} from '../arena/arenaLayout';
 import {getCumulativeDistances} from '../geometry/polyline';
 import {sliceLine} from './drawnLine';
-import {findBoundaries, type Boundary} from './findBoundaries';
+import type {Boundary} from './boundary';
+import {findBoundaries} from './findBoundaries';
 import {findCheapestChain} from './findCheapestChain';
 import {labelLink} from './labelLink';
 import {listPauseIndices} from './listPauseIndices';
@@ -10,7 +11,7 @@ import type {DrawnLine, DrawnPart, Junction} from './types';
 
 /**
  * Splits `drawnLine`, which has at least two points, at pauses, corners and changes of figure.
- * `junction` is where it continues another part.
+ * `junction` is where it continues another part. The lines of the parts are not simplified yet.
  */
 export function recognizeParts(
   drawnLine: DrawnLine,
@@ -18,7 +19,7 @@ export function recognizeParts(
   junction?: Junction,
 ): DrawnPart[] {
   const distancesM = getCumulativeDistances(drawnLine.drawnPoints);
-  const pauseDistancesM = listPauseIndices(drawnLine).map(
+  const pauseDistancesM = listPauseIndices(drawnLine, layout).map(
     pointIndex => distancesM[pointIndex],
   );
   const line = sampleLine(drawnLine.drawnPoints, pauseDistancesM);

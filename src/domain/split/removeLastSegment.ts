@@ -1,6 +1,7 @@
 import {ARENA_LAYOUTS, type ArenaSize} from '../arena/arenaLayout';
 import {getStartJunction} from './junctions';
 import {recognizeParts} from './recognizeParts';
+import {simplifyPart} from './simplifyPart';
 import type {DrawnPart} from './types';
 
 /**
@@ -33,6 +34,6 @@ export function removeLastSegment(
       remainingLine,
       layout,
       getStartJunction(parts[partIndex], layout),
-    ),
+    ).map(simplifyPart),
   );
 }

@@ -67,10 +67,10 @@ function listTrackRoutes(
   if (vertices.length <= 2) {
     return routes;
   }
-  if (isCornerMarker(start.marker) && !start.isBetweenLetters) {
+  if (isCornerMarker(start.marker) && start.position === start.marker) {
     routes.push(vertices.slice(1));
   }
-  if (isCornerMarker(end.marker) && !end.isBetweenLetters) {
+  if (isCornerMarker(end.marker) && end.position === end.marker) {
     routes.push(...routes.map(route => route.slice(0, -1)));
   }
   return [...routes, widenArenaCorners(vertices, layout)];

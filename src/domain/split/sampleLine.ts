@@ -7,6 +7,9 @@ const SAMPLE_SPACING_M = 1;
 /** Bounds the time for a scribble. A whole test in one stroke has about 1,500 samples. */
 const MAX_SEGMENT_COUNT = 20000;
 
+/** A corner within this many samples of a pause or lift may be where a slip rejoins the figure. */
+const SLIP_SAMPLE_COUNT = 9;
+
 /** A drawn line, resampled evenly. */
 export interface SampledLine {
   samples: Point[];
@@ -14,7 +17,7 @@ export interface SampledLine {
   /** The samples nearest to the pauses and lifts inside the line. */
   pauseIndices: number[];
   corners: Corner[];
-  /** For each sample, the number of sharp corners up to and including it. */
+  /** For each sample, the number of sharp corners up to and including it, except at slips. */
   sharpCornerCounts: number[];
 }
 
@@ -47,7 +50,15 @@ export function sampleLine(
   );
   const corners = findCornersBetweenPauses(samples, pauseIndices);
   const sharpIndices = new Set(
-    corners.filter(corner => corner.isSharp).map(corner => corner.index),
+    corners
+      .filter(
+        ({index, isSharp}) =>
+          isSharp &&
+          pauseIndices.every(
+            pauseIndex => Math.abs(index - pauseIndex) > SLIP_SAMPLE_COUNT,
+          ),
+      )
+      .map(corner => corner.index),
   );
   const sharpCornerCounts = [0];
   for (let index = 1; index < samples.length; index++) {

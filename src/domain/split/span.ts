@@ -1,4 +1,4 @@
-import type {Boundary} from './findBoundaries';
+import type {Boundary} from './boundary';
 import type {SampledLine} from './sampleLine';
 
 /** The section of `line` between two boundaries: a candidate for one part. */
