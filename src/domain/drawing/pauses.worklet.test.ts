@@ -31,6 +31,15 @@ describe('isPausedAt', () => {
     ).toBe(false);
   });
 
+  it('is false for a finger that moves steadily at 0.5 m/s', () => {
+    const entries = Array.from({length: 41}, (_, index) => [
+      index * 0.1,
+      index * 200,
+    ]);
+
+    expect(isPausedAt(buildSamples(...entries), 8190)).toBe(false);
+  });
+
   it('is false without samples', () => {
     expect(isPausedAt([], 1000)).toBe(false);
   });

@@ -1,7 +1,8 @@
 import {getVertexAngle} from '../geometry/curves';
 import type {Boundary} from './boundary';
 import {isCornerMarker} from './routeMarkers';
-import type {SampledLine} from './sampleLine';
+import {countSharpCorners, type SampledLine} from './sampleLine';
+import type {Span} from './span';
 import type {PartCategory} from './types';
 
 // The unit of cost is one metre drawn with a heading error of one radian.
@@ -37,7 +38,20 @@ const MIN_LINE_TURN_ANGLE = Math.PI / 4;
 const ROUND_TURN_COST = 0.2;
 
 /** Makes a part end at a sharp corner. */
-export const SKIPPED_CORNER_COST = 3.2;
+const SKIPPED_CORNER_COST = 3.2;
+
+/** A corner within this many samples of a figure's end is the turn into or out of the figure. */
+const END_TURN_SAMPLE_COUNT = 6;
+
+/** Returns the cost of continuing a figure through the sharp corners of a span. */
+export function getCornerCost({line, start, end}: Span): number {
+  const cornerCount = countSharpCorners(
+    line,
+    start.index + END_TURN_SAMPLE_COUNT,
+    end.index - END_TURN_SAMPLE_COUNT,
+  );
+  return cornerCount * SKIPPED_CORNER_COST;
+}
 
 /** Returns the cost of leaving `line` from `start` to `end` without a figure. */
 export function getFreeformCost(

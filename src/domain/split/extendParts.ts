@@ -43,7 +43,7 @@ export function extendParts(
       index === parts.length || !isUnchanged(parts[index], newPart),
   );
   if (keptCount <= 0) {
-    return newParts;
+    return newParts.map(simplifyPart);
   }
   const lastKeptPart = parts[keptCount - 1];
   const replacedPart = newParts[keptCount - 1];

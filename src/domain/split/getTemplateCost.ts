@@ -1,129 +1,19 @@
-import {CENTER_LINE_X, type ArenaLayout} from '../arena/arenaLayout';
-import {findNearestMarker} from '../arena/arenaPosition.worklet';
-import type {Figure, FigureOfKind} from '../figures/types';
-import {getDistance} from '../geometry/point.worklet';
-import {LETTER_RADIUS_M} from './anchors';
-import {isClosed} from './circleTemplates';
+import type {ArenaLayout} from '../arena/arenaLayout';
+import type {Figure} from '../figures/types';
 import {compareTemplate} from './compareTemplate';
-import {SKIPPED_CORNER_COST} from './costs';
-import {countSharpCorners} from './sampleLine';
-import {listInnerPauses, type Span} from './span';
+import {getCornerCost} from './costs';
+import {getCircleCost, getDeviationCost, getHalfCircleCost} from './curveCosts';
+import {isBetweenPauses, listInnerPauses, type Span} from './span';
 import type {Template} from './types';
 
 /** Per metre and squared metre of offset. It is small, since people draw beside the exact line. */
 const OFFSET_WEIGHT = 0.001;
-
-/** A corner within this many samples of a figure's end is the turn into or out of the figure. */
-const END_TURN_SAMPLE_COUNT = 6;
-
-/** Keeps a rounded corner or a loop of a serpentine from being read as a half circle. */
-const HALF_CIRCLE_COST = 1.2;
-
-/** Lower, since a pause at each end is evidence of a whole figure. */
-const PAUSED_HALF_CIRCLE_COST = 0.5;
-
-/** A pause within this fraction of a circle's diameter from the opposite marker is halfway round. */
-const HALFWAY_RADIUS_PER_DIAMETER = 0.2;
-
-/** Scales the cost of a circle's corners, which clamping creates where it leaves the arena. */
-const CIRCLE_CORNER_WEIGHT = 0.4;
-
-/** Separates a circle that overshoots from a circle followed by a part to the next marker. */
-const UNCLOSED_CIRCLE_COST = 2;
-
-/** Scales the errors of a circle, so that an oval is still one. */
-const CIRCLE_ERROR_WEIGHT = 0.6;
 
 /** Scales the errors of a serpentine, in which one uneven loop shifts all the later ones. */
 const SERPENTINE_ERROR_WEIGHT = 0.3;
 
 /** Separates a hesitation inside a figure from a pause between two parts that resemble it. */
 const HESITATION_COST = 0.15;
-
-const COMMON_DIAMETERS_M = [15, 20, 30, 40];
-const COMMON_DEPTH_M = 10;
-
-/** With these two, a less common size wins only when it fits clearly better than a common one. */
-const UNCOMMON_SIZE_COST = 0.15;
-const UNCOMMON_SIZE_ERROR_WEIGHT = 1.6;
-
-/** With these two, a line that reaches the centre line is two diagonals unless it is cleanly curved. */
-const FULL_DEPTH_COST = 0.3;
-const FULL_DEPTH_ERROR_WEIGHT = 2;
-
-/** A short, deep deviation turns within this radius, so it has a corner even when exact. */
-const MAX_CORNER_RADIUS_M = 5;
-
-function weightBySize(error: number, isCommonSize: boolean): number {
-  return isCommonSize
-    ? error
-    : error * UNCOMMON_SIZE_ERROR_WEIGHT + UNCOMMON_SIZE_COST;
-}
-
-function isBetweenPauses({start, end}: Span): boolean {
-  return start.isPause && end.isPause;
-}
-
-function getCornerCost({line, start, end}: Span): number {
-  const cornerCount = countSharpCorners(
-    line,
-    start.index + END_TURN_SAMPLE_COUNT,
-    end.index - END_TURN_SAMPLE_COUNT,
-  );
-  return cornerCount * SKIPPED_CORNER_COST;
-}
-
-/** Returns whether a pause at the marker opposite the start leaves two half circles. */
-function isPausedHalfway(
-  span: Span,
-  {diameterM}: FigureOfKind<'circle'>,
-  layout: ArenaLayout,
-): boolean {
-  const radiusM = Math.min(
-    LETTER_RADIUS_M,
-    HALFWAY_RADIUS_PER_DIAMETER * diameterM,
-  );
-  return listInnerPauses(span).some(index => {
-    const sample = span.line.samples[index];
-    const marker = findNearestMarker(sample, layout);
-    return (
-      getDistance(span.start.position, marker) === diameterM &&
-      getDistance(sample, marker) <= radiusM
-    );
-  });
-}
-
-function getCircleCost(
-  span: Span,
-  circle: FigureOfKind<'circle'>,
-  error: number,
-  layout: ArenaLayout,
-): number {
-  if (isPausedHalfway(span, circle, layout)) {
-    return Infinity;
-  }
-  return (
-    weightBySize(
-      error * CIRCLE_ERROR_WEIGHT,
-      COMMON_DIAMETERS_M.includes(circle.diameterM),
-    ) + (isClosed(span) ? 0 : UNCLOSED_CIRCLE_COST)
-  );
-}
-
-function getDeviationCost(
-  span: Span,
-  {depthM}: FigureOfKind<'deviation'>,
-  error: number,
-): number {
-  const apexRadiusM =
-    (getDistance(span.start.marker, span.end.marker) / Math.PI) ** 2 /
-    (2 * depthM);
-  const cornerCost =
-    apexRadiusM > MAX_CORNER_RADIUS_M ? getCornerCost(span) : 0;
-  return depthM === CENTER_LINE_X
-    ? cornerCost + error * FULL_DEPTH_ERROR_WEIGHT + FULL_DEPTH_COST
-    : cornerCost + weightBySize(error, depthM === COMMON_DEPTH_M);
-}
 
 function getFigureCost(
   span: Span,
@@ -137,16 +27,9 @@ function getFigureCost(
     case 'deviation':
       return getDeviationCost(span, figure, error);
     case 'halfCircle':
-      return (
-        error +
-        (isBetweenPauses(span) ? PAUSED_HALF_CIRCLE_COST : HALF_CIRCLE_COST) +
-        getCornerCost(span)
-      );
+      return getHalfCircleCost(span, error);
     case 'circle':
-      return (
-        getCircleCost(span, figure, error, layout) +
-        CIRCLE_CORNER_WEIGHT * getCornerCost(span)
-      );
+      return getCircleCost(span, figure, error, layout);
     // Tight turns are part of a serpentine and of the track.
     case 'serpentine':
       return error * SERPENTINE_ERROR_WEIGHT;
@@ -156,13 +39,13 @@ function getFigureCost(
 }
 
 /**
- * Returns the shape error that a line or track has only because it stops short of its marker.
- * The cost of its anchor already covers that distance.
+ * Returns the shape error that a line or track has only because it stops before or after its
+ * marker. The cost of its anchor already covers that distance.
  */
 function getLengthError(span: Span, {figure, lengthM}: Template): number {
   const isRoute = figure.kind === 'line' || figure.kind === 'track';
-  return isRoute && isBetweenPauses(span) && span.lengthM < lengthM
-    ? (lengthM - span.lengthM) ** 2 / lengthM
+  return isRoute && isBetweenPauses(span)
+    ? (lengthM - span.lengthM) ** 2 / Math.max(lengthM, span.lengthM)
     : 0;
 }
 

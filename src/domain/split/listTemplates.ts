@@ -19,8 +19,13 @@ const TEMPLATE_BUILDERS = {
 
 const templateCache = new Map<string, Template[]>();
 
-function getAnchorKey({marker, position}: Anchor): string {
-  return position === marker ? marker.letter : `${marker.letter} corner`;
+function isInCorner({marker, position, isBetweenLetters}: Anchor): boolean {
+  return !isBetweenLetters && position !== marker;
+}
+
+function getAnchorKey(anchor: Anchor): string {
+  const {letter} = anchor.marker;
+  return isInCorner(anchor) ? `${letter} corner` : letter;
 }
 
 /** Templates between two markers are built on first use and cached. */
@@ -42,14 +47,20 @@ function getTemplates(
   return templates;
 }
 
-/** A line or the track travels, and a pause ends it. */
-function canBeRoute(span: Span): boolean {
-  const {start, end, lengthM} = span;
+/** A route at one letter needs an end between letters to give it a length and a direction. */
+function hasDistinctEnds({start, end}: Span): boolean {
   return (
-    lengthM <= MAX_ROUTE_LENGTH_M &&
-    (start.marker !== end.marker ||
-      start.isBetweenLetters ||
-      end.isBetweenLetters) &&
+    start.marker !== end.marker ||
+    (start.isBetweenLetters && !isInCorner(end)) ||
+    (end.isBetweenLetters && !isInCorner(start))
+  );
+}
+
+/** A pause ends a line or the track. */
+function canBeRoute(span: Span): boolean {
+  return (
+    span.lengthM <= MAX_ROUTE_LENGTH_M &&
+    hasDistinctEnds(span) &&
     listInnerPauses(span).length === 0
   );
 }
@@ -73,7 +84,8 @@ function canBeTrack({start, end, lengthM}: Span, layout: ArenaLayout): boolean {
 export function listTemplates(span: Span, layout: ArenaLayout): Template[] {
   const {start, end} = span;
   const templates = canBeCircle(span) ? listCircleTemplates(span, layout) : [];
-  if (canBeCurve(span, layout)) {
+  // Only a line or the track ends between letters.
+  if (!end.isBetweenLetters && canBeCurve(span, layout)) {
     templates.push(...getTemplates('curve', start, end, layout));
   }
   if (canBeRoute(span)) {

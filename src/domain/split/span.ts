@@ -23,3 +23,7 @@ export function listInnerPauses({line, start, end}: Span): number[] {
     index => index > start.index && index < end.index,
   );
 }
+
+export function isBetweenPauses({start, end}: Span): boolean {
+  return start.isPause && end.isPause;
+}

@@ -7,7 +7,7 @@ import {clampToArena} from '../arena/arenaPosition.worklet';
 import {classifyRoute} from '../figures/classifyRoute';
 import {listFigures} from '../figures/listFigures';
 import {getDistanceToTrack} from '../figures/track';
-import {getDistance} from '../geometry/point.worklet';
+import {getDistance, roundPoint} from '../geometry/point.worklet';
 import {resamplePolyline} from '../geometry/polyline';
 import {splitDrawing} from './splitDrawing';
 
@@ -138,3 +138,28 @@ it('proposes only figures that are offered for their markers', () => {
     }
   });
 });
+
+it('rounds every point as it is stored', () => {
+  assertForDrawings(drawnStrokeArbitrary, (strokes, arenaSize) => {
+    const points = splitDrawing(strokes, arenaSize).flatMap(
+      step => step.points,
+    );
+
+    expect(points).toEqual(points.map(roundPoint));
+  });
+});
+
+it.each(loadCorpus('interrupted'))(
+  'starts each step of $id at the point and marker of the last end',
+  ({strokes, arenaSize}) => {
+    const steps = splitDrawing(strokes, arenaSize);
+
+    const starts = steps
+      .slice(1)
+      .map(({markers, points}) => [markers[0], points[0]]);
+    const ends = steps
+      .slice(0, -1)
+      .map(({markers, points}) => [markers.at(-1), points.at(-1)]);
+    expect(starts).toEqual(ends);
+  },
+);
