@@ -1,4 +1,4 @@
-import type {Boundary} from './findBoundaries';
+import type {Boundary} from './boundary';
 import type {SampledLine} from './sampleLine';
 
 /** The section of `line` between two boundaries: a candidate for one part. */
@@ -22,4 +22,8 @@ export function listInnerPauses({line, start, end}: Span): number[] {
   return line.pauseIndices.filter(
     index => index > start.index && index < end.index,
   );
+}
+
+export function isBetweenPauses({start, end}: Span): boolean {
+  return start.isPause && end.isPause;
 }
