@@ -37,7 +37,7 @@ export const lineWidths = {thumbnail: 1.3, thin: 2.5, regular: 3, bold: 4.5};
 export const opacities = {
   pressed: 0.65,
   disabled: 0.35,
-  arrivedCarriage: 0.45,
+  translucentCarriage: 0.45,
   /** From the newest line of a drawing backwards. */
   drawnLines: [1, 0.6, 0.5, 0.4, 0.3],
 };

@@ -4,6 +4,7 @@ import {buildDressageTest, buildSamples} from '../support/builders';
 import {openPreview} from './support/openPreview';
 
 const X_MARKER = {x: 20, y: 50};
+const PALM_REST_MS = 500;
 
 async function openEmptySketchboard(size = SCREEN_SIZES.phone) {
   const test = buildDressageTest({steps: []});
@@ -12,6 +13,11 @@ async function openEmptySketchboard(size = SCREEN_SIZES.phone) {
   await preview.tapControl('Sketchboard');
   await preview.getText(/Pause or lift/).waitFor();
   return preview;
+}
+
+async function readDrawnRoutes(preview) {
+  const {steps} = await preview.readRecord(':drawing');
+  return steps.flatMap(step => step.parts).map(part => part.markers.join(''));
 }
 
 async function pinchOutAtX(preview) {
@@ -53,7 +59,6 @@ it('draws, plays, splits, names and saves a test that is there after a restart',
 
   await preview.openTest('Novice A');
   await preview.tapControl('Sketchboard');
-  await preview.tapControl('Step', 'radio');
   expect(await preview.getText(/^Enter/).textContent()).toBe(
     'Enter and salute',
   );
@@ -88,6 +93,85 @@ it('shows the line under the finger before it lifts', async () => {
   const livePath = preview.page.locator('[data-testid=live-path][d$="L20 50"]');
   expect(await livePath.getAttribute('d')).toMatch(/^M20 10L/);
 });
+
+it('draws a line that starts on the letters beside the rail', async () => {
+  const preview = await openEmptySketchboard();
+  const rail = await preview.page.getByTestId('gait-rail').boundingBox();
+  const [atB, atM] = await preview.toScreenPositions([
+    {x: 40, y: 50},
+    {x: 40, y: 90},
+  ]);
+
+  await preview.touchscreen.dragFingers([{x: rail.x - 4, y: atB.y}], [atM]);
+
+  expect(await readDrawnRoutes(preview)).toEqual(['BM']);
+});
+
+it('draws with a finger that lands after a resting palm', async () => {
+  const preview = await openEmptySketchboard();
+  const [palm, atA, atX] = await preview.toScreenPositions([
+    {x: 38, y: 20},
+    {x: 20, y: 0},
+    X_MARKER,
+  ]);
+  await preview.touchscreen.sendEvent('touchStart', [palm]);
+  await preview.page.waitForTimeout(PALM_REST_MS);
+
+  await preview.touchscreen.dragFingers([palm, atA], [palm, atX]);
+
+  expect(await readDrawnRoutes(preview)).toEqual(['AX']);
+});
+
+it.each(['smallPhone', 'phone'])(
+  'keeps the size of the arena while drawing on a %s',
+  async sizeName => {
+    const preview = await openEmptySketchboard(SCREEN_SIZES[sizeName]);
+    const initialScale = await measurePointsPerMeter(preview);
+
+    await preview.drawStroke(buildSamples(['AX', 'XCMBFAK']));
+    await preview.tapControl('Halt', 'switch');
+    await preview.tapControl('Rein back', 'switch');
+
+    expect(await measurePointsPerMeter(preview)).toBe(initialScale);
+  },
+);
+
+it.each([
+  ['Step', 'Next'],
+  ['Animate', 'Next step'],
+])(
+  'keeps the size of the arena in %s for a step of 300 characters',
+  async (modeName, nextName) => {
+    const test = buildDressageTest({
+      steps: [
+        'AX',
+        {
+          letters: 'XC',
+          text: 'Trot on. '.repeat(33),
+          notes: 'Reins in one hand',
+        },
+      ],
+    });
+    const preview = await openPreview({
+      tests: [test],
+      size: SCREEN_SIZES.smallPhone,
+    });
+    await preview.openTest(test.name);
+    await preview.tapControl('Sketchboard');
+    await preview.tapControl(modeName, 'radio');
+    const initialBox = await preview.page
+      .getByTestId('arena')
+      .last()
+      .boundingBox();
+
+    await preview.tapControl(nextName);
+    await preview.getControl('Read the whole step').waitFor();
+
+    expect(
+      await preview.page.getByTestId('arena').last().boundingBox(),
+    ).toEqual(initialBox);
+  },
+);
 
 it('zooms to at most 4× with two fingers', async () => {
   const preview = await openEmptySketchboard();

@@ -2,6 +2,7 @@ import {ARENA_LAYOUTS, getMarker} from './arenaLayout';
 import {
   fitViewport,
   getAnchoredZoom,
+  getFocusedZoom,
   toArenaPoint,
   toScreenPosition,
   zoomViewport,
@@ -72,5 +73,32 @@ describe.each([
     expect(
       zoomViewport(fitted, getAnchoredZoom(fitted, 0.5, anchor, {x: 0, y: 0})),
     ).toEqual(fitted);
+  });
+});
+
+describe('a focused zoom', () => {
+  const focusOn = letters =>
+    getFocusedZoom(
+      portrait,
+      4,
+      [...letters].map(letter => getMarker(letter, layout)),
+    );
+
+  it('centres a single point at the chosen scale', () => {
+    const viewport = zoomViewport(portrait, focusOn('I'));
+
+    expect(viewport).toMatchObject({
+      center: {x: 20, y: 70},
+      pointsPerMeter: 20,
+    });
+  });
+
+  it('zooms out until a long line fits', () => {
+    const viewport = zoomViewport(portrait, focusOn('LI'));
+
+    expect(getPositions('IL', viewport)).toEqual([
+      {x: 150, y: expect.closeTo(32)},
+      {x: 150, y: expect.closeTo(508)},
+    ]);
   });
 });

@@ -17,3 +17,8 @@ export interface Timeline {
   /** For each part, the time at which the carriage reaches its first point. */
   pathStartsS: number[];
 }
+
+export interface TestTimeline extends Timeline {
+  /** For each step, the time at which the carriage reaches its first point. */
+  stepStartsS: number[];
+}

@@ -4,9 +4,8 @@ export const sketchboard = {
   clear: 'Clear',
   cleared: 'Drawing cleared. Undo brings it back.',
   pen: 'Pen',
-  hint: 'Draw the path with a finger. Pause or lift where a step ends.',
+  hint: 'Draw with a finger. Pause or lift where a step ends.',
   tapHint: 'Drag your finger inside the arena to draw a line',
-  emptyCaption: 'Each step appears here as you draw it',
   drawFrom: 'Draw on from %{letter}',
   joinStep: 'Join %{number}',
   pathEnd: 'The path ends at %{letter}',
@@ -16,7 +15,7 @@ export const sketchboard = {
   help: {
     title: 'How to draw',
     message:
-      'Choose a gait, then draw the test as you would drive it. Lift your finger where a movement ends. Circles, serpentines and other figures are found for you, and the step you have just drawn appears under the arena.\n\nHalt and Rein back are added where the line ends. Each gait has its own line, and you can choose any other colour or dash.\n\nUndo goes back to your last pause. Two fingers zoom and move the arena.',
+      'Choose a gait, then draw the test as you would drive it. Pause or lift your finger where a step ends. Circles, serpentines and other figures are found for you, and the step you have just drawn appears under the arena.\n\nFor the test sheet’s own numbers, lift after each movement and choose At lifts in Split into steps.\n\nHalt and Rein back are added where the line ends. Each gait has its own line, and you can choose any other colour or dash.\n\nUndo goes back to your last pause. Two fingers zoom and move the arena.',
   },
   noSteps: 'No steps yet. Draw the path first.',
   position: '%{number} of %{total}',

@@ -102,8 +102,21 @@ describe('Drive this step', () => {
     await advanceTime(5000);
 
     expect(screen.getByTestId('step-carriage')).toHaveStyle({
-      opacity: opacities.arrivedCarriage,
+      opacity: opacities.translucentCarriage,
     });
+  });
+});
+
+it.each([
+  ['a rein back', {letters: 'X', gait: 'reinBack'}],
+  ['a 10 m step', 'AD'],
+])('shows %s through the carriage', async (_name, outline) => {
+  screen.unmount();
+
+  await renderTestScreen(buildDressageTest({steps: [outline]}), 'Sketchboard');
+
+  expect(screen.getByTestId('step-carriage')).toHaveStyle({
+    opacity: opacities.translucentCarriage,
   });
 });
 

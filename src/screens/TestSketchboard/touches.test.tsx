@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
+import {getRenderedLines} from '../../../test/support/arenaQueries';
 import {buildDressageTest, buildSamples} from '../../../test/support/builders';
 import {
   drawStroke,
@@ -11,7 +12,7 @@ import {
 } from '../../../test/support/canvasTouches';
 import {listLines, listMarkers} from '../../../test/support/describeSteps';
 import {readStoredTest} from '../../../test/support/readStoredTest';
-import {renderTestScreen} from '../../../test/support/renderApp';
+import {pressControl, renderTestScreen} from '../../../test/support/renderApp';
 import {traceLines} from '../../../test/support/traceLines';
 
 const K = {x: 0, y: 10};
@@ -158,6 +159,26 @@ describe('a resting hand', () => {
     await sendTouches('onTouchesUp', [atB]);
 
     expect(await readOutcome()).toEqual({routes: ['EXB'], isZoomed: false});
+  });
+
+  it('does not keep an undone line on the arena', async () => {
+    await drawStroke(buildSamples(['XB']));
+    await sendTouches('onTouchesDown', toTouches([K]));
+
+    await pressControl('Undo');
+
+    expect(getRenderedLines('drawing')).toEqual([]);
+  });
+
+  it('leaves no open stroke when it lifts in another mode', async () => {
+    await sendTouches('onTouchesDown', toTouches([K]));
+    await pressControl('Step', 'radio');
+    await sendTouches('onTouchesUp', toTouches([K]));
+    await pressControl('Draw', 'radio');
+
+    await drawBeside([]);
+
+    expect(await readOutcome()).toEqual({routes: ['XB'], isZoomed: false});
   });
 
   it('draws nothing when it slides after the finger has lifted', async () => {

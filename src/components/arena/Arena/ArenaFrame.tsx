@@ -11,7 +11,7 @@ export const LETTER_MARGIN = 26;
 
 /** The margin of a large view also holds the carriage behind a horse that stands on the track. */
 const CARRIAGE_MARGIN = 52;
-const MIN_LARGE_VIEW_SIZE = 460;
+const MIN_LARGE_VIEW_SIZE = 420;
 
 /** On an upright screen, the arena turns only in a view that is this much wider than tall. */
 const MIN_LANDSCAPE_ASPECT_RATIO = 1.5;

@@ -24,21 +24,20 @@ export function DrawingLayers({
   lineStyle,
   openStroke,
 }: Props): ReactElement {
-  const [strokeStart, setStrokeStart] = useState({startMs: 0, steps});
-  if (openStroke && openStroke.startMs !== strokeStart.startMs) {
-    setStrokeStart({startMs: openStroke.startMs, steps});
-  }
+  const startMs = openStroke?.startMs;
+  // A resting hand starts a stroke too, but has no trail.
   const hasTrail = openStroke !== undefined && openStroke.status !== 'started';
+  const [shown, setShown] = useState({startMs, steps});
+  if (shown.startMs !== startMs || (shown.steps !== steps && !hasTrail)) {
+    setShown({startMs, steps});
+  }
 
   return (
     <>
       <View
         collapsable={false}
         style={[layoutStyles.overlay, hasTrail && styles.faded]}>
-        <LineLayer
-          steps={openStroke ? strokeStart.steps : steps}
-          variant="drawing"
-        />
+        <LineLayer steps={shown.steps} variant="drawing" />
       </View>
       {hasTrail && (
         <TrailLayer trail={openStroke.trail} lineStyle={lineStyle} />

@@ -30,13 +30,19 @@ export interface TouchOptions {
   fittedViewport: Viewport;
   liveZoom: SharedValue<Zoom>;
   pinchTracker: PinchTracker;
-  /** Absent while the canvas takes no strokes. */
-  strokeRecorder: StrokeRecorder | undefined;
+  strokeRecorder: StrokeRecorder;
+  canDraw: boolean;
 }
 
 /** Returns the worklets that route each touch to the stroke, to the pinch or nowhere. */
 export function createTouchHandlers(
-  {fittedViewport, liveZoom, pinchTracker, strokeRecorder}: TouchOptions,
+  {
+    fittedViewport,
+    liveZoom,
+    pinchTracker,
+    strokeRecorder,
+    canDraw,
+  }: TouchOptions,
   contacts: SharedValue<Contact[]>,
   areTouchesCancelled: SharedValue<boolean>,
 ): PanGestureConfig {
@@ -53,17 +59,19 @@ export function createTouchHandlers(
     contacts.set(moveContacts(contacts.get(), touches, Date.now()));
     const [first, second] = listActiveContacts(contacts.get());
     if (second) {
-      strokeRecorder?.discardStroke();
+      strokeRecorder.discardStroke();
       pinchTracker.followTouches(first, second);
     } else if (first) {
       pinchTracker.endPinch();
-      strokeRecorder?.followContact(first);
+      if (canDraw) {
+        strokeRecorder.followContact(first);
+      }
     }
   }
 
   function endGesture(remainingContacts: Contact[]): void {
     'worklet';
-    strokeRecorder?.endStroke();
+    strokeRecorder.endStroke();
     pinchTracker.endPinch();
     areTouchesCancelled.set(false);
     contacts.set(

@@ -16,8 +16,8 @@ import {getEndLetter} from 'domain/steps/markers';
 import type {ResolvedPart} from 'domain/steps/resolveParts';
 import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {translate} from 'i18n';
+import {spacing} from 'theme';
 
-import {CanvasHint} from './CanvasHint';
 import {createStrokeRecorder} from './createStrokeRecorder';
 import {DrawingLayers} from './DrawingLayers';
 import {LivePath} from './LivePath';
@@ -35,8 +35,6 @@ export interface CanvasDrawing extends StrokeHandlers {
   lineStyle: LineStyle;
   /** The part that the next stroke continues. It may belong to a saved step. */
   lastPart: ResolvedPart | undefined;
-  /** Shown while there are no `steps`. */
-  hint?: string;
 }
 
 interface CanvasProps {
@@ -86,7 +84,8 @@ function Canvas({
       fittedViewport,
       liveZoom,
       pinchTracker,
-      strokeRecorder: drawing && strokeRecorder,
+      strokeRecorder,
+      canDraw: drawing !== undefined,
     },
     onTap,
   );
@@ -134,9 +133,6 @@ function Canvas({
           </ZoomedLayers>
         </View>
       </GestureDetector>
-      {drawing?.hint !== undefined &&
-        drawing.steps.length === 0 &&
-        !isStrokeOpen && <CanvasHint text={drawing.hint} />}
       {isZoomed && (
         <IconButton
           variant="outlined"
@@ -170,5 +166,5 @@ function PathEndDot({
 
 const styles = StyleSheet.create({
   surface: {flex: 1, overflow: 'hidden'},
-  fitButton: {position: 'absolute', top: 4, left: 4},
+  fitButton: {position: 'absolute', top: spacing.xs, left: spacing.xs},
 });

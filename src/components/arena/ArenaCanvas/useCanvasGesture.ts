@@ -15,7 +15,13 @@ import {createTouchHandlers, type TouchOptions} from './createTouchHandlers';
 
 /** One finger draws and two fingers zoom. It reads raw touches, since a pan's own events start late. */
 export function useCanvasGesture(
-  {fittedViewport, liveZoom, pinchTracker, strokeRecorder}: TouchOptions,
+  {
+    fittedViewport,
+    liveZoom,
+    pinchTracker,
+    strokeRecorder,
+    canDraw,
+  }: TouchOptions,
   onTap?: () => void,
 ): ComposedGesture {
   const contacts = useSharedValue<Contact[]>([]);
@@ -25,7 +31,7 @@ export function useCanvasGesture(
       testID: 'canvas-touches',
       minDistance: 0,
       ...createTouchHandlers(
-        {fittedViewport, liveZoom, pinchTracker, strokeRecorder},
+        {fittedViewport, liveZoom, pinchTracker, strokeRecorder, canDraw},
         contacts,
         areTouchesCancelled,
       ),
@@ -35,6 +41,7 @@ export function useCanvasGesture(
       liveZoom,
       pinchTracker,
       strokeRecorder,
+      canDraw,
       contacts,
       areTouchesCancelled,
     ],

@@ -53,7 +53,7 @@ export function DrawingFooter({
             style={layoutStyles.fill}>
             {letter
               ? translate('sketchboard.drawFrom', {letter})
-              : translate('sketchboard.emptyCaption')}
+              : translate('sketchboard.hint')}
           </Text>
         )}
         {action}

@@ -6,7 +6,7 @@ import Svg, {Path} from 'react-native-svg';
 import {scheduleOnRN} from 'react-native-worklets';
 
 import {Text} from 'components/layout/Text';
-import type {Timeline} from 'domain/playback/types';
+import type {TestTimeline} from 'domain/playback/types';
 import {useLayoutSize} from 'hooks/useLayoutSize';
 import {translate} from 'i18n';
 import {formatDuration} from 'i18n/format';
@@ -19,10 +19,14 @@ const UPDATE_INTERVAL_S = 0.5;
 const THUMB_RADIUS = 10;
 const TICK_HEIGHT = 10;
 
-const StepTicks = memo(({timeline}: {timeline: Timeline}): ReactElement => {
+interface TicksProps {
+  timeline: TestTimeline;
+}
+
+const StepTicks = memo(({timeline}: TicksProps): ReactElement => {
   const [size, handleLayout] = useLayoutSize();
   const width = size?.width ?? 0;
-  const pathData = timeline.pathStartsS
+  const pathData = timeline.stepStartsS
     .slice(1)
     .map(
       startS =>

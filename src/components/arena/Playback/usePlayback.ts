@@ -9,11 +9,11 @@ import useLatestCallback from 'use-latest-callback';
 
 import {animateTime} from 'components/arena/Carriage/animateTime';
 import {usePartChange} from 'components/arena/Carriage/usePartChange';
-import type {PlaybackSpeed, Timeline} from 'domain/playback/types';
+import type {PlaybackSpeed, TestTimeline} from 'domain/playback/types';
 import {useServices} from 'hooks/useServices';
 
 export interface Playback {
-  timeline: Timeline | undefined;
+  timeline: TestTimeline | undefined;
   /** Advances on the UI thread. */
   timeS: SharedValue<number>;
   isPlaying: boolean;
@@ -28,7 +28,7 @@ export interface Playback {
 
 /** Plays `timeline` from the part at `partIndex`. The caller re-renders once per part, not per frame. */
 export function usePlayback(
-  timeline: Timeline | undefined,
+  timeline: TestTimeline | undefined,
   initialSpeed: PlaybackSpeed,
   partIndex: number,
   onPartChange: (partIndex: number) => void,

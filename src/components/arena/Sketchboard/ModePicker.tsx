@@ -10,21 +10,23 @@ import {SKETCHBOARD_MODES, type SketchboardMode} from './useSketchboard';
 
 const MODE_ICONS = {draw: Pencil, step: ListOrdered, animate: Play};
 
-const OPTIONS = SKETCHBOARD_MODES.map(mode => ({
-  value: mode,
-  label: translate(`sketchboard.mode.${mode}`),
-  icon: MODE_ICONS[mode],
-}));
-
-export function ModePicker(props: {
+interface Props {
   value: SketchboardMode;
   onChange(mode: SketchboardMode): void;
-}): ReactElement {
+  hasIcons: boolean;
+}
+
+export function ModePicker({hasIcons, ...controlProps}: Props): ReactElement {
+  const options = SKETCHBOARD_MODES.map(mode => ({
+    value: mode,
+    label: translate(`sketchboard.mode.${mode}`),
+    icon: hasIcons ? MODE_ICONS[mode] : undefined,
+  }));
   return (
     <SegmentedControl
-      {...props}
+      {...controlProps}
       label={translate('sketchboard.mode.title')}
-      options={OPTIONS}
+      options={options}
     />
   );
 }

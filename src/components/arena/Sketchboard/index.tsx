@@ -10,7 +10,6 @@ import {Header} from 'components/layout/Header';
 import {Screen} from 'components/layout/Screen';
 import {TwoPane} from 'components/layout/TwoPane';
 import {StepList} from 'components/steps/StepList';
-import {translate} from 'i18n';
 import {layoutStyles, useScreenClass} from 'theme';
 
 import {DrawingHelpButton, DrawingHelpPanel} from './DrawingHelp';
@@ -30,14 +29,20 @@ export function Sketchboard({
   drawAction,
   ...options
 }: Props): ReactElement {
-  const {isTablet} = useScreenClass();
+  const {isTablet, isShort} = useScreenClass();
   const board = useSketchboard(options);
   const {mode, steps, stepIndex, editor} = board;
   const isDrawing = mode === 'draw';
   const hasSteps = steps.length > 0;
-  const hint = hasSteps ? undefined : translate('sketchboard.hint');
+  const hasModesInHeader = isShort && !isTablet;
 
-  const modePicker = <ModePicker value={mode} onChange={board.setMode} />;
+  const modePicker = (
+    <ModePicker
+      value={mode}
+      onChange={board.setMode}
+      hasIcons={!hasModesInHeader}
+    />
+  );
   const sidePane = (
     <>
       {modePicker}
@@ -56,12 +61,16 @@ export function Sketchboard({
   return (
     <Screen>
       <TwoPane side={isTablet && sidePane}>
-        <Header title={title} action={isDrawing && <DrawingHelpButton />} />
-        {!isTablet && modePicker}
+        <Header
+          title={title}
+          action={isDrawing && <DrawingHelpButton />}
+          control={hasModesInHeader && modePicker}
+        />
+        {!isTablet && !hasModesInHeader && modePicker}
         <View style={layoutStyles.fillRow}>
           <ArenaCanvas
             arenaSize={options.arenaSize}
-            drawing={isDrawing ? {...editor.canvas, hint} : undefined}
+            drawing={isDrawing ? editor.canvas : undefined}
             focusedStep={isDrawing ? undefined : steps.at(stepIndex)}
             onTap={mode === 'step' ? board.driveStep : undefined}>
             {isDrawing && (

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {weakMapMemoize} from 'reselect';
 
 import {
   useDrawingEditor,
@@ -11,8 +10,8 @@ import {
 } from 'components/arena/Playback/usePlayback';
 import type {ArenaSize} from 'domain/arena/arenaLayout';
 import type {Drawing} from 'domain/drawing/drawing';
-import {buildTimeline, hasPath} from 'domain/playback/buildTimeline';
-import type {PlaybackSpeed, Timeline} from 'domain/playback/types';
+import {getTestTimeline} from 'domain/playback/getTestTimeline';
+import type {PlaybackSpeed} from 'domain/playback/types';
 import {listParts} from 'domain/steps/parts';
 import type {ResolvedPart} from 'domain/steps/resolveParts';
 import {resolveSteps, type ResolvedStep} from 'domain/steps/resolveSteps';
@@ -50,14 +49,6 @@ export interface SketchboardState {
 
 const NO_DRIVE: {count: number; part?: ResolvedPart} = {count: 0};
 
-/** The same `steps` give the same timeline, since a new one stops playback. */
-const getTimeline = weakMapMemoize(
-  (...steps: ResolvedStep[]): Timeline | undefined => {
-    const parts = listParts(steps);
-    return hasPath(parts) ? buildTimeline(parts) : undefined;
-  },
-);
-
 export function useSketchboard(options: SketchboardOptions): SketchboardState {
   const {arenaSize, savedSteps, drawing, initialStepIndex = 0} = options;
   // A finished test opens in Step, where a stray touch adds nothing to it.
@@ -80,7 +71,7 @@ export function useSketchboard(options: SketchboardOptions): SketchboardState {
   // Undo and Clear can remove the chosen part.
   const partIndex =
     chosenPartIndex < stepIndexByPart.length ? chosenPartIndex : 0;
-  const timeline = mode === 'animate' ? getTimeline(...steps) : undefined;
+  const timeline = mode === 'animate' ? getTestTimeline(...steps) : undefined;
   const playback = usePlayback(
     timeline,
     options.initialSpeed,

@@ -6,12 +6,16 @@ import useLatestCallback from 'use-latest-callback';
 import {Carriage} from 'components/arena/Carriage';
 import {animateTime} from 'components/arena/Carriage/animateTime';
 import {usePartChange} from 'components/arena/Carriage/usePartChange';
+import {getPolylineLength} from 'domain/geometry/polyline';
 import {buildTimeline} from 'domain/playback/buildTimeline';
 import type {ResolvedPart} from 'domain/steps/resolveParts';
 import {layoutStyles, opacities} from 'theme';
 
 /** A multiple of Animate's 1× speed, so that a 100 m step takes under 7 s. */
 const STEP_DRIVE_SPEED = 5;
+
+/** The length that the horse and carriage cover on a small phone. */
+const MIN_LONG_LINE_M = 15;
 
 export interface DriveProps {
   /** The carriage waits at the start of the step while this is 0, and drives it again on each change. */
@@ -20,7 +24,7 @@ export interface DriveProps {
   onPartChange?(part: ResolvedPart | undefined): void;
 }
 
-/** It waits behind the start of `parts`, and is translucent at their end, so that it never hides them. */
+/** It waits behind the start of `parts`. It is translucent at their end and on a short line, which it would hide. */
 export function StepCarriage({
   parts,
   driveCount,
@@ -30,6 +34,8 @@ export function StepCarriage({
   const [hasArrived, setHasArrived] = useState(false);
   const timeline = useMemo(() => buildTimeline(parts), [parts]);
 
+  const isShortLine =
+    getPolylineLength(parts.flatMap(part => part.points)) < MIN_LONG_LINE_M;
   const isDriving = driveCount > 0 && !hasArrived;
   const handleArrival = useLatestCallback(() => {
     setHasArrived(true);
@@ -51,12 +57,15 @@ export function StepCarriage({
   return (
     <View
       testID="step-carriage"
-      style={[layoutStyles.overlay, hasArrived && styles.arrived]}>
+      style={[
+        layoutStyles.overlay,
+        (hasArrived || isShortLine) && styles.translucent,
+      ]}>
       <Carriage timeline={timeline} timeS={timeS} startsBehindLine />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  arrived: {opacity: opacities.arrivedCarriage},
+  translucent: {opacity: opacities.translucentCarriage},
 });

@@ -11,7 +11,7 @@ interface Props extends DriveProps {
   stepIndex: number;
 }
 
-/** Arena layers for one step: the earlier steps faded, the step highlighted, the carriage and the start. */
+/** Arena layers for one step: the earlier steps faded, the step highlighted, its start, and the carriage. */
 export function StepLayers({
   steps,
   stepIndex,
@@ -22,8 +22,8 @@ export function StepLayers({
     <>
       <LineLayer steps={steps.slice(0, stepIndex)} variant="history" />
       <LineLayer steps={[step]} variant="current" />
-      <StepCarriage {...driveProps} parts={step.parts} />
       <StepStart step={step} />
+      <StepCarriage {...driveProps} parts={step.parts} />
     </>
   );
 }

@@ -19,9 +19,11 @@ interface Props {
   title: string;
   /** An `IconButton` at the trailing edge. */
   action?: ReactNode;
+  /** Replaces the title, on a screen too short for both. */
+  control?: ReactNode;
 }
 
-export function Header({title, action}: Props): ReactElement {
+export function Header({title, action, control}: Props): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
@@ -30,14 +32,18 @@ export function Header({title, action}: Props): ReactElement {
         icon={ChevronLeft}
         onPress={navigation.goBack}
       />
-      <Text
-        role="heading"
-        variant="heading"
-        isCentered
-        numberOfLines={1}
-        style={layoutStyles.fill}>
-        {title}
-      </Text>
+      {control ? (
+        <View style={layoutStyles.fill}>{control}</View>
+      ) : (
+        <Text
+          role="heading"
+          variant="heading"
+          isCentered
+          numberOfLines={1}
+          style={layoutStyles.fill}>
+          {title}
+        </Text>
+      )}
       <View style={styles.action}>{action}</View>
     </View>
   );
