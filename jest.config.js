@@ -1,5 +1,14 @@
 const preset = require('@react-native/jest-preset');
 
+function buildNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupGarbageCollection.ts'],
+    transformIgnorePatterns: ['node_modules/(?!uuid/)'],
+  };
+}
+
 function buildPlatformProject(platform, testMatch) {
   return {
     displayName: platform,
@@ -21,12 +30,7 @@ function buildPlatformProject(platform, testMatch) {
 module.exports = {
   testTimeout: 60000,
   projects: [
-    {
-      displayName: 'domain',
-      testMatch: ['<rootDir>/src/domain/**/*.test.ts'],
-      transformIgnorePatterns: ['node_modules/(?!uuid/)'],
-    },
-    {displayName: 'scripts', testMatch: ['<rootDir>/scripts/**/*.test.ts']},
+    buildNodeProject('domain', ['<rootDir>/src/domain/**/*.test.ts']),
     buildPlatformProject('ios', [
       '<rootDir>/src/**/*.test.{ts,tsx}',
       '<rootDir>/test/acceptance/**/*.test.tsx',
@@ -34,5 +38,6 @@ module.exports = {
     buildPlatformProject('android', [
       '<rootDir>/test/{acceptance,android}/**/*.test.tsx',
     ]),
+    buildNodeProject('scripts', ['<rootDir>/scripts/**/*.test.ts']),
   ],
 };

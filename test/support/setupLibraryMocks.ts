@@ -2,6 +2,7 @@ import {ScrollView} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 import {setScreenSize} from './setScreenSize';
+import './setupGarbageCollection';
 
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
