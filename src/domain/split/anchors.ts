@@ -20,6 +20,9 @@ import type {Anchor} from './types';
 /** Separates a stop that means a letter from one between two letters, which are 20 m or more apart. */
 export const LETTER_RADIUS_M = 5;
 
+/** Larger than `LETTER_RADIUS_M`, since a rounded turn passes inside its letter. */
+const TURN_LETTER_RADIUS_M = 7;
+
 /** Separates a stop on the track or the centre line from one on a quarter line, at 10 m. */
 export const MAX_LINE_OFFSET_M = 4;
 
@@ -121,31 +124,51 @@ function listDiagonalAnchors(
   );
 }
 
-/** Returns the true position of a stop or turn at `index`, unless it is within `radiusM` of a letter. */
-export function findPointAnchor(
+function isNearLetter(
+  point: Point,
+  radiusM: number,
+  layout: ArenaLayout,
+): boolean {
+  return getDistance(point, findNearestMarker(point, layout)) <= radiusM;
+}
+
+/** Returns the true position of a turn at `point`, unless it means a letter. */
+export function findTurnAnchor(
+  point: Point,
+  layout: ArenaLayout,
+): Anchor | undefined {
+  const anchor =
+    findLineAnchor(point, layout) ??
+    buildPointAnchor(point, layout, OFF_LINE_COST);
+  return isNearLetter(anchor.position, TURN_LETTER_RADIUS_M, layout)
+    ? undefined
+    : anchor;
+}
+
+/** Returns the true position of a stop at `samples[index]`, unless it means a letter. */
+export function findStopAnchor(
   samples: Point[],
   index: number,
-  radiusM: number,
   layout: ArenaLayout,
 ): Anchor | undefined {
   const point = samples[index];
-  if (getDistance(point, findNearestMarker(point, layout)) <= radiusM) {
+  if (isNearLetter(point, LETTER_RADIUS_M, layout)) {
     return undefined;
   }
   const otherIndex =
     index === 0 ? DIRECTION_SAMPLE_COUNT : index - DIRECTION_SAMPLE_COUNT;
   const otherPoint = samples[clampNumber(otherIndex, 0, samples.length - 1)];
-  const [anchor = buildPointAnchor(point, layout, OFF_LINE_COST)] =
-    listDiagonalAnchors(point, otherPoint, layout)
-      .concat(findLineAnchor(point, layout) ?? [])
-      .sort(
-        (left, right) =>
-          getDistance(point, left.position) -
-          getDistance(point, right.position),
-      );
-  return getDistance(anchor.position, anchor.marker) > radiusM
-    ? anchor
-    : undefined;
+  const lineAnchors = listDiagonalAnchors(point, otherPoint, layout)
+    .concat(findLineAnchor(point, layout) ?? [])
+    .sort(
+      (left, right) =>
+        getDistance(point, left.position) - getDistance(point, right.position),
+    );
+  const anchor =
+    lineAnchors[0] ?? buildPointAnchor(point, layout, OFF_LINE_COST);
+  return isNearLetter(anchor.position, LETTER_RADIUS_M, layout)
+    ? undefined
+    : anchor;
 }
 
 /** Returns the markers that a stop at `point` may mean: the nearest one, and any other close one. */

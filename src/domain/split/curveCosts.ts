@@ -13,6 +13,9 @@ const HALF_CIRCLE_COST = 1.2;
 /** Lower, since a pause at each end is evidence of a whole figure. */
 const PAUSED_HALF_CIRCLE_COST = 0.5;
 
+/** Scales the cost of a half circle with a hesitation, since a slip distorts much of its length. */
+const INTERRUPTED_HALF_CIRCLE_WEIGHT = 0.4;
+
 /** A pause within this fraction of a circle's diameter from the opposite marker is halfway round. */
 const HALFWAY_RADIUS_PER_DIAMETER = 0.2;
 
@@ -100,9 +103,10 @@ export function getDeviationCost(
 }
 
 export function getHalfCircleCost(span: Span, error: number): number {
-  return (
+  const cost =
     error +
-    (isBetweenPauses(span) ? PAUSED_HALF_CIRCLE_COST : HALF_CIRCLE_COST) +
-    getCornerCost(span)
-  );
+    (isBetweenPauses(span) ? PAUSED_HALF_CIRCLE_COST : HALF_CIRCLE_COST);
+  const weight =
+    listInnerPauses(span).length > 0 ? INTERRUPTED_HALF_CIRCLE_WEIGHT : 1;
+  return cost * weight + getCornerCost(span);
 }

@@ -6,7 +6,7 @@ import {
   buildMarkerAnchor,
   findCornerAnchor,
   findLineAnchor,
-  findPointAnchor,
+  findTurnAnchor,
   LETTER_RADIUS_M,
 } from './anchors';
 import {buildBoundary, type Boundary} from './boundary';
@@ -17,9 +17,6 @@ import type {Junction} from './types';
 
 /** Within this length of a pause, a turn at the same marker is an artefact of touch-down or lift. */
 const MAX_END_TURN_LENGTH_M = 7;
-
-/** Larger than `LETTER_RADIUS_M`, since a rounded turn passes inside its letter. */
-const TURN_LETTER_RADIUS_M = 7;
 
 function listCornerBoundaries(
   line: SampledLine,
@@ -35,9 +32,7 @@ function listCornerBoundaries(
     const anchors = [
       {...markerAnchor, cost: markerAnchor.cost * (1 - corner.strength)},
     ];
-    const pointAnchor =
-      corner.isSharp &&
-      findPointAnchor(line.samples, corner.index, TURN_LETTER_RADIUS_M, layout);
+    const pointAnchor = corner.isSharp && findTurnAnchor(sample, layout);
     if (pointAnchor) {
       anchors.push(findCornerAnchor(pointAnchor, layout) ?? pointAnchor);
     }

@@ -1,12 +1,7 @@
 import {getMarker, type ArenaLayout} from '../arena/arenaLayout';
 import {getDistance} from '../geometry/point.worklet';
 import {APPROACH_RADIUS_M} from '../path/findMarkerApproaches';
-import {
-  findCornerAnchor,
-  findPointAnchor,
-  LETTER_RADIUS_M,
-  listMarkerAnchors,
-} from './anchors';
+import {findCornerAnchor, findStopAnchor, listMarkerAnchors} from './anchors';
 import {buildBoundary, type Boundary} from './boundary';
 import type {SampledLine} from './sampleLine';
 import type {Anchor, Junction} from './types';
@@ -22,7 +17,7 @@ function listPointAnchors(
   index: number,
   layout: ArenaLayout,
 ): Anchor[] {
-  const anchor = findPointAnchor(samples, index, LETTER_RADIUS_M, layout);
+  const anchor = findStopAnchor(samples, index, layout);
   if (!anchor) {
     return [];
   }

@@ -5,10 +5,14 @@ import {listFigures} from '../figures/listFigures';
 import {buildMarkerPath} from '../path/buildMarkerPath';
 import {splitDrawing} from './splitDrawing';
 
+/** Returns the figures that start in one quarter of the arena. The others are their mirror images. */
 function listOfferedLabels(arenaSize) {
-  const letters = ARENA_LAYOUTS[arenaSize].markers.map(({letter}) => letter);
-  return letters
-    .flatMap(first => letters.map(last => [...new Set([first, last])]))
+  const layout = ARENA_LAYOUTS[arenaSize];
+  return layout.markers
+    .filter(({x, y}) => x <= layout.widthM / 2 && y <= layout.lengthM / 2)
+    .flatMap(first =>
+      layout.markers.map(last => [...new Set([first.letter, last.letter])]),
+    )
     .flatMap(markers =>
       listFigures(markers, arenaSize).map(figure => ({markers, figure})),
     );
