@@ -34,6 +34,18 @@ it('starts a continuing stroke at the last point of the part before', () => {
   expect(parts[1].drawnPoints[0]).toEqual({x: 20, y: 50});
 });
 
+it('omits the slip of a stroke that pauses before it reaches the last end', () => {
+  const parts = drawParts(A_TO_X, buildPoints([20, 45], [20, 47.5]));
+  const segment = {
+    points: buildPoints([20, 47.5], [20, 49], [20, 60], [20, 90]),
+    startsStroke: false,
+  };
+
+  expect(appendSegment(parts, segment, 'large')[1].drawnPoints).toEqual(
+    buildPoints([20, 50], [20, 90]),
+  );
+});
+
 it('leaves a gap before a stroke that starts more than 6 m away', () => {
   const parts = drawParts(A_TO_X, buildPoints([20, 57], [20, 90]));
 

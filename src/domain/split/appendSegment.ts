@@ -51,11 +51,8 @@ export function appendSegment(
       ),
     );
   }
-  const previousEnd = getLastPoint(lastPart);
   const line = buildLine(
-    segment.startsStroke
-      ? removeSlip(points, previousEnd)
-      : [previousEnd, ...points.slice(1)],
+    removeSlip(points, getLastPoint(lastPart)),
     segment.startsStroke,
   );
   if (isWithinRadius(line.drawnPoints, TAP_RADIUS_M)) {

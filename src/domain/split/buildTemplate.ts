@@ -4,7 +4,7 @@ import type {Point} from '../geometry/point.worklet';
 import {dividePolyline, getPolylineLength} from '../geometry/polyline';
 import type {PartCategory, Template} from './types';
 
-/** Short enough to follow a 10 m circle, and long enough to ignore a wobble. */
+/** Short enough to follow a 10 m circle, and long enough to ignore noise. */
 const TEMPLATE_SPACING_M = 6;
 const MIN_TEMPLATE_SEGMENT_COUNT = 3;
 

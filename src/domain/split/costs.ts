@@ -7,7 +7,7 @@ import type {PartCategory} from './types';
 
 // The unit of cost is one metre drawn with a heading error of one radian.
 
-/** Separates a real change of figure from a cut that only fits a wobble better. */
+/** Separates a real change of figure from a cut that only fits noise better. */
 const CUT_COST = 0.8;
 
 /** Separates a roughly drawn figure from a line that is no figure. */

@@ -5,13 +5,13 @@ import {
   type Point,
 } from '../geometry/point.worklet';
 
-/** A turn is measured between two chords of this many samples: longer than a wobble or a hook. */
+/** A turn is measured between two chords of this many samples: longer than noise or a slip. */
 const CHORD_SAMPLE_COUNT = 5;
 
 /** At this offset a corner has straightened out, while a curve is still turning. */
 const FLANK_SAMPLE_COUNT = 8;
 
-/** A turn that exceeds its flanks by less than this angle is a wobble or part of a curve. */
+/** A turn that exceeds its flanks by less than this angle is noise or part of a curve. */
 const MIN_CORNER_DEGREES = 10;
 
 /** A turn that exceeds its flanks by this angle is certainly a corner. */
@@ -27,7 +27,7 @@ export interface Corner {
   index: number;
   /** From 0, a smooth line, to 1, a certain corner. */
   strength: number;
-  /** A sharp corner ends a step. Any other does so only where figures fit on both sides. */
+  /** A sharp corner ends a part. Any other does so only where figures fit on both sides. */
   isSharp: boolean;
 }
 

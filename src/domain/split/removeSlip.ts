@@ -1,5 +1,8 @@
 import {getDistance, type Point} from '../geometry/point.worklet';
 
+/** Separates the rounding of a stored point, after a pause, from a slip. */
+const MIN_SLIP_M = 0.02;
+
 /** A stroke has left its slip when it is this much further from the previous end than it started. */
 const SLIP_MARGIN_M = 2.5;
 
@@ -9,6 +12,9 @@ const SLIP_MARGIN_M = 2.5;
  */
 export function removeSlip(points: Point[], previousEnd: Point): Point[] {
   const gapM = getDistance(previousEnd, points[0]);
+  if (gapM < MIN_SLIP_M) {
+    return [previousEnd, ...points.slice(1)];
+  }
   const firstIndex = points.findIndex(
     point => getDistance(previousEnd, point) > gapM + SLIP_MARGIN_M,
   );

@@ -79,7 +79,7 @@ describe('corners', () => {
     ).toHaveLength(1);
   });
 
-  it('does not cut a wobbly line', () => {
+  it('does not cut a line that oscillates by 1 m', () => {
     const points = Array.from({length: 101}, (_, y) => ({
       x: 20 + Math.sin(y / 4),
       y,
