@@ -1,6 +1,7 @@
 import {setUpTests} from 'react-native-reanimated';
 
 import {setScreenSize} from './setScreenSize';
+import './setupGarbageCollection';
 
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
