@@ -12,6 +12,8 @@ import {cardStyles, colors, sizes} from 'theme';
 
 import {styles} from './styles';
 
+const MAX_MARKERS_BESIDE_GAIT = 4;
+
 const MOVE_UP = {name: 'moveUp', label: translate('editor.list.moveUp')};
 const MOVE_DOWN = {name: 'moveDown', label: translate('editor.list.moveDown')};
 const DELETE = {name: 'delete', label: translate('common.delete')};
@@ -41,6 +43,8 @@ export function StepCard({
   height,
   handlers,
 }: StepCardProps): ReactElement {
+  const hasGaitLine =
+    step.gaitSpans.length > 1 || step.markers.length > MAX_MARKERS_BESIDE_GAIT;
   const accessibilityActions = [
     ...(index > 0 ? [MOVE_UP] : []),
     ...(isLast ? [] : [MOVE_DOWN]),
@@ -73,7 +77,13 @@ export function StepCard({
         onAccessibilityAction={handleAccessibilityAction}
         onPress={() => handlers.onEdit(step.id)}
         style={styles.summary}>
-        <StepSummary step={step} number={index + 1} maxMarkerLines={1} />
+        <StepSummary
+          step={step}
+          number={index + 1}
+          maxMarkerLines={1}
+          maxTextLines={hasGaitLine ? 1 : 2}
+          hasGaitLine={hasGaitLine}
+        />
       </Touchable>
       <Touchable
         aria-label={translate('editor.list.options', {number: index + 1})}

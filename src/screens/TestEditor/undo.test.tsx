@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildDressageTest} from '../../../test/support/builders';
+import {buildDrawing, buildDressageTest} from '../../../test/support/builders';
 import {
   chooseStepOption,
   listShownSteps,
@@ -14,6 +14,7 @@ import {
   pressControl,
   pressInDoubleTap,
 } from '../../../test/support/renderApp';
+import {openSplit, saveSteps} from '../../../test/support/splitActions';
 
 const ALL_STEPS = ['1 A X', '2 X C', '3 C M B'];
 const RESET_NOTICE = 'The test is no longer marked Learned';
@@ -202,5 +203,23 @@ describe('the Undo of a delete', () => {
 
     expect(screen.getByText('No tests yet')).toBeOnTheScreen();
     expect(queryUndoButton()).toBeNull();
+  });
+});
+
+describe('steps saved from a drawing to a learned test', () => {
+  beforeEach(async () => {
+    await openSplit(buildDrawing(['BF', 'FXH']), learnedTest);
+    await saveSteps();
+  });
+
+  it('say that the stage is reset', () => {
+    expect(screen.getByText(RESET_NOTICE)).toBeOnTheScreen();
+  });
+
+  it('return to the drawing on Undo', async () => {
+    await pressControl('Undo');
+
+    await pressControl('Split into steps');
+    expect(await saveSteps()).toHaveLength(5);
   });
 });

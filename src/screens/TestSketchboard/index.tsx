@@ -41,8 +41,8 @@ export function TestSketchboardScreen(
   }
   return (
     <Sketchboard
-      // After Split into steps the board starts again, on the first new step.
-      key={boardOptions.initialStepIndex}
+      // After Split into steps the board starts again, on the first new step. After its Undo, in Draw.
+      key={`${boardOptions.initialStepIndex}/${test.steps.length}`}
       {...boardOptions}
       title={test.name}
       drawAction={

@@ -13,6 +13,8 @@ interface Props {
   number: number;
   maxTextLines?: number;
   maxMarkerLines?: number;
+  /** Shows the gait summary under the text instead of beside the markers. */
+  hasGaitLine?: boolean;
 }
 
 /** A step's number, markers, gait summary and text. It fills the rest of a row. */
@@ -21,7 +23,17 @@ export function StepSummary({
   number,
   maxTextLines = 2,
   maxMarkerLines = maxTextLines,
+  hasGaitLine,
 }: Props): ReactElement {
+  const gaitSummary = (
+    <Text
+      variant="caption"
+      color="secondaryText"
+      numberOfLines={1}
+      style={!hasGaitLine && layoutStyles.fill}>
+      {formatGaitSummary(step)}
+    </Text>
+  );
   return (
     <View style={styles.summary}>
       <StepBadge number={number} color={step.color} />
@@ -34,15 +46,10 @@ export function StepSummary({
             style={styles.markers}>
             {formatMarkers(step.markers)}
           </Text>
-          <Text
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={1}
-            style={layoutStyles.fill}>
-            {formatGaitSummary(step)}
-          </Text>
+          {!hasGaitLine && gaitSummary}
         </View>
         <Text numberOfLines={maxTextLines}>{formatStepText(step)}</Text>
+        {hasGaitLine && gaitSummary}
       </View>
     </View>
   );
