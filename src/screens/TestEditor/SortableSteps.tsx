@@ -111,7 +111,7 @@ export function SortableSteps({
           offset: index * rowInterval,
         })}
         windowSize={2}
-        itemLayoutAnimation={ROW_TRANSITION}
+        itemLayoutAnimation={move && ROW_TRANSITION}
         onScroll={handleScroll}
         onLayout={({nativeEvent}) => listHeight.set(nativeEvent.layout.height)}
         contentContainerStyle={styles.listContent}
