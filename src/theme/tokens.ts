@@ -18,6 +18,7 @@ export const sizes = {
   positionDot: 14,
   /** The Step Editor's arena on a phone. */
   markerArena: {width: 166, height: 336},
+  shortMarkerArena: {width: 152, height: 312},
   penSample: {width: 30, height: 12},
   /** The width of a single column of content on a tablet. */
   column: 600,

@@ -59,14 +59,11 @@ export const tests = {
     drawPath: 'Draw path',
   },
   arenaChange: {
-    blockedTitle: {
-      small: 'These steps don’t fit the small arena',
-      large: 'These steps don’t fit the large arena',
-    },
+    blockedTitle: 'These steps don’t fit the %{arenaSize} arena',
     missingMarkers: 'Uses %{letters}, which the small arena doesn’t have',
     unfittingFigures: {
-      one: '%{figures} doesn’t fit these letters in that arena',
-      other: '%{figures} don’t fit these letters in that arena',
+      one: '%{figures} doesn’t fit here in the %{arenaSize} arena',
+      other: '%{figures} don’t fit here in the %{arenaSize} arena',
     },
     beyondLength: 'Is drawn beyond 80 m',
     shrink: 'Shrink the drawing to fit',

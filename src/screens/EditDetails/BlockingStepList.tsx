@@ -19,10 +19,10 @@ interface Props {
   onOpen(stepId: string): void;
 }
 
-function formatReason({
-  missingLetters,
-  unfittingFigures,
-}: BlockingStep): string {
+function formatReason(
+  {missingLetters, unfittingFigures}: BlockingStep,
+  arenaSize: ArenaSize,
+): string {
   if (missingLetters.length > 0) {
     return translate('tests.arenaChange.missingMarkers', {
       letters: missingLetters.join(', '),
@@ -30,6 +30,7 @@ function formatReason({
   }
   return unfittingFigures.length > 0
     ? translate('tests.arenaChange.unfittingFigures', {
+        arenaSize,
         count: unfittingFigures.length,
         figures: unfittingFigures.map(formatFigure).join(', '),
       })
@@ -44,11 +45,11 @@ export function BlockingStepList({
   return (
     <View style={layoutStyles.column}>
       <ErrorText
-        message={translate(`tests.arenaChange.blockedTitle.${arenaSize}`)}
+        message={translate('tests.arenaChange.blockedTitle', {arenaSize})}
       />
       {blockingSteps.map(blockingStep => {
         const {step, stepIndex} = blockingStep;
-        const reason = formatReason(blockingStep);
+        const reason = formatReason(blockingStep, arenaSize);
         return (
           <Touchable
             key={step.id}

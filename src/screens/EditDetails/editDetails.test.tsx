@@ -53,7 +53,7 @@ it.each([
   ['Uses V, which the small arena doesn’t have', 'KV'],
   ['Is drawn beyond 80 m', 'XC'],
   [
-    '20 m deviation doesn’t fit these letters in that arena',
+    '20 m deviation doesn’t fit here in the small arena',
     {letters: 'KE', figure: {kind: 'deviation', depthM: 20}},
   ],
 ])('lists a blocking step with the reason "%s"', async (reason, step) => {

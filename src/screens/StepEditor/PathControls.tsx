@@ -12,21 +12,13 @@ import {countDrawnPoints, listParts} from 'domain/steps/parts';
 import {resolveParts} from 'domain/steps/resolveParts';
 import {translate} from 'i18n';
 
+import {FieldLabel} from './FieldLabel';
 import {styles} from './styles';
 import type {StepForm} from './useStepForm';
 
 interface Props {
   form: StepForm;
   onRedraw(): void;
-}
-
-/** Hidden from screen readers, since the control below it has the same label. */
-function FieldLabel({text}: {text: string}): ReactElement {
-  return (
-    <Text variant="caption" color="secondaryText" aria-hidden>
-      {text}
-    </Text>
-  );
 }
 
 /** The markers and the figure of the selected part, and the source of the step's line. */

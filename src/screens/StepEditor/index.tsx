@@ -11,6 +11,7 @@ import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 import {layoutStyles, useScreenClass} from 'theme';
 
+import {FieldLabel} from './FieldLabel';
 import {GaitControls} from './GaitControls';
 import {PartBar} from './PartBar';
 import {PathControls} from './PathControls';
@@ -22,7 +23,7 @@ import {useStepEditorViewModel} from './useStepEditorViewModel';
 export function StepEditorScreen(
   props: ScreenProps<'StepEditor'>,
 ): ReactElement {
-  const {isTablet} = useScreenClass();
+  const {isTablet, isShort} = useScreenClass();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const viewModel = useStepEditorViewModel(props, fieldName =>
     fieldName === 'text' || fieldName === 'notes'
@@ -47,10 +48,11 @@ export function StepEditorScreen(
     );
   }
 
+  const phoneArenaStyle = isShort ? styles.shortArena : styles.arena;
   const arena = (
     <StepArena
       form={form}
-      style={isTablet ? layoutStyles.fill : styles.arena}
+      style={isTablet ? layoutStyles.fill : phoneArenaStyle}
     />
   );
   const footer = (
@@ -77,12 +79,13 @@ export function StepEditorScreen(
         mainPane={isTablet && arena}
         scrollRef={scrollRef}
         footer={footer}>
-        <View style={styles.form}>
+        <View style={layoutStyles.column}>
           <PartBar form={form} />
           <View style={styles.arenaRow}>
             {!isTablet && arena}
             <PathControls form={form} onRedraw={() => setIsRedrawing(true)} />
           </View>
+          {isTablet && <FieldLabel text={translate('steps.gaitTitle')} />}
           <GaitControls partEditor={form.partEditor} />
           <TextFields form={form} />
         </View>

@@ -3,10 +3,10 @@ import {StyleSheet} from 'react-native';
 import {colors, radius, sizes, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
-  form: {gap: spacing.sm},
   arenaRow: {flexDirection: 'row', gap: spacing.sm},
   // A fixed size keeps the letters still when the controls beside them grow.
   arena: sizes.markerArena,
+  shortArena: sizes.shortMarkerArena,
   endRing: {
     pointerEvents: 'none',
     borderRadius: radius.round,

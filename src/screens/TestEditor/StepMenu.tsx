@@ -7,8 +7,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
 
-import {Dialog, type DialogContent} from 'components/layout/Dialog';
+import {Button} from 'components/controls/Button';
+import {
+  Dialog,
+  type DialogAction,
+  type DialogContent,
+} from 'components/layout/Dialog';
 import {buildSplitDialog} from 'components/steps/SplitDialog/buildSplitDialog';
 import {listSplitPoints} from 'domain/editing/splitStep';
 import {translate} from 'i18n';
@@ -40,11 +46,55 @@ export function StepMenu({
     );
   }
 
+  function renderHalfWidthAction(action: DialogAction): ReactElement {
+    return (
+      <Button
+        {...action}
+        onPress={() => {
+          handleClose();
+          action.onPress();
+        }}
+        style={styles.halfWidthButton}
+      />
+    );
+  }
+
   function buildMenu(index: number): DialogContent {
     const {id, markers} = viewModel.resolvedSteps[index];
     return {
       title: translate('steps.number', {number: index + 1}),
       message: formatMarkers(markers),
+      body: (
+        <>
+          <View style={layoutStyles.buttonRow}>
+            {renderHalfWidthAction({
+              label: translate('editor.list.moveUp'),
+              icon: ArrowUp,
+              isDisabled: index === 0,
+              onPress: () => onMove(id, index - 1),
+            })}
+            {renderHalfWidthAction({
+              label: translate('editor.list.moveDown'),
+              icon: ArrowDown,
+              isDisabled: index === steps.length - 1,
+              onPress: () => onMove(id, index + 1),
+            })}
+          </View>
+          <View style={layoutStyles.buttonRow}>
+            {renderHalfWidthAction({
+              label: translate('steps.join'),
+              icon: Merge,
+              isDisabled: index === 0,
+              onPress: () => viewModel.joinWithPrevious(index),
+            })}
+            {renderHalfWidthAction({
+              label: translate('steps.split'),
+              icon: Scissors,
+              onPress: () => openSplitDialog(index),
+            })}
+          </View>
+        </>
+      ),
       actions: [
         {
           label: translate('editor.list.insertAfter'),
@@ -60,29 +110,6 @@ export function StepMenu({
           label: translate('editor.list.redraw'),
           icon: Pencil,
           onPress: () => viewModel.startDrawing({stepId: id, isNew: false}),
-        },
-        {
-          label: translate('steps.join'),
-          icon: Merge,
-          isDisabled: index === 0,
-          onPress: () => viewModel.joinWithPrevious(index),
-        },
-        {
-          label: translate('steps.split'),
-          icon: Scissors,
-          onPress: () => openSplitDialog(index),
-        },
-        {
-          label: translate('editor.list.moveUp'),
-          icon: ArrowUp,
-          isDisabled: index === 0,
-          onPress: () => onMove(id, index - 1),
-        },
-        {
-          label: translate('editor.list.moveDown'),
-          icon: ArrowDown,
-          isDisabled: index === steps.length - 1,
-          onPress: () => onMove(id, index + 1),
         },
         {
           label: translate('common.delete'),

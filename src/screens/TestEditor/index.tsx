@@ -85,7 +85,7 @@ export function TestEditorScreen(
           <StepMenu viewModel={viewModel} />
         </Screen>
       </View>
-      {/* It covers the list, which so keeps its scroll position. */}
+      {/* An overlay, so that the list keeps its scroll position. */}
       {drawTarget && (
         <View style={[StyleSheet.absoluteFill, styles.drawing]}>
           <DrawStepView

@@ -4,10 +4,12 @@ import {colors, radius, sizes, spacing} from 'theme';
 
 export const ROW_GAP = spacing.sm;
 
+/** Lets the last row scroll clear of the Undo bar. */
+export const LIST_END_PADDING = sizes.control + spacing.lg;
+
 export const styles = StyleSheet.create({
   lineSample: {position: 'absolute', opacity: 0},
-  // The last row can scroll clear of the Undo bar.
-  listContent: {paddingBottom: sizes.control + spacing.lg},
+  listContent: {paddingBottom: LIST_END_PADDING},
   cell: {marginBottom: ROW_GAP},
   hidden: {opacity: 0},
   draggedRow: {
@@ -34,6 +36,7 @@ export const styles = StyleSheet.create({
   },
   // The menu's icon is narrow, so the step's text may run under the edge of its touch target.
   menuButton: {marginLeft: -spacing.lg, paddingLeft: spacing.lg},
+  halfWidthButton: {flex: 1, paddingHorizontal: spacing.sm},
   deleteAction: {
     flex: 1,
     flexDirection: 'row',

@@ -13,12 +13,16 @@ import {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
+import {LIST_END_PADDING} from './styles';
+
 /** The scroll speed in points a millisecond, for each point that the row is beyond an edge of the list. */
 const AUTO_SCROLL_RATE = 0.02;
 
-export interface RowMove {
+interface RowMove {
   fromIndex: number;
   toIndex: number;
+  /** When the drag began. The indices are invalid once a second finger has added or removed a row. */
+  rowCount: number;
 }
 
 interface Options {
@@ -57,14 +61,16 @@ export function useRowDrag({
   const grabOffset = useSharedValue(0);
   const contentHeight = rowCount * rowInterval;
 
-  function startDrag(index: number): void {
-    setMove({fromIndex: index, toIndex: index});
-    onStart(index);
+  function startDrag(firstMove: RowMove): void {
+    setMove(firstMove);
+    onStart(firstMove.fromIndex);
   }
 
-  function endDrag(lastMove: RowMove): void {
+  function endDrag(lastMove: RowMove, isCanceled: boolean): void {
     setMove(undefined);
-    onDrop(lastMove);
+    if (!isCanceled && lastMove.rowCount === rowCount) {
+      onDrop(lastMove);
+    }
   }
 
   function updateMove(): void {
@@ -87,8 +93,9 @@ export function useRowDrag({
       if (index >= 0 && index < rowCount) {
         fingerY.set(y);
         grabOffset.set((scrollY.get() + y) % rowInterval);
-        sharedMove.set({fromIndex: index, toIndex: index});
-        scheduleOnRN(startDrag, index);
+        const firstMove = {fromIndex: index, toIndex: index, rowCount};
+        sharedMove.set(firstMove);
+        scheduleOnRN(startDrag, firstMove);
       }
     },
     onUpdate: ({y}) => {
@@ -96,12 +103,12 @@ export function useRowDrag({
       fingerY.set(y);
       updateMove();
     },
-    onFinalize: () => {
+    onFinalize: ({canceled}) => {
       'worklet';
       const lastMove = sharedMove.get();
       if (lastMove) {
         sharedMove.set(undefined);
-        scheduleOnRN(endDrag, lastMove);
+        scheduleOnRN(endDrag, lastMove, canceled);
       }
     },
   });
@@ -113,13 +120,16 @@ export function useRowDrag({
     if (overshoot !== 0) {
       const distance =
         overshoot * AUTO_SCROLL_RATE * (timeSincePreviousFrame ?? 0);
-      const maxScrollY = Math.max(0, contentHeight - listHeight.get());
+      const maxScrollY = Math.max(
+        0,
+        contentHeight + LIST_END_PADDING - listHeight.get(),
+      );
       scrollY.set(clamp(scrollY.get() + distance, 0, maxScrollY));
       scrollTo(listRef, 0, scrollY.get(), false);
       updateMove();
     }
   }, false);
-  const isDragging = move !== undefined;
+  const isDragging = move?.rowCount === rowCount;
   useEffect(() => autoScroll.setActive(isDragging), [autoScroll, isDragging]);
 
   const rowStyle = useAnimatedStyle(() => {
@@ -128,5 +138,5 @@ export function useRowDrag({
     return {transform: [{translateY: top}]};
   });
 
-  return {move, gesture, rowStyle};
+  return {move: isDragging ? move : undefined, gesture, rowStyle};
 }
