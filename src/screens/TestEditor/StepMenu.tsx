@@ -19,7 +19,9 @@ import {buildSplitDialog} from 'components/steps/SplitDialog/buildSplitDialog';
 import {listSplitPoints} from 'domain/editing/splitStep';
 import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';
+import {layoutStyles} from 'theme';
 
+import {styles} from './styles';
 import type {TestEditorViewModel} from './useTestEditorViewModel';
 
 /** A step's menu, and the choice of letter that follows Split. */
