@@ -48,7 +48,7 @@ it('draws, plays, splits, names and saves a test that is there after a restart',
   await preview.tapControl('Animate', 'radio');
   await preview.tapControl('Play');
   await preview.page
-    .locator('[data-testid=trail][d*="L20 3L"]')
+    .locator('[data-testid=trail][d*="L20 4"]')
     .waitFor({state: 'attached'});
   await preview.tapControl('Draw', 'radio');
   await preview.tapControl('Split into steps');

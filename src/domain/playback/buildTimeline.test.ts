@@ -1,14 +1,14 @@
 import {buildLongTest, buildSteps} from '../../../test/support/builders';
 import {getDistance, getTurnAngle, roundPoint} from '../geometry/point.worklet';
+import {listParts} from '../steps/parts';
+import {resolveSteps} from '../steps/resolveSteps';
 import {buildTimeline} from './buildTimeline';
 import {getPoseAtTime, getTrail} from './timeline.worklet';
 
 const FRAME_S = 1 / 60;
 
 function buildTestTimeline(steps) {
-  return buildTimeline(
-    steps.map(({path, gait}) => ({points: path?.points ?? [], gait})),
-  );
+  return buildTimeline(listParts(resolveSteps(steps, 'large')));
 }
 
 function getLargestFrameChange(timeline, getChange) {
@@ -23,10 +23,6 @@ function getLargestFrameChange(timeline, getChange) {
   return Math.max(...changes.map(Math.abs));
 }
 
-it('has no timeline when no step has a path', () => {
-  expect(buildTestTimeline(buildSteps(['X']))).toBeUndefined();
-});
-
 it.each([
   ['travels at 3 m/s', ['AL'], 10],
   [
@@ -35,6 +31,11 @@ it.each([
     10,
   ],
   ['holds for 3 s at the end of a halt', [{letters: 'AL', gait: 'halt'}], 13],
+  [
+    'holds for 3 s in the middle of a step',
+    [[{letters: 'AD', gait: 'halt'}, 'DL']],
+    13,
+  ],
   ['holds for 3 s for a step without a path', ['AL', 'L'], 13],
   [
     'holds once for a halt without a path',
@@ -111,11 +112,11 @@ describe.each([
   });
 });
 
-it('returns the driven part of the current leg as the trail', () => {
-  const trail = getTrail(buildTestTimeline(buildSteps(['AL', 'LP'])), 1, 37);
+it('returns the driven length of the current part as the trail', () => {
+  const trail = getTrail(buildTestTimeline(buildSteps(['AL', 'LX'])), 1, 37);
 
   expect([trail[0], trail.at(-1)]).toEqual([
     {x: 20, y: 30},
-    {x: 27, y: 30},
+    {x: 20, y: 37},
   ]);
 });

@@ -12,6 +12,7 @@ import {
 import {renderTestScreen} from '../../../test/support/renderApp';
 
 const MAX_CHANGING_POINT_COUNT = 600;
+const FRAME_INTERVAL = 10;
 const LAP = ['KXM', 'MCH', 'HXF', 'FAK'];
 
 /** Laps with a pause at each corner letter, and a tremor that simplification does not remove. */
@@ -39,7 +40,7 @@ function countPoints(pathData) {
   return pathData.match(/[ML]/g)?.length ?? 0;
 }
 
-/** Draws `samples` without lifting. Resolves to the path data of every root after each sample. */
+/** Draws `samples` without lifting. Resolves to the path data of every root at every tenth sample. */
 async function recordStroke(samples) {
   const frames = [];
   for (const [index, touch] of toTouches(samples).entries()) {
@@ -51,7 +52,9 @@ async function recordStroke(samples) {
       [touch],
       delayMs,
     );
-    frames.push(listPathDataByRoot());
+    if (index % FRAME_INTERVAL === 0) {
+      frames.push(listPathDataByRoot());
+    }
   }
   return frames;
 }

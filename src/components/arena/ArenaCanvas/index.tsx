@@ -101,7 +101,11 @@ function Canvas({
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.surface}>
+        <View
+          collapsable={false}
+          // Without it, the preview gives a touch near the edge to the nearest button.
+          tabIndex={-1}
+          style={styles.surface}>
           <ZoomedLayers
             fittedViewport={fittedViewport}
             liveZoom={liveZoom}

@@ -1,11 +1,10 @@
-import {useEffect, useLayoutEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useLayoutEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {
   cancelAnimation,
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import useLatestCallback from 'use-latest-callback';
 
 import {animateTime} from 'components/arena/Carriage/animateTime';
 import {usePartChange} from 'components/arena/Carriage/usePartChange';
@@ -41,7 +40,7 @@ export function usePlayback(
   const durationS = timeline?.durationS ?? 0;
   const isAdvancing = isPlaying && !isScrubbing;
 
-  const getPartStartS = useLatestCallback(
+  const getPartStartS = useEffectEvent(
     () => timeline?.pathStartsS[partIndex] ?? 0,
   );
   useLayoutEffect(() => {
@@ -49,7 +48,7 @@ export function usePlayback(
     if (timeline) {
       timeS.set(getPartStartS());
     }
-  }, [timeline, timeS, getPartStartS]);
+  }, [timeline, timeS]);
 
   usePartChange(timeline, timeS, onPartChange);
 
