@@ -21,7 +21,7 @@ export async function enlargeText(page: Page): Promise<void> {
   const {symbol} = textVariants;
   const overrides = rules.map(({selectorText, fontSize, lineHeight}) => {
     if (lineHeight === `${symbol.lineHeight}px`) {
-      return `#root ${selectorText} {font-size: ${symbol.fontSize}px}`;
+      return `body ${selectorText} {font-size: ${symbol.fontSize}px}`;
     }
     return `${selectorText} {font-size: calc(${fontSize} * ${FONT_SCALE}); line-height: calc(${lineHeight} * ${FONT_SCALE})}`;
   });

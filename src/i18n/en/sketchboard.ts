@@ -4,7 +4,7 @@ export const sketchboard = {
   clear: 'Clear',
   cleared: 'Drawing cleared. Undo brings it back.',
   pen: 'Pen',
-  hint: 'Draw with a finger. Pause or lift where a step ends.',
+  hint: 'Draw with a finger.\nPause or lift where a step ends.',
   tapHint: 'Drag your finger inside the arena to draw a line',
   drawFrom: 'Draw on from %{letter}',
   joinStep: 'Join %{number}',

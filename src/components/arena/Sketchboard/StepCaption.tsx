@@ -10,7 +10,10 @@ import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {translate} from 'i18n';
 import {formatMarkers} from 'i18n/format';
 import {formatStepText} from 'i18n/formatStep';
-import {layoutStyles, sizes, useScreenClass} from 'theme';
+import {layoutStyles, sizes} from 'theme';
+
+/** Two lines of text and one of gaits. */
+const LINE_COUNT = 3;
 
 interface Props {
   step: ResolvedStep;
@@ -21,7 +24,6 @@ interface Props {
 
 /** A step at a fixed height, so that the arena keeps its size. A longer text scrolls, and opens in a dialog. */
 export function StepCaption({step, number, children}: Props): ReactElement {
-  const lineCount = useScreenClass().isShort ? 2 : 3;
   const markers = formatMarkers(step.markers);
   return (
     <View key={step.id} testID="step-caption">
@@ -39,7 +41,7 @@ export function StepCaption({step, number, children}: Props): ReactElement {
         {children}
       </View>
       <View>
-        <LineSpacer lineCount={lineCount} />
+        <LineSpacer lineCount={LINE_COUNT} />
         <StudyCard
           isEmbedded
           dialogTitle={`${translate('steps.number', {number})}: ${markers}`}>
