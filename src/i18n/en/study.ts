@@ -55,8 +55,7 @@ export const study = {
     given: 'You gave %{markers}',
     notGiven: 'You didn’t know',
     onlyLettersDiffer: 'Only the letters differ',
-    lettersHint:
-      'Right route, only the letters differ: you can change them in Edit\u00a0steps',
+    lettersHint: 'To match your sheet, change the letters in Edit\u00a0steps',
     answers: 'Your answers',
     noAnswers: 'Each step appears here once you have answered it.',
     leave: {

@@ -27,7 +27,11 @@ export function AnswerSummary({answer, onPress}: Props): ReactElement {
   const content = (
     <>
       <View style={layoutStyles.row}>
-        <StepSummary step={answer.step} number={answer.stepNumber} />
+        <StepSummary
+          step={answer.step}
+          number={answer.stepNumber}
+          hasGaitLine
+        />
       </View>
       <View style={[layoutStyles.row, styles.summaryResult]}>
         <ResultIcon answer={answer} size={sizes.smallIcon} />

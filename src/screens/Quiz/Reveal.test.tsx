@@ -11,8 +11,6 @@ import {
 } from '../../../test/support/quizActions';
 import {advanceTime, pressControl} from '../../../test/support/renderApp';
 
-const LETTERS_HINT = /only the letters differ.*Edit\ssteps/;
-
 describe('for a step with two gaits and a halt', () => {
   beforeEach(async () => {
     const parts = [
@@ -68,13 +66,18 @@ describe('for the step X C M B F A K', () => {
     await submitTypedAnswer('x c m f a k');
 
     expect(screen.getByText('Wrong')).toBeOnTheScreen();
-    expect(screen.getByText(LETTERS_HINT)).toBeOnTheScreen();
+    expect(screen.getByText('Only the letters differ')).toBeOnTheScreen();
+    expect(
+      screen.getByText(
+        /^You gave X C M F A K\..*change the letters in Edit steps/,
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('does not say so of X C H E K', async () => {
     await submitTypedAnswer('x c h e k');
 
     expect(screen.getByText('Wrong')).toBeOnTheScreen();
-    expect(screen.queryByText(LETTERS_HINT)).toBeNull();
+    expect(screen.queryByText(/letters differ|change the letters/)).toBeNull();
   });
 });

@@ -32,14 +32,18 @@ export function Reveal({answer}: {answer: MarkedAnswer}): ReactElement {
           </Text>
           {!answer.correct && answer.given.length > 0 && (
             <Text variant="label" color="secondaryText" style={styles.given}>
-              {formatGiven(answer)}
+              {answer.differsOnlyInLetters
+                ? translate('study.quiz.onlyLettersDiffer')
+                : formatGiven(answer)}
             </Text>
           )}
         </View>
-        {answer.differsOnlyInLetters && (
-          <Text variant="caption">{translate('study.quiz.lettersHint')}</Text>
-        )}
         <StepDescription step={answer.step} />
+        {answer.differsOnlyInLetters && (
+          <Text variant="caption" color="secondaryText">
+            {formatGiven(answer)}. {translate('study.quiz.lettersHint')}.
+          </Text>
+        )}
       </View>
     </StudyCard>
   );

@@ -24,6 +24,7 @@ export function formatAnswerLabel(answer: MarkedAnswer): string {
   return [
     formatResult(answer),
     !answer.correct && formatGiven(answer),
+    answer.differsOnlyInLetters && translate('study.quiz.onlyLettersDiffer'),
     answer.differsOnlyInLetters && translate('study.quiz.lettersHint'),
     formatStepWithNotes(answer.step, answer.stepNumber),
   ]

@@ -40,6 +40,7 @@ export function Header({title, action, control}: Props): ReactElement {
           variant="heading"
           isCentered
           numberOfLines={1}
+          ellipsizeMode="middle"
           style={layoutStyles.fill}>
           {title}
         </Text>

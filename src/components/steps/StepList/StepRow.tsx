@@ -28,6 +28,7 @@ export function StepRow({
   showsNumberOnly,
   onPress,
 }: Props): ReactElement {
+  const hasGaitLine = step.gaitSpans.length > 1;
   const label = showsNumberOnly
     ? translate('steps.number', {number})
     : formatStepLabel(step, number);
@@ -45,7 +46,13 @@ export function StepRow({
       {showsNumberOnly ? (
         <Text variant="heading">{label}</Text>
       ) : (
-        <StepSummary step={step} number={number} maxTextLines={1} />
+        <StepSummary
+          step={step}
+          number={number}
+          maxMarkerLines={1}
+          maxTextLines={hasGaitLine ? 1 : 2}
+          hasGaitLine={hasGaitLine}
+        />
       )}
     </Touchable>
   );

@@ -8,6 +8,9 @@ import {spacing, textVariants} from 'theme';
 import {getScrollOffset, type ScrollWindow} from './getScrollOffset';
 import {ROW_GAP, StepRow} from './StepRow';
 
+/** The markers, and two lines for the text and the gait summary. */
+const MAX_LINE_COUNT = 3;
+
 interface Props {
   steps: ResolvedStep[];
   firstNumber?: number;
@@ -32,7 +35,8 @@ export function StepList({
   const {height: screenHeight, fontScale} = useWindowDimensions();
   // A fixed height lets the list scroll to a row that it has not rendered.
   const rowHeight =
-    Math.ceil(2 * textVariants.body.lineHeight * fontScale) + 2 * spacing.md;
+    Math.ceil(MAX_LINE_COUNT * textVariants.body.lineHeight * fontScale) +
+    2 * spacing.sm;
   const rowInterval = rowHeight + ROW_GAP;
 
   const scrollToSelection = useLatestCallback((animated: boolean) => {
