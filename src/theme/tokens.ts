@@ -23,7 +23,15 @@ export const sizes = {
   /** The width of a single column of content on a tablet. */
   column: 600,
   sidePane: 330,
-  thumbnailWidth: 42,
+  thumbnailWidth: {card: 42, shortWelcome: 80, welcome: 112},
+  welcomeMessageWidth: 300,
+  tileLabelMinWidth: 66,
+  /** The Written View's number, and its number and markers together. */
+  writtenColumns: {numberWidth: 20, maxLeadingWidth: 190},
+  progressBarHeight: 5,
+  answerSlot: {width: 40, height: 44},
+  smallAnswerSlot: {width: 22, height: 24},
+  inlineButtonMinWidth: 120,
   studyCard: {minHeight: 110, maxHeight: 156},
   progressRing: {
     small: {diameter: 108, fontSize: 28},

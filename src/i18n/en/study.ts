@@ -55,7 +55,7 @@ export const study = {
     given: 'You gave %{markers}',
     notGiven: 'You didn’t know',
     onlyLettersDiffer: 'Only the letters differ',
-    lettersHint: 'To match your sheet, change the letters in Edit\u00a0steps',
+    lettersHint: 'You can change the letters in Edit steps',
     answers: 'Your answers',
     noAnswers: 'Each step appears here once you have answered it.',
     leave: {

@@ -69,7 +69,7 @@ describe('for the step X C M B F A K', () => {
     expect(screen.getByText('Only the letters differ')).toBeOnTheScreen();
     expect(
       screen.getByText(
-        /^You gave X C M F A K\..*change the letters in Edit steps/,
+        'You can change the letters in Edit steps. You gave X C M F A K.',
       ),
     ).toBeOnTheScreen();
   });

@@ -21,7 +21,7 @@ export function StartView({quiz}: {quiz: QuizViewModel}): ReactElement {
   const overview = (
     <Overview arenaSize={arenaSize}>
       <View style={styles.introduction}>
-        <Text variant="title" isCentered numberOfLines={2}>
+        <Text variant="title" isCentered>
           {name}
         </Text>
         <Text variant="label" color="highlight" isCentered>

@@ -17,8 +17,7 @@ export const styles = StyleSheet.create({
   },
   slots: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
   slot: {
-    width: 40,
-    height: sizes.touchTarget,
+    ...sizes.answerSlot,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,
@@ -26,10 +25,10 @@ export const styles = StyleSheet.create({
     borderColor: colors.swatchBorder,
     backgroundColor: colors.card,
   },
-  smallSlot: {width: 22, height: 24, borderRadius: radius.control / 2},
+  smallSlot: {...sizes.smallAnswerSlot, borderRadius: radius.control / 2},
   nextSlot: {borderWidth: 2, borderColor: colors.highlight},
   extraSlot: {borderStyle: 'dashed', borderColor: colors.error},
-  inlineButton: {minWidth: 120},
+  inlineButton: {minWidth: sizes.inlineButtonMinWidth},
 
   reveal: {gap: spacing.xs},
   revealHeading: {rowGap: 0},
@@ -37,7 +36,7 @@ export const styles = StyleSheet.create({
 
   listHeading: {paddingHorizontal: spacing.xs, paddingTop: spacing.md},
   listMessage: {paddingHorizontal: spacing.xs},
-  summaryResult: {marginTop: spacing.xs, marginLeft: 40},
+  summaryResult: {marginTop: spacing.xs, marginLeft: spacing.xxl + spacing.sm},
   score: {
     flexDirection: 'row',
     alignItems: 'center',

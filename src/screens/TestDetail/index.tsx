@@ -99,7 +99,7 @@ export function TestDetailScreen(
               onPress={() => openScreen(screenName)}
               style={[cardStyles.card, styles.tile]}>
               <Icon size={sizes.icon} color={colors.highlight} />
-              <Text variant="label" isCentered>
+              <Text variant="label" isCentered style={styles.tileLabel}>
                 {label}
               </Text>
             </Touchable>

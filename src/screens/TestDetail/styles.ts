@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
+  tileLabel: {minWidth: sizes.tileLabelMinWidth},
   section: {padding: spacing.lg, paddingBottom: spacing.md},
   drawingPanel: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
   linkRow: {

@@ -9,10 +9,10 @@ import {mergeLines} from 'domain/path/mergeLines';
 import {buildTimeline} from 'domain/playback/buildTimeline';
 import {resolveParts} from 'domain/steps/resolveParts';
 import {translate} from 'i18n';
+import {sizes, useScreenClass} from 'theme';
 
 import {styles} from './styles';
 
-const ILLUSTRATION_WIDTH = 112;
 const ILLUSTRATION_TIME_S = 65;
 const ILLUSTRATION_PARTS = resolveParts(
   [
@@ -30,18 +30,19 @@ const ILLUSTRATION_PARTS = resolveParts(
   ],
   'large',
 );
+const ILLUSTRATION_TIMELINE = buildTimeline(ILLUSTRATION_PARTS);
 
 /** The list's empty state. */
 export function Welcome(): ReactElement {
   const timeS = useSharedValue(ILLUSTRATION_TIME_S);
-  const timeline = buildTimeline(ILLUSTRATION_PARTS);
+  const {isShort} = useScreenClass();
   return (
     <ScrollView contentContainerStyle={styles.welcome}>
       <ArenaThumbnail
         arenaSize="large"
         lines={mergeLines(ILLUSTRATION_PARTS)}
-        width={ILLUSTRATION_WIDTH}>
-        <Carriage timeline={timeline} timeS={timeS} />
+        width={sizes.thumbnailWidth[isShort ? 'shortWelcome' : 'welcome']}>
+        <Carriage timeline={ILLUSTRATION_TIMELINE} timeS={timeS} />
       </ArenaThumbnail>
       <Text role="heading" variant="title" style={styles.welcomeTitle}>
         {translate('tests.list.emptyTitle')}

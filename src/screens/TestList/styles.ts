@@ -32,5 +32,5 @@ export const styles = StyleSheet.create({
   },
   noMatch: {flex: 1, justifyContent: 'center', gap: spacing.xs},
   welcomeTitle: {marginTop: spacing.sm},
-  welcomeMessage: {maxWidth: 300},
+  welcomeMessage: {maxWidth: sizes.welcomeMessageWidth},
 });

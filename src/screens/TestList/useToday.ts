@@ -1,6 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import dayjs from 'dayjs';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {AppState} from 'react-native';
 
 function getToday(): string {
@@ -10,14 +10,12 @@ function getToday(): string {
 /** Returns the local date, read again whenever the user returns to the screen or the app. */
 export function useToday(): string {
   const [today, setToday] = useState(getToday);
-  useFocusEffect(
-    useCallback(() => {
-      setToday(getToday());
-      const subscription = AppState.addEventListener('change', () =>
-        setToday(getToday()),
-      );
-      return () => subscription.remove();
-    }, []),
-  );
+  useFocusEffect(() => {
+    setToday(getToday());
+    const subscription = AppState.addEventListener('change', () =>
+      setToday(getToday()),
+    );
+    return () => subscription.remove();
+  });
   return today;
 }

@@ -6,7 +6,6 @@ import {GaitSummary} from 'components/steps/GaitSummary';
 import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {formatMarkers} from 'i18n/format';
 import {formatStepText, formatStepWithNotes} from 'i18n/formatStep';
-import {layoutStyles} from 'theme';
 
 import {styles} from './styles';
 

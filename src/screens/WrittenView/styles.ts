@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-import {colors, radius, spacing} from 'theme';
+import {colors, radius, sizes, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   page: {
@@ -23,11 +23,11 @@ export const styles = StyleSheet.create({
   /** The number and the markers, so that the text starts at one position however long they are. */
   leadingColumns: {
     width: '35%',
-    maxWidth: 190,
+    maxWidth: sizes.writtenColumns.maxLeadingWidth,
     flexDirection: 'row',
     gap: spacing.sm,
   },
-  number: {minWidth: 20},
+  number: {minWidth: sizes.writtenColumns.numberWidth},
   markers: {flex: 1, letterSpacing: 0},
   textColumn: {flex: 1, gap: spacing.xs / 2},
   gaitColumn: {width: '28%'},

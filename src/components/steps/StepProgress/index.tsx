@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {translate} from 'i18n';
-import {colors, radius, spacing, type ColorName} from 'theme';
+import {colors, radius, sizes, spacing, type ColorName} from 'theme';
 
 /** With more steps, a segment on a phone would be no wider than a dot. */
 const MAX_SEPARATE_STEP_COUNT = 30;
@@ -61,7 +61,7 @@ export function StepProgress({stepColors, currentIndex}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   bar: {
-    height: 5,
+    height: sizes.progressBarHeight,
     flexDirection: 'row',
     marginHorizontal: spacing.sm,
     overflow: 'hidden',

@@ -87,7 +87,7 @@ export function StudyCard({
           content={{
             title: dialogTitle,
             body: children,
-            closeLabel: translate('common.done'),
+            closeLabel: translate('common.close'),
           }}
           onClose={() => setIsDialogOpen(false)}
         />
