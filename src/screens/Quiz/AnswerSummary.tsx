@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import {Touchable} from 'components/controls/Touchable';
 import {Text} from 'components/layout/Text';
-import {StepSummary} from 'components/steps/StepSummary';
+import {ThreeLineSummary} from 'components/steps/StepSummary/ThreeLineSummary';
 import type {MarkedAnswer} from 'domain/study/markAnswer';
 import {translate} from 'i18n';
 import {cardStyles, layoutStyles, sizes} from 'theme';
@@ -27,11 +27,7 @@ export function AnswerSummary({answer, onPress}: Props): ReactElement {
   const content = (
     <>
       <View style={layoutStyles.row}>
-        <StepSummary
-          step={answer.step}
-          number={answer.stepNumber}
-          hasGaitLine
-        />
+        <ThreeLineSummary step={answer.step} number={answer.stepNumber} />
       </View>
       <View style={[layoutStyles.row, styles.summaryResult]}>
         <ResultIcon answer={answer} size={sizes.smallIcon} />

@@ -4,15 +4,13 @@ import type {ReactElement} from 'react';
 import {View, type AccessibilityActionEvent} from 'react-native';
 
 import {Touchable} from 'components/controls/Touchable';
-import {StepSummary} from 'components/steps/StepSummary';
+import {ThreeLineSummary} from 'components/steps/StepSummary/ThreeLineSummary';
 import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {translate} from 'i18n';
 import {formatStepLabel} from 'i18n/formatStep';
 import {cardStyles, colors, sizes} from 'theme';
 
 import {styles} from './styles';
-
-const MAX_MARKERS_BESIDE_GAIT = 4;
 
 const MOVE_UP = {name: 'moveUp', label: translate('editor.list.moveUp')};
 const MOVE_DOWN = {name: 'moveDown', label: translate('editor.list.moveDown')};
@@ -43,8 +41,6 @@ export function StepCard({
   height,
   handlers,
 }: StepCardProps): ReactElement {
-  const hasGaitLine =
-    step.gaitSpans.length > 1 || step.markers.length > MAX_MARKERS_BESIDE_GAIT;
   const accessibilityActions = [
     ...(index > 0 ? [MOVE_UP] : []),
     ...(isLast ? [] : [MOVE_DOWN]),
@@ -77,13 +73,7 @@ export function StepCard({
         onAccessibilityAction={handleAccessibilityAction}
         onPress={() => handlers.onEdit(step.id)}
         style={styles.summary}>
-        <StepSummary
-          step={step}
-          number={index + 1}
-          maxMarkerLines={1}
-          maxTextLines={hasGaitLine ? 1 : 2}
-          hasGaitLine={hasGaitLine}
-        />
+        <ThreeLineSummary step={step} number={index + 1} />
       </Touchable>
       <Touchable
         aria-label={translate('editor.list.options', {number: index + 1})}

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import {Touchable} from 'components/controls/Touchable';
 import {Text} from 'components/layout/Text';
-import {StepSummary} from 'components/steps/StepSummary';
+import {ThreeLineSummary} from 'components/steps/StepSummary/ThreeLineSummary';
 import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {translate} from 'i18n';
 import {formatStepLabel} from 'i18n/formatStep';
@@ -28,7 +28,6 @@ export function StepRow({
   showsNumberOnly,
   onPress,
 }: Props): ReactElement {
-  const hasGaitLine = step.gaitSpans.length > 1;
   const label = showsNumberOnly
     ? translate('steps.number', {number})
     : formatStepLabel(step, number);
@@ -46,13 +45,7 @@ export function StepRow({
       {showsNumberOnly ? (
         <Text variant="heading">{label}</Text>
       ) : (
-        <StepSummary
-          step={step}
-          number={number}
-          maxMarkerLines={1}
-          maxTextLines={hasGaitLine ? 1 : 2}
-          hasGaitLine={hasGaitLine}
-        />
+        <ThreeLineSummary step={step} number={number} />
       )}
     </Touchable>
   );

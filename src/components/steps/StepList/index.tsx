@@ -8,7 +8,7 @@ import {spacing, textVariants} from 'theme';
 import {getScrollOffset, type ScrollWindow} from './getScrollOffset';
 import {ROW_GAP, StepRow} from './StepRow';
 
-/** The markers, and two lines for the text and the gait summary. */
+/** A row holds a `ThreeLineSummary`. */
 const MAX_LINE_COUNT = 3;
 
 interface Props {
