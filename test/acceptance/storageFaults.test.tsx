@@ -39,6 +39,7 @@ function readRecord(recordName) {
 async function saveDrawingAsSteps() {
   await openTest('Good');
   await pressControl('Sketchboard');
+  await pressControl('Draw', 'radio');
   await drawStroke(buildSamples(['BF']));
   await pressControl('Split into steps');
   await pressControl(/^Save/);
@@ -63,6 +64,7 @@ describe('a write that fails', () => {
   beforeEach(async () => {
     await openTest('Good');
     await pressControl('Sketchboard');
+    await pressControl('Draw', 'radio');
     jest
       .spyOn(services.keyValueStore, 'setMany')
       .mockRejectedValueOnce(new Error('disk full'));
@@ -227,8 +229,10 @@ it('replaces an unreadable drawing only on request', async () => {
 
   await pressControl('Start a new drawing');
 
-  expect(await readStoredTest(services)).toMatchObject({
-    drawingProblem: undefined,
-    steps: otherTest.steps,
-  });
+  expect(await readStoredTest(services)).toEqual(
+    expect.objectContaining({
+      drawingProblem: undefined,
+      steps: otherTest.steps,
+    }),
+  );
 });

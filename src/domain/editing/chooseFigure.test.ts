@@ -4,6 +4,7 @@ import {
   buildSerpentine,
 } from '../../../test/support/describeSteps';
 import {chooseFigure} from './chooseFigure';
+import {setPartFigure} from './partFigures';
 
 const TOWARD_C = 0;
 const TOWARD_A = Math.PI;
@@ -72,4 +73,11 @@ it.each([
       'large',
     ),
   ).toEqual(outline.figure);
+});
+
+it('starts a circle at its letter when it would leave the arena from a start beside it', () => {
+  const part = {kind: 'travel', markers: ['B'], startPoint: {x: 32, y: 54}};
+  const {figure} = buildCircle('B', 'right', 35);
+
+  expect(setPartFigure(part, figure, 'large').startPoint).toBeUndefined();
 });
