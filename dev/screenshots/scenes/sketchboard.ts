@@ -70,9 +70,11 @@ export const captureScene: Scene = async ({
   await preview.openTest(test.name);
   await preview.tapControl('Sketchboard');
   await captureScreen('sketchboard-first-step');
-  await preview.tapControl(/^Step 1 of/);
-  await captureScreen('sketchboard-step-menu');
-  await preview.tapControl('Step 5');
+  if (await preview.getControl(/^Step 1 of/).isVisible()) {
+    await preview.tapControl(/^Step 1 of/);
+    await captureScreen('sketchboard-step-list');
+  }
+  await preview.tapControl(/^Step 5, /);
   await captureScreen('sketchboard-step');
   await preview.tapControl('Animate', 'radio');
   await preview.tapControl('2×', 'radio');

@@ -123,9 +123,17 @@ it.each([
 it('jumps to a step from the position', async () => {
   await pressControl('Step 1 of 3');
 
-  await pressControl('Step 3');
+  await pressControl(/^Step 3, /);
 
   expect(screen.getByText('3 of 3')).toBeOnTheScreen();
+});
+
+it('closes the step list on Back', async () => {
+  await pressControl('Step 1 of 3');
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('button', {name: 'Step 1 of 3'})).toBeCollapsed();
 });
 
 it('moves a zoomed view to the next step', async () => {

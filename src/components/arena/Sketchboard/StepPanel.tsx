@@ -15,7 +15,7 @@ import {layoutStyles, spacing} from 'theme';
 
 import {DrivenGait} from './DrivenGait';
 import {StepCaption} from './StepCaption';
-import {StepMenuButton} from './StepMenuButton';
+import {StepPosition} from './StepPosition';
 import type {SketchboardState} from './useSketchboard';
 
 export function StepPanel({board}: {board: SketchboardState}): ReactElement {
@@ -38,11 +38,7 @@ export function StepPanel({board}: {board: SketchboardState}): ReactElement {
           {drivenPart ? (
             <DrivenGait gait={drivenPart.gait} />
           ) : (
-            <StepMenuButton
-              steps={steps}
-              stepIndex={stepIndex}
-              onSelect={selectStep}
-            />
+            <StepPosition board={board} />
           )}
           <IconButton
             label={translate('steps.drive')}

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {LineLayer} from 'components/arena/Arena/LineLayer';
 import {ArenaCanvas} from 'components/arena/ArenaCanvas';
@@ -10,7 +10,7 @@ import {Header} from 'components/layout/Header';
 import {Screen} from 'components/layout/Screen';
 import {TwoPane} from 'components/layout/TwoPane';
 import {StepList} from 'components/steps/StepList';
-import {layoutStyles, useScreenClass} from 'theme';
+import {colors, layoutStyles, useScreenClass} from 'theme';
 
 import {DrawingHelpButton, DrawingHelpPanel} from './DrawingHelp';
 import {ModePanel} from './ModePanel';
@@ -43,18 +43,17 @@ export function Sketchboard({
       hasIcons={!hasModesInHeader}
     />
   );
+  const stepList = (
+    <StepList
+      steps={steps}
+      selectedIndex={isDrawing ? steps.length - 1 : stepIndex}
+      onSelect={board.selectStep}
+    />
+  );
   const sidePane = (
     <>
       {modePicker}
-      {hasSteps ? (
-        <StepList
-          steps={steps}
-          selectedIndex={isDrawing ? steps.length - 1 : stepIndex}
-          onSelect={board.selectStep}
-        />
-      ) : (
-        <DrawingHelpPanel />
-      )}
+      {hasSteps ? stepList : <DrawingHelpPanel />}
     </>
   );
 
@@ -95,9 +94,18 @@ export function Sketchboard({
             />
           </ArenaCanvas>
           {isDrawing && <DrawingRail editor={editor} />}
+          {board.isListOpen && !isTablet && (
+            <View style={[StyleSheet.absoluteFill, styles.list]}>
+              {stepList}
+            </View>
+          )}
         </View>
         <ModePanel board={board} drawAction={drawAction} />
       </TwoPane>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: {backgroundColor: colors.background},
+});

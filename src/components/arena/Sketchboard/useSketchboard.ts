@@ -16,6 +16,7 @@ import {listParts} from 'domain/steps/parts';
 import type {ResolvedPart} from 'domain/steps/resolveParts';
 import {resolveSteps, type ResolvedStep} from 'domain/steps/resolveSteps';
 import type {Step} from 'domain/steps/types';
+import {useBackOverride} from 'hooks/useBackOverride';
 
 export const SKETCHBOARD_MODES = ['draw', 'step', 'animate'] as const;
 export type SketchboardMode = (typeof SKETCHBOARD_MODES)[number];
@@ -39,10 +40,13 @@ export interface SketchboardState {
   /** Undefined while the carriage is not driving in Step. */
   drivenPart: ResolvedPart | undefined;
   driveCount: number;
+  /** Whether the step list covers a phone's arena. */
+  isListOpen: boolean;
   editor: DrawingEditor;
   playback: Playback;
   setMode(mode: SketchboardMode): void;
   selectStep(stepIndex: number): void;
+  toggleList(): void;
   driveStep(): void;
   setDrivenPart(part: ResolvedPart | undefined): void;
 }
@@ -59,6 +63,8 @@ export function useSketchboard(options: SketchboardOptions): SketchboardState {
     () => listParts(savedSteps.slice(0, initialStepIndex)).length,
   );
   const [drive, setDrive] = useState(NO_DRIVE);
+  const [isListOpen, setIsListOpen] = useState(false);
+  useBackOverride(isListOpen, () => setIsListOpen(false));
   const editor = useDrawingEditor(
     drawing,
     {arenaSize, previousSteps: savedSteps},
@@ -82,6 +88,7 @@ export function useSketchboard(options: SketchboardOptions): SketchboardState {
   function changeMode(nextMode: SketchboardMode): void {
     setMode(nextMode);
     setDrive(NO_DRIVE);
+    setIsListOpen(false);
   }
 
   function selectStep(stepIndex: number): void {
@@ -101,11 +108,16 @@ export function useSketchboard(options: SketchboardOptions): SketchboardState {
     stepIndex: stepIndexByPart.at(partIndex) ?? 0,
     drivenPart: timeline ? listParts(steps)[partIndex] : drive.part,
     driveCount: drive.count,
+    isListOpen,
     editor,
     playback,
     setMode: changeMode,
     selectStep,
-    driveStep: () => setDrive({...drive, count: drive.count + 1}),
+    toggleList: () => setIsListOpen(!isListOpen),
+    driveStep: () => {
+      setIsListOpen(false);
+      setDrive({...drive, count: drive.count + 1});
+    },
     setDrivenPart: part =>
       setDrive(current => (current.count > 0 ? {...current, part} : current)),
   };
