@@ -1,4 +1,3 @@
-import Save from 'lucide-react-native/icons/save';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
@@ -64,7 +63,6 @@ export function FreeSketchboardScreen(): ReactElement {
             <Button
               variant="gradient"
               label={saveLabel}
-              icon={Save}
               onPress={startNaming}
               style={layoutStyles.fill}
             />

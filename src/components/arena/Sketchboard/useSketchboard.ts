@@ -16,7 +16,6 @@ import {listParts} from 'domain/steps/parts';
 import type {ResolvedPart} from 'domain/steps/resolveParts';
 import {resolveSteps, type ResolvedStep} from 'domain/steps/resolveSteps';
 import type {Step} from 'domain/steps/types';
-import {useBackOverride} from 'hooks/useBackOverride';
 
 export const SKETCHBOARD_MODES = ['draw', 'step', 'animate'] as const;
 export type SketchboardMode = (typeof SKETCHBOARD_MODES)[number];
@@ -64,7 +63,6 @@ export function useSketchboard(options: SketchboardOptions): SketchboardState {
   );
   const [drive, setDrive] = useState(NO_DRIVE);
   const [isListOpen, setIsListOpen] = useState(false);
-  useBackOverride(isListOpen, () => setIsListOpen(false));
   const editor = useDrawingEditor(
     drawing,
     {arenaSize, previousSteps: savedSteps},
