@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {buildDressageTest} from '../support/builders';
 import {answerSteps, startQuiz} from '../support/quizActions';
-import {pressHardwareBack} from '../support/renderApp';
+import {pressControl, pressHardwareBack} from '../support/renderApp';
 
 describe('the back button', () => {
   beforeEach(() => startQuiz(buildDressageTest({steps: ['AX', 'XC']}), 'Tap'));
