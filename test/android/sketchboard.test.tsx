@@ -37,7 +37,8 @@ it('closes a correction before it leaves Split into steps', async () => {
   await renderTestScreen(buildDressageTest({steps: []}), 'Sketchboard');
   await drawStroke(buildSamples(['AX']));
   await pressControl('Split into steps');
-  await pressControl('Markers: A X');
+  await pressControl('More corrections');
+  await pressControl('Correct markers');
 
   await pressHardwareBack();
 
