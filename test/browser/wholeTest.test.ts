@@ -41,9 +41,9 @@ const EXPECTED_ROWS = [
   'Step 5, H X F, Working trot, Change rein',
   'Step 6, F A K, Working trot, Circle right 30 m at A',
   'Step 7, K X M, Walk, Change rein',
-  'Step 8, M C H, Walk to C · Halt · Working trot, Halt at C',
-  'Step 9, H K A F B, Working trot, Deviation 10 m',
-  'Step 10, B E, Medium trot, Half circle left 40 m at B',
+  'Step 8, M C H, Walk to C · Halt · Working trot, Follow the track, halt at C',
+  'Step 9, H K A F B, Working trot, 10 m deviation',
+  'Step 10, B E, Medium trot, Half circle left 40 m',
   'Step 11, E K A X, Working trot · Halt, Down the centre line at A, halt at X',
 ];
 
@@ -101,20 +101,37 @@ async function readWrittenView(device) {
   return rows.evaluateAll(elements => elements.map(row => row.ariaLabel));
 }
 
-/** Plays the test on a fake clock. Resolves to the carriage's screen position after each second. */
+/** Plays the test on a fake animation clock. Resolves to the carriage's screen position after each second. */
 async function recordPlayback(device) {
-  const {page} = device;
-  await page.clock.pauseAt(Date.now() + 1000);
+  const clockHandle = await device.page.evaluateHandle(() => {
+    const clock = {timeMs: performance.now()};
+    const requestFrame = window.requestAnimationFrame;
+    performance.now = () => clock.timeMs;
+    window.requestAnimationFrame = callback =>
+      requestFrame(() => callback(clock.timeMs));
+    return clock;
+  });
   await device.tapControl('Play');
-  const positions = [];
-  do {
-    await page.clock.fastForward(1000);
-    const {x, y, width, height} = await page
-      .getByTestId('carriage')
-      .boundingBox();
-    positions.push({x: x + width / 2, y: y + height / 2});
-  } while (await device.getControl('Pause').isVisible());
-  return positions;
+  await device.getControl('Pause').waitFor();
+  return device.page.getByTestId('carriage').evaluate(
+    (carriage, clock) =>
+      new Promise(resolve => {
+        const positions = [];
+        function recordFrame() {
+          if (!document.querySelector('[aria-label=Pause]')) {
+            resolve(positions);
+            return;
+          }
+          const {x, y, width, height} = carriage.getBoundingClientRect();
+          positions.push({x: x + width / 2, y: y + height / 2});
+          clock.timeMs += 1000;
+          // The first frame advances the animation, and the second shows it.
+          requestAnimationFrame(() => requestAnimationFrame(recordFrame));
+        }
+        recordFrame();
+      }),
+    clockHandle,
+  );
 }
 
 /** Resolves to the nearest letter for each run of equal `positions`. */

@@ -1,7 +1,7 @@
 import {EMPTY_DRAWING, type Drawing} from 'domain/drawing/drawing';
 import {MAX_STEP_TEXT_LENGTH} from 'domain/limits';
 
-import {buildDrawing, buildLongTest} from '../../../test/support/builders';
+import {buildDrawing} from '../../../test/support/builders';
 import {
   chooseGait,
   drawStrokes,
@@ -14,6 +14,7 @@ const CIRCLE = {
   letters: 'A',
   figure: {kind: 'circle', direction: 'left', diameterM: 30},
 } as const;
+const LAP = ['AX', 'XC', 'CM', 'MXK', 'KA', CIRCLE, 'AF', 'FXH', 'HEK', 'KA'];
 const LONG_TEXT = 'Walk to B, halt and stand for five seconds, then trot on. ';
 
 function buildSceneDrawing(): Drawing {
@@ -83,16 +84,18 @@ export const captureScene: Scene = async ({
   await captureScreen('split-draw-after');
   await preview.tapControl('Back');
   await preview.tapControl('Next step');
-  await preview.fillField('Step text', LONG_TEXT.repeat(2));
+  await preview.tapControl('Step text', 'textbox');
   await captureWithKeyboard('split');
+  await preview.fillField('Step text', LONG_TEXT.repeat(2));
+  await captureWithKeyboard('split-long-text');
   await preview.fillField(
     'Step text',
-    ''.padEnd(MAX_STEP_TEXT_LENGTH + 1, LONG_TEXT),
+    LONG_TEXT.repeat(MAX_STEP_TEXT_LENGTH / LONG_TEXT.length + 1),
   );
   await captureWithKeyboard('split-text-limit');
 
-  preview = await openSplit({...EMPTY_DRAWING, steps: buildLongTest(30).steps});
-  await preview.tapControl('Step 8');
+  preview = await openSplit(buildDrawing([...LAP, ...LAP, ...LAP]));
+  await preview.tapControl('Step 4');
   await captureScreen('split-30-steps');
   await preview.tapControl('All steps');
   await captureScreen('split-all-steps');

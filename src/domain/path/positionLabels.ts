@@ -46,8 +46,13 @@ const listGridPoints = weakMapMemoize(
   },
 );
 
-function findNearestPoint(points: Point[], target: Point): Point | undefined {
-  const distancesM = points.map(point => getDistance(point, target));
+function findNearestPoint(
+  points: Point[],
+  targets: Point[],
+): Point | undefined {
+  const distancesM = points.map(point =>
+    Math.min(...targets.map(target => getDistance(point, target))),
+  );
   return points[distancesM.indexOf(Math.min(...distancesM))];
 }
 
@@ -70,7 +75,7 @@ function addLabels(
     }
     const candidates = listCandidates(path);
     const point =
-      candidates.find(isFree) ?? findNearestPoint(gridPoints, candidates[0]);
+      candidates.find(isFree) ?? findNearestPoint(gridPoints, candidates);
     if (point) {
       labels.push({index, point});
       gridPoints = gridPoints.filter(

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {TextField} from 'components/controls/TextField';
@@ -24,11 +24,23 @@ export function StepText({
   showsNumber,
   onFocusChange,
 }: Props): ReactElement {
-  const {drawing, steps, stepIndex, firstNumber} = viewModel;
+  const {drawing, steps, stepIndex, firstNumber, inputText} = viewModel;
   const step = steps[stepIndex];
   const problem = findStepProblems(drawing.steps[stepIndex]).text;
+  const text = formatStepText(step);
+  const isSuggested = (inputText ?? step.typedText) === undefined;
+  const [touchedStepId, setTouchedStepId] = useState<string>();
+  // Next keeps the field focused, so `selectTextOnFocus` does not reach the next step's suggestion.
+  const isReachedByPaging =
+    touchedStepId !== undefined && touchedStepId !== step.id;
+
+  function handleFocus(): void {
+    setTouchedStepId(step.id);
+    onFocusChange(true);
+  }
 
   function handleBlur(): void {
+    setTouchedStepId(undefined);
     onFocusChange(false);
     viewModel.endTyping();
   }
@@ -59,15 +71,21 @@ export function StepText({
         isLabelInline
         multiline
         fillsHeight
-        value={viewModel.inputText ?? formatStepText(step)}
-        placeholder={formatStepText(step)}
-        selectTextOnFocus={step.typedText === undefined}
+        value={inputText ?? text}
+        placeholder={text}
+        selectTextOnFocus={isSuggested}
+        selection={
+          isSuggested && isReachedByPaging
+            ? {start: 0, end: text.length}
+            : undefined
+        }
         error={problem && formatStepProblem(problem)}
         lengthLimit={MAX_STEP_TEXT_LENGTH}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         blurOnSubmit
-        onFocus={() => onFocusChange(true)}
+        onFocus={handleFocus}
+        onTouchStart={() => setTouchedStepId(step.id)}
         onBlur={handleBlur}
         onChangeText={viewModel.setText}
       />

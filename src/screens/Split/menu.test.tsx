@@ -59,7 +59,8 @@ describe('Correct markers', () => {
   });
 
   it('keeps the tidy line on the track when B F A is respelled as B A', async () => {
-    await openSplit(addStroke(AT_LIFTS, ['BFA']));
+    await openSplit(buildDrawing(['BFA']));
+    await pressControl(/^At lifts/, 'radio');
     await pressControl('Tidy', 'switch');
 
     await correctMarkers('BA');
@@ -78,7 +79,8 @@ describe('Correct markers', () => {
   });
 
   it('survives an undo and drawing the same line again', async () => {
-    await openSplit(addStroke(AT_LIFTS, ['BFA']));
+    await openSplit(buildDrawing(['BFA']));
+    await pressControl(/^At lifts/, 'radio');
     await correctMarkers('BA');
 
     await runInDraw(async () => {

@@ -26,6 +26,26 @@ describe('suggested text', () => {
     expect(getTextField()).toHaveProp('selectTextOnFocus', true);
   });
 
+  it('is selected when Next is pressed with the keyboard open', async () => {
+    fireEvent(getTextField(), 'focus');
+
+    await pressControl('Next step');
+
+    expect(getTextField()).toHaveProp('selection', {
+      start: 0,
+      end: 'Down the centre line'.length,
+    });
+  });
+
+  it('releases that selection at a touch, so that the caret can be positioned', async () => {
+    fireEvent(getTextField(), 'focus');
+    await pressControl('Next step');
+
+    fireEvent(getTextField(), 'touchStart');
+
+    expect(getTextField().props.selection).toBeUndefined();
+  });
+
   it('stays suggested when the field is only focused', async () => {
     fireEvent(getTextField(), 'focus');
     fireEvent(getTextField(), 'blur');

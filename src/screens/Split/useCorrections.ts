@@ -71,27 +71,30 @@ export function useCorrections(
   const showToast = useToast();
   const {steps} = drawing;
 
-  /** `newStepIndex` selects a whole step. Without it the selection stays. */
-  function setSteps(newSteps: Step[], newStepIndex?: number): boolean {
+  /** Selects the whole step at `stepIndex`, unless `selection` differs. */
+  function setSteps(newSteps: Step[], selection?: Partial<Revision>): boolean {
     const message = findLimitMessage(steps, newSteps);
     if (message) {
       showToast(message);
       return false;
     }
-    const selection =
-      newStepIndex === undefined
-        ? {}
-        : {stepIndex: newStepIndex, partIndex: undefined};
-    applyChange({drawing: setDrawingSteps(drawing, newSteps), ...selection});
+    applyChange({
+      drawing: setDrawingSteps(drawing, newSteps),
+      partIndex: undefined,
+      ...selection,
+    });
     return true;
   }
 
-  function setParts(parts: StepPart[], newStepIndex?: number): void {
-    setSteps(steps.with(stepIndex, {...steps[stepIndex], parts}), newStepIndex);
+  function setParts(parts: StepPart[], section: Section | undefined): void {
+    setSteps(steps.with(stepIndex, {...steps[stepIndex], parts}), {
+      partIndex: section?.startIndex,
+    });
   }
 
   function setFields(fields: Pick<StepPart, 'chosenGait' | 'lineStyle'>): void {
-    setParts(setTravelFields(steps[stepIndex].parts, fields, selectedSection));
+    const {parts} = steps[stepIndex];
+    setParts(setTravelFields(parts, fields, selectedSection), selectedSection);
   }
 
   function spliceSteps(
@@ -106,7 +109,9 @@ export function useCorrections(
       insertedSteps,
       previousSteps,
     );
-    return setSteps(newSteps, Math.min(startIndex, newSteps.length - 1));
+    return setSteps(newSteps, {
+      stepIndex: Math.min(startIndex, newSteps.length - 1),
+    });
   }
 
   return {
@@ -132,7 +137,7 @@ export function useCorrections(
         spliceSteps(stepIndex, 1, []);
       } else {
         const removesSelection = selectedSection?.part.kind === kind;
-        setParts(parts, removesSelection ? stepIndex : undefined);
+        setParts(parts, removesSelection ? undefined : selectedSection);
       }
     },
     joinPrevious() {
@@ -141,20 +146,19 @@ export function useCorrections(
       if (problem) {
         showToast(formatStepProblem(problem));
       } else {
-        setSteps(steps.toSpliced(stepIndex - 1, 2, joinedStep), stepIndex - 1);
+        setSteps(steps.toSpliced(stepIndex - 1, 2, joinedStep), {
+          stepIndex: stepIndex - 1,
+        });
       }
     },
     splitAt(splitPoint) {
       const pieces = splitStep(steps[stepIndex], splitPoint, arenaSize);
-      setSteps(steps.toSpliced(stepIndex, 1, ...pieces), stepIndex);
+      setSteps(steps.toSpliced(stepIndex, 1, ...pieces));
     },
     setMarkers: markers =>
-      setSteps(
-        correctStepMarkers(steps, stepIndex, markers, arenaSize),
-        stepIndex,
-      ),
+      setSteps(correctStepMarkers(steps, stepIndex, markers, arenaSize)),
     replaceSection: (section, part) =>
-      setParts(replaceParts(steps[stepIndex].parts, section, part)),
+      setParts(replaceParts(steps[stepIndex].parts, section, part), section),
     redrawStep(drawnParts) {
       const step = steps[stepIndex];
       const parts = redrawParts(step.parts, drawnParts, arenaSize);

@@ -15,7 +15,7 @@ export interface Revision {
   inputText?: string;
 }
 
-interface DrawingHistory {
+export interface DrawingHistory {
   revision: Revision;
   canUndo: boolean;
   selectStep(stepIndex: number, partIndex?: number): void;

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 
 import {useToast} from 'components/layout/Toast';
-import type {Drawing} from 'domain/drawing/drawing';
 import {snapToFigures} from 'domain/editing/snapToFigures';
 import {MAX_STEPS_PER_TEST} from 'domain/limits';
 import {
@@ -22,30 +21,30 @@ import {selectTest} from 'store/testSelectors';
 import {saveDrawingAsSteps} from 'store/testThunks';
 
 import {useCorrections, type Corrections} from './useCorrections';
-import {useDrawingHistory} from './useDrawingHistory';
+import {
+  useDrawingHistory,
+  type DrawingHistory,
+  type Revision,
+} from './useDrawingHistory';
 
-export interface SplitViewModel extends Corrections {
-  drawing: Drawing;
+export interface SplitViewModel
+  extends
+    Revision,
+    Corrections,
+    Omit<DrawingHistory, 'revision' | 'applyChange'> {
   /** The steps of `drawing`, as drawn. */
   steps: ResolvedStep[];
   /** The steps as Save would add them. With Tidy they have one part for each section of `steps`. */
   previewSteps: ResolvedStep[];
-  stepIndex: number;
   /** Undefined while the whole step is selected. */
   section: Section | undefined;
   /** The context of the selected step. */
   stepContext: StepContext;
   /** The number of the first new step, which follows the test's saved steps. */
   firstNumber: number;
-  /** The text field's content while the user types. */
-  inputText: string | undefined;
   snapsToFigures: boolean;
-  canUndo: boolean;
-  selectStep(stepIndex: number, partIndex?: number): void;
   toggleSnapping(): void;
   setText(text: string): void;
-  endTyping(): void;
-  undoChange(): void;
   saveSteps(): void;
 }
 
@@ -72,7 +71,7 @@ export function useSplitViewModel({
     selectTest(store.getState(), testId),
   );
   const {revision, applyChange, ...history} = useDrawingHistory(testId);
-  const {drawing, stepIndex, partIndex, inputText} = revision;
+  const {drawing, stepIndex, partIndex} = revision;
   const steps = resolveSteps(drawing.steps, arenaSize, previousSteps);
   const newSteps = snapsToFigures
     ? snapToFigures(drawing.steps, {arenaSize, previousSteps})
@@ -119,20 +118,18 @@ export function useSplitViewModel({
 
   return {
     ...history,
+    ...revision,
     ...corrections,
-    drawing,
     steps,
     previewSteps: snapsToFigures
       ? resolveSteps(newSteps, arenaSize, previousSteps)
       : steps,
-    stepIndex,
     section,
     stepContext: {
       arenaSize,
       previousSteps: [...previousSteps, ...drawing.steps.slice(0, stepIndex)],
     },
     firstNumber: previousSteps.length + 1,
-    inputText,
     snapsToFigures,
     toggleSnapping: () =>
       dispatch(settingsChanged({snapsToFigures: !snapsToFigures})),
