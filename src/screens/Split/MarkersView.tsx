@@ -4,13 +4,13 @@ import {View} from 'react-native';
 
 import {MarkerPicker} from 'components/arena/MarkerPicker';
 import {Button} from 'components/controls/Button';
-import {Panel} from 'components/layout/Panel';
 import {MarkerField} from 'components/steps/MarkerField';
 import {findFirstStepProblem} from 'domain/steps/findStepProblems';
 import {translate} from 'i18n';
 import {formatStepProblem} from 'i18n/format';
 import {layoutStyles} from 'theme';
 
+import {CorrectionLayout} from './CorrectionLayout';
 import {SplitArena} from './SplitArena';
 import type {SubviewProps} from './types';
 
@@ -26,39 +26,37 @@ export function MarkersView({viewModel, onClose}: SubviewProps): ReactElement {
     }
   }
 
+  const arena = (
+    <SplitArena viewModel={viewModel} hidesLetters>
+      <MarkerPicker
+        selectedLetters={markers}
+        onPick={letter => setMarkers([...markers, letter])}
+      />
+    </SplitArena>
+  );
   return (
-    <>
-      <SplitArena viewModel={viewModel} hidesLetters>
-        <MarkerPicker
-          selectedLetters={markers}
-          onPick={letter => setMarkers([...markers, letter])}
+    <CorrectionLayout arena={arena}>
+      <MarkerField
+        markers={markers}
+        error={
+          problem === 'tooManyMarkers' ? formatStepProblem(problem) : undefined
+        }
+        onChange={setMarkers}
+      />
+      <View style={layoutStyles.buttonRow}>
+        <Button
+          label={translate('common.cancel')}
+          onPress={onClose}
+          style={layoutStyles.fill}
         />
-      </SplitArena>
-      <Panel>
-        <MarkerField
-          markers={markers}
-          error={
-            problem === 'tooManyMarkers'
-              ? formatStepProblem(problem)
-              : undefined
-          }
-          onChange={setMarkers}
+        <Button
+          variant="primary"
+          label={translate('common.done')}
+          isDisabled={problem !== undefined}
+          onPress={handleDone}
+          style={layoutStyles.fill}
         />
-        <View style={layoutStyles.buttonRow}>
-          <Button
-            label={translate('common.cancel')}
-            onPress={onClose}
-            style={layoutStyles.fill}
-          />
-          <Button
-            variant="primary"
-            label={translate('common.done')}
-            isDisabled={problem !== undefined}
-            onPress={handleDone}
-            style={layoutStyles.fill}
-          />
-        </View>
-      </Panel>
-    </>
+      </View>
+    </CorrectionLayout>
   );
 }

@@ -73,7 +73,7 @@ export function SplitScreen(props: ScreenProps<'Split'>): ReactElement {
   if (subviewName) {
     const subviewProps = {viewModel, onClose: closeSubview};
     return (
-      <Screen isNarrow>
+      <Screen isNarrow={subviewName === 'allSteps'}>
         <Header
           title={translate(`split.${subviewName}`)}
           action={subviewName === 'changeFigure' && undoButton}
