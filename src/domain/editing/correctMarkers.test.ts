@@ -131,3 +131,9 @@ describe('setPartMarkers', () => {
     ).toBeUndefined();
   });
 });
+
+it('leaves the next step alone when the new end is its end too', () => {
+  const {steps} = buildDrawing(['BF', 'FA']);
+
+  expect(correctStep(steps, 0, 'BA')[1]).toBe(steps[1]);
+});

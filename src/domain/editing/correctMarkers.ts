@@ -97,18 +97,22 @@ export function correctStepMarkers<T extends StepContent>(
 ): T[] {
   const oldParts = steps[stepIndex].parts;
   const parts = correctMarkers(oldParts, markers, arenaSize);
-  const followEnd = (step: T, end: PartEnd, sharedEnd: PartEnd): T =>
-    getLetter(step.parts, end) === getLetter(oldParts, sharedEnd)
-      ? {
-          ...step,
-          parts: moveEnd(
-            step.parts,
-            end,
-            getLetter(parts, sharedEnd),
-            arenaSize,
-          ),
-        }
+
+  function followEnd(step: T, end: PartEnd, sharedEnd: PartEnd): T {
+    const letter = getLetter(parts, sharedEnd);
+    const isShared =
+      getLetter(step.parts, end) === getLetter(oldParts, sharedEnd);
+    // A neighbour that the extended line covers wholly would become a line there and back.
+    const isCovered =
+      letter === getLetter(step.parts, sharedEnd) &&
+      !oldParts.some(part =>
+        listPassedLetters(part, arenaSize).includes(letter),
+      );
+    return isShared && !isCovered
+      ? {...step, parts: moveEnd(step.parts, end, letter, arenaSize)}
       : step;
+  }
+
   return steps.map((step, index) => {
     if (index === stepIndex - 1) {
       return followEnd(step, 'end', 'start');

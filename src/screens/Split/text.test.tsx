@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
 
 import {buildDrawing, buildSamples} from '../../../test/support/builders';
 import {drawStroke} from '../../../test/support/canvasTouches';
@@ -19,6 +20,12 @@ function getTextField() {
   return screen.getByLabelText('Step text');
 }
 
+function focusTextField() {
+  // React Native's mock lacks this method.
+  screen.UNSAFE_getByType(TextInput).instance.setSelection = jest.fn();
+  fireEvent(getTextField(), 'focus');
+}
+
 describe('suggested text', () => {
   beforeEach(() => openSplit(buildDrawing(['AX', 'XC'])));
 
@@ -27,7 +34,7 @@ describe('suggested text', () => {
   });
 
   it('is selected when Next is pressed with the keyboard open', async () => {
-    fireEvent(getTextField(), 'focus');
+    focusTextField();
 
     await pressControl('Next step');
 
@@ -38,7 +45,7 @@ describe('suggested text', () => {
   });
 
   it('releases that selection at a touch, so that the caret can be positioned', async () => {
-    fireEvent(getTextField(), 'focus');
+    focusTextField();
     await pressControl('Next step');
 
     fireEvent(getTextField(), 'touchStart');
@@ -47,7 +54,7 @@ describe('suggested text', () => {
   });
 
   it('stays suggested when the field is only focused', async () => {
-    fireEvent(getTextField(), 'focus');
+    focusTextField();
     fireEvent(getTextField(), 'blur');
 
     expect((await saveSteps())[0].typedText).toBeUndefined();
