@@ -1,13 +1,12 @@
 import {EMPTY_DRAWING, type Drawing} from 'domain/drawing/drawing';
+import {choosePenGait} from 'domain/drawing/pen';
+import {toggleEndStop} from 'domain/drawing/toggleEndStop';
 import {MAX_STEP_TEXT_LENGTH} from 'domain/limits';
+import type {StepContext, TravelGait} from 'domain/steps/types';
 
-import {buildDrawing} from '../../../test/support/builders';
-import {
-  chooseGait,
-  drawStrokes,
-  toggleHalt,
-} from '../../../test/support/drawingActions';
+import {addStroke, buildDrawing} from '../../../test/support/builders';
 import type {PreviewPage} from '../../browser/PreviewPage';
+import type {StepOutline} from '../../buildSteps';
 import type {Scene} from '../types';
 
 const CIRCLE = {
@@ -17,21 +16,26 @@ const CIRCLE = {
 const LAP = ['AX', 'XC', 'CM', 'MXK', 'KA', CIRCLE, 'AF', 'FXH', 'HEK', 'KA'];
 const LONG_TEXT = 'Walk to B, halt and stand for five seconds, then trot on. ';
 
+const STROKES: {route: StepOutline; gait: TravelGait; halts?: boolean}[] = [
+  {route: 'AX', gait: 'workingTrot', halts: true},
+  {route: 'XCM', gait: 'workingTrot'},
+  {route: 'MXK', gait: 'extendedTrot'},
+  {route: ['KA', CIRCLE, 'AF'], gait: 'collectedTrot'},
+  {route: 'FB', gait: 'walk', halts: true},
+  {route: 'BMCH', gait: 'workingTrot'},
+  {route: 'HXF', gait: 'mediumTrot'},
+];
+
 function buildSceneDrawing(): Drawing {
-  let drawing = buildDrawing(['AX'], 'large', {
-    ...EMPTY_DRAWING,
-    grouping: 'lifts',
-  });
-  drawing = drawStrokes(toggleHalt(drawing), 'XCM');
-  drawing = drawStrokes(chooseGait(drawing, 'extendedTrot'), 'MXK');
-  drawing = drawStrokes(chooseGait(drawing, 'collectedTrot'), [
-    'KA',
-    CIRCLE,
-    'AF',
-  ]);
-  drawing = toggleHalt(drawStrokes(chooseGait(drawing, 'walk'), 'FB'));
-  drawing = drawStrokes(chooseGait(drawing, 'workingTrot'), 'BMCH');
-  return drawStrokes(chooseGait(drawing, 'mediumTrot'), 'HXF');
+  const context: StepContext = {arenaSize: 'large', previousSteps: []};
+  let drawing: Drawing = {...EMPTY_DRAWING, grouping: 'lifts'};
+  for (const {route, gait, halts} of STROKES) {
+    drawing = addStroke(choosePenGait(drawing, gait, context), [route]);
+    if (halts) {
+      drawing = toggleEndStop(drawing, 'halt', context).drawing;
+    }
+  }
+  return drawing;
 }
 
 export const captureScene: Scene = async ({

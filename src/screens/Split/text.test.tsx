@@ -22,7 +22,8 @@ function getTextField() {
 
 function focusTextField() {
   // React Native's mock lacks this method.
-  screen.UNSAFE_getByType(TextInput).instance.setSelection = jest.fn();
+  screen.UNSAFE_getAllByType(TextInput).at(-1).instance.setSelection =
+    jest.fn();
   fireEvent(getTextField(), 'focus');
 }
 
