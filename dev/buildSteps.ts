@@ -16,7 +16,7 @@ interface StepTexts {
 
 /** One part, or a list of parts. */
 export type StepOutline =
-  | PartOutline
+  | string
   | PartOutline[]
   | (Exclude<PartOutline, string> & StepTexts)
   | ({parts: PartOutline[]} & StepTexts);

@@ -1,4 +1,5 @@
 import {once} from 'node:events';
+import {get} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import path from 'node:path';
 
@@ -44,6 +45,7 @@ export async function startPreviewServer({
     {watch: !isProduction},
   );
 
+  const bundlePath = `/dev/index.bundle?platform=web&dev=${!isProduction}&minify=${isProduction}`;
   const app = express();
   app.use(
     '/fonts',
@@ -56,9 +58,7 @@ export async function startPreviewServer({
     response.json({hasBackend: backendUrl !== undefined});
   });
   app.get('/app.js', (_request, response) => {
-    response.redirect(
-      `/dev/index.bundle?platform=web&dev=${!isProduction}&minify=${isProduction}`,
-    );
+    response.redirect(bundlePath);
   });
   if (backendUrl) {
     app.use('/api', createProxyMiddleware({target: backendUrl}));
@@ -72,7 +72,9 @@ export async function startPreviewServer({
   const server = app.listen(port, '127.0.0.1');
   await once(server, 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  await (await fetch(`${url}/app.js`)).arrayBuffer();
+  // Unlike `fetch`, `get` has no timeout, which a first build on a slow machine can exceed.
+  const [bundleResponse] = await once(get(url + bundlePath), 'response');
+  bundleResponse.resume();
 
   return {
     url,

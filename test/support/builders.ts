@@ -9,6 +9,7 @@ import {cutAtPauses} from 'domain/split/cutAtPauses';
 import {divideTappedRoute, getPartLine} from 'domain/steps/partLine';
 import {isTravel} from 'domain/steps/parts';
 import {resolveSteps} from 'domain/steps/resolveSteps';
+import type {StepPart} from 'domain/steps/types';
 
 import {buildSteps, type StepOutline} from '../../dev/buildSteps';
 import {SAMPLE_TESTS} from '../../dev/sampleTests';
@@ -97,7 +98,7 @@ export function buildDrawing(
 }
 
 export function markPathsAsDrawn(test: DressageTest): DressageTest {
-  const markAsDrawn = part =>
+  const markAsDrawn = (part: StepPart) =>
     isTravel(part)
       ? {...part, drawnPoints: getPartLine(part, test.arenaSize)}
       : part;

@@ -10,7 +10,10 @@ import type {Segment} from './types';
  * Returns the segments of a recorded stroke, by replaying it through the detector that runs while
  * the user draws. Consecutive segments share the sample of their pause.
  */
-export function cutAtPauses({points, zoomScale = 1}: Stroke): Segment[] {
+export function cutAtPauses({
+  points,
+  zoomScale = 1,
+}: Pick<Stroke, 'points' | 'zoomScale'>): Segment[] {
   const samples = points.filter(
     ({x, y}) => Number.isFinite(x) && Number.isFinite(y),
   );
