@@ -84,10 +84,9 @@ export function StepMenu({
           </View>
           <View style={layoutStyles.buttonRow}>
             {renderHalfWidthAction({
-              label: translate('steps.join'),
-              icon: Merge,
-              isDisabled: index === 0,
-              onPress: () => viewModel.joinWithPrevious(index),
+              label: translate('editor.list.redraw'),
+              icon: Pencil,
+              onPress: () => viewModel.startDrawing({stepId: id, isNew: false}),
             })}
             {renderHalfWidthAction({
               label: translate('steps.split'),
@@ -109,9 +108,10 @@ export function StepMenu({
           onPress: () => viewModel.startDrawing({stepId: id, isNew: true}),
         },
         {
-          label: translate('editor.list.redraw'),
-          icon: Pencil,
-          onPress: () => viewModel.startDrawing({stepId: id, isNew: false}),
+          label: translate('steps.join'),
+          icon: Merge,
+          isDisabled: index === 0,
+          onPress: () => viewModel.joinWithPrevious(index),
         },
         {
           label: translate('common.delete'),

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 
 import {useToast} from 'components/layout/Toast';
 import type {DressageTest} from 'domain/dressageTest/types';
@@ -67,6 +67,13 @@ export function useTestEditorViewModel({
     drawRequest && requestIndex >= 0
       ? {...drawRequest, stepIndex: requestIndex + (drawRequest.isNew ? 1 : 0)}
       : undefined;
+
+  const isDrawing = drawTarget !== undefined;
+  // On iOS a stroke near the screen's edge would otherwise swipe back.
+  useEffect(
+    () => navigation.setOptions({gestureEnabled: !isDrawing}),
+    [navigation, isDrawing],
+  );
 
   const rowHandlers: RowHandlers = {
     onSelect: selectStep,
