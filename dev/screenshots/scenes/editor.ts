@@ -17,7 +17,7 @@ export const captureScene: Scene = async ({
   await captureScreen('editor-split');
   await preview.tapControl('Split at X');
   await captureScreen('editor-undo');
-  await preview.tapControl('Undo');
+  await preview.getControl('Undo').waitFor({state: 'detached'});
 
   await preview.tapControl(/^Step 4,/);
   await preview.tapControl(/^Part 2,/);
