@@ -60,3 +60,18 @@ it('cuts a slow stroke where it rests for a second', () => {
 
   expect(cutAtPauses({...stroke, points})).toHaveLength(2);
 });
+
+it.each([
+  ['once at a pause without samples', [0, 5, 5.2, 10], [0, 100, 700, 800], 2],
+  [
+    'once at a drifting rest',
+    [0, 5, 5.7, 6.4, 10],
+    [0, 100, 700, 1400, 2100],
+    2,
+  ],
+  ['nothing at a rest at the start', [0, 0.2, 5, 10], [0, 900, 1000, 1100], 1],
+])('cuts %s', (_name, ys, timesMs, expectedSegmentCount) => {
+  const points = ys.map((y, index) => ({x: 20, y, timeMs: timesMs[index]}));
+
+  expect(cutAtPauses({points})).toHaveLength(expectedSegmentCount);
+});
