@@ -118,6 +118,29 @@ describe('suggested text', () => {
     expect(listTexts(steps, 'small')[1]).toBe(expectedText);
   });
 
+  it.each([
+    [
+      'Along the diagonal to between K and X',
+      {markers: ['K'], endPoint: {x: 10, y: 30}},
+    ],
+    [
+      'Change rein to between X and M',
+      {markers: [...'KXM'], endPoint: {x: 34, y: 78}},
+    ],
+    [
+      'Down the quarter line to between H and C',
+      {
+        markers: [...'AC'],
+        startPoint: {x: 11, y: 0},
+        endPoint: {x: 10, y: 100},
+      },
+    ],
+  ])('is %j for the line %j', (expectedText, ends) => {
+    const parts = [{kind: 'travel', figure: {kind: 'line'}, ...ends}];
+
+    expect(listTexts([createStep({parts})])).toEqual([expectedText]);
+  });
+
   it('is cut to the limit of a step’s text', () => {
     const circles = Array.from({length: 20}, (_, index) =>
       buildCircle('X', index % 2 ? 'left' : 'right', 20),

@@ -19,6 +19,11 @@ const MIN_TURN_ANGLE = Math.PI / 3;
 /** Separates the smallest loop from a short line that stays near one marker. */
 const MIN_LOOP_LENGTH_M = 15;
 
+const QUARTER_LINE_XS = [10, 30];
+
+/** A quarter line has no letters, so a line along it keeps the ends that were drawn. */
+const MAX_QUARTER_LINE_OFFSET_M = 3;
+
 export type PartDescription =
   | CurvedFigure
   | {kind: 'joinTrack' | 'turn'; direction: TurnDirection}
@@ -26,6 +31,7 @@ export type PartDescription =
 type LineKind =
   | 'enter'
   | 'centerLine'
+  | 'quarterLine'
   | 'returnToTrack'
   | 'toCenterLine'
   | 'across'
@@ -60,6 +66,14 @@ function describeLine(
   const [start, end] = [line[0], line[line.length - 1]];
   if (start.x === CENTER_LINE_X && end.x === CENTER_LINE_X) {
     return {kind: start.y === 0 && !previous ? 'enter' : 'centerLine'};
+  }
+  const followsQuarterLine = QUARTER_LINE_XS.some(lineX =>
+    [start, end].every(
+      ({x}) => Math.abs(x - lineX) <= MAX_QUARTER_LINE_OFFSET_M,
+    ),
+  );
+  if (followsQuarterLine && start.y !== end.y) {
+    return {kind: 'quarterLine'};
   }
   if ([start, end].some(({y}) => y === 0 || y === lengthM)) {
     return {kind: 'betweenMarkers'};

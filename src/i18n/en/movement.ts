@@ -5,6 +5,7 @@
 export const movement = {
   enter: 'enter at A',
   centerLine: 'down the centre line %{at}',
+  quarterLine: 'down the quarter line %{at}',
   changeRein: 'change rein %{at}',
   diagonal: 'along the diagonal %{at}',
   across: 'across the arena %{at}',
