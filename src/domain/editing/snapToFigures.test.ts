@@ -1,3 +1,7 @@
+import {
+  cutLine,
+  getMaxDistanceToLine,
+} from '../../../test/fixtures/split/strokes';
 import {buildDrawing, buildSteps} from '../../../test/support/builders';
 import {
   buildHalfCircle,
@@ -7,9 +11,11 @@ import {
 } from '../../../test/support/describeSteps';
 import {EMPTY_DRAWING} from '../drawing/drawing';
 import {drawSegment} from '../drawing/drawSegment';
+import {choosePenGait} from '../drawing/pen';
 import {getVertexAngle} from '../geometry/curves';
 import {resamplePolyline} from '../geometry/polyline';
 import {removeRepeatedPoints} from '../geometry/removeRepeatedPoints';
+import {buildMarkerPath} from '../path/buildMarkerPath';
 import {createStep} from '../steps/parts';
 import {snapToFigures} from './snapToFigures';
 
@@ -113,3 +119,28 @@ it('keeps an end between two letters', () => {
     )[0].at(-1),
   ).toEqual({x: 20, y: 60});
 });
+
+it.each([0.25, 0.5, 0.78])(
+  'keeps the shape of a circle with a change of gait after %d of it',
+  fraction => {
+    const circle = buildMarkerPath(['B'], 'large', {
+      kind: 'circle',
+      direction: 'right',
+      diameterM: 40,
+    });
+    const {steps} = cutLine(circle, fraction).reduce(
+      (drawing, points) =>
+        choosePenGait(
+          drawSegment(drawing, {points, startsStroke: true}, LARGE_CONTEXT)
+            .drawing,
+          'walk',
+          LARGE_CONTEXT,
+        ),
+      EMPTY_DRAWING,
+    );
+
+    expect(
+      getMaxDistanceToLine(listTidyLines(steps).flat(), circle),
+    ).toBeLessThan(0.5);
+  },
+);

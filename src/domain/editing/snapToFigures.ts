@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {weakMapMemoize} from 'reselect';
 
 import {ARENA_LAYOUTS, getMarker, type ArenaSize} from '../arena/arenaLayout';
@@ -25,14 +26,18 @@ function findJoint(
   }
   const [drawnEnd] = getPartLine(before, arenaSize).slice(-1);
   const gapM = getDistance(drawnEnd, getPartLine(after, arenaSize)[0]);
-  if (gapM > MAX_JOINT_GAP_M && getEndLetter(before) !== after.markers[0]) {
+  const sharesLetter = getEndLetter(before) === after.markers[0];
+  if (gapM > MAX_JOINT_GAP_M && !sharesLetter) {
     return undefined;
   }
   // A curve's ends are fixed, a line or the track adapts to a curve, and a line without a figure to both.
   if (isCurvedFigure(after.figure) || (after.figure && !before.figure)) {
     return getFigureLine(after, arenaSize)[0];
   }
-  return before.figure ? getFigureLine(before, arenaSize).at(-1) : drawnEnd;
+  // Moved to another letter, a line without a figure would lose its shape.
+  return before.figure && (after.figure || sharesLetter)
+    ? getFigureLine(before, arenaSize).at(-1)
+    : drawnEnd;
 }
 
 /** Returns `point`, unless it is the position of `letter`. */
@@ -54,10 +59,15 @@ const snapToFigure = weakMapMemoize(
   ): StepPart => {
     const start = findJoint(before, part, arenaSize) ?? part.startPoint;
     const end = findJoint(part, after, arenaSize) ?? part.endPoint;
-    if (isCurvedFigure(part.figure)) {
+    const isCurve = isCurvedFigure(part.figure);
+    // A curve whose figure does not lead to the next part keeps its drawn line.
+    if (
+      isCurve &&
+      (!end || isEqual(end, getFigureLine(part, arenaSize).at(-1)))
+    ) {
       return {...part, drawnPoints: undefined};
     }
-    if (part.figure) {
+    if (part.figure && !isCurve) {
       return {
         ...part,
         drawnPoints: undefined,

@@ -1,5 +1,5 @@
 import {CENTER_LINE_X, type ArenaLayout} from '../arena/arenaLayout';
-import {buildArc, roundCorners} from '../geometry/curves';
+import {buildArc, getArcBetween, roundCorners} from '../geometry/curves';
 import {
   getDistance,
   getHeading,
@@ -15,15 +15,11 @@ import {FULL_SERPENTINE_WIDTH_M, type Figure, type FigureOfKind} from './types';
 const HALF_TURN_SEGMENT_COUNT = 36;
 const DEVIATION_SEGMENT_COUNT = 48;
 
-/** Returns the arc from `start` to `end` that turns by `turnAngle`, at most a half turn. */
 function buildArcBetween(start: Point, end: Point, turnAngle: number): Point[] {
-  const arc = {
-    start,
-    heading: getHeading(start, end) - turnAngle / 2,
-    radiusM: getDistance(start, end) / 2 / Math.abs(Math.sin(turnAngle / 2)),
-    turnAngle,
-  };
-  return buildArc(arc, HALF_TURN_SEGMENT_COUNT);
+  return buildArc(
+    getArcBetween(start, end, turnAngle),
+    HALF_TURN_SEGMENT_COUNT,
+  );
 }
 
 /**

@@ -32,6 +32,20 @@ export function getArcCenter(arc: Arc): Point {
   return movePoint(arc.start, getCenterHeading(arc), arc.radiusM);
 }
 
+/** Returns the arc from `start` to `end` that turns by `turnAngle`. */
+export function getArcBetween(
+  start: Point,
+  end: Point,
+  turnAngle: number,
+): Arc {
+  return {
+    start,
+    heading: getHeading(start, end) - turnAngle / 2,
+    radiusM: getDistance(start, end) / 2 / Math.abs(Math.sin(turnAngle / 2)),
+    turnAngle,
+  };
+}
+
 /** Returns `segmentCount` + 1 points along `arc`, including both ends. */
 export function buildArc(arc: Arc, segmentCount: number): Point[] {
   const centerHeading = getCenterHeading(arc);

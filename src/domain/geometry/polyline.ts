@@ -49,10 +49,13 @@ export function slicePolyline(
 
 /**
  * Returns `segmentCount` + 1 points at equal distances along `points`, including both ends.
- * `points` holds at least two points.
+ * `points` holds at least two points, and `distancesM` their cumulative distances.
  */
-export function dividePolyline(points: Point[], segmentCount: number): Point[] {
-  const distancesM = getCumulativeDistances(points);
+export function dividePolyline(
+  points: Point[],
+  segmentCount: number,
+  distancesM: number[] = getCumulativeDistances(points),
+): Point[] {
   const lastIndex = points.length - 1;
   const spacingM = distancesM[lastIndex] / segmentCount;
   const dividedPoints: Point[] = [];

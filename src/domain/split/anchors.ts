@@ -1,20 +1,11 @@
-import {
-  getMarker,
-  hasMarker,
-  type ArenaLayout,
-  type Marker,
-} from '../arena/arenaLayout';
+import {type ArenaLayout, type Marker} from '../arena/arenaLayout';
 import {findNearestMarker} from '../arena/arenaPosition.worklet';
 import {isOnTrack, projectOntoTrack} from '../figures/track';
-import {
-  clampNumber,
-  getDistance,
-  roundPoint,
-  type Point,
-} from '../geometry/point.worklet';
-import {projectOntoLine} from '../geometry/projectOntoLine';
+import {getDistance, roundPoint, type Point} from '../geometry/point.worklet';
 import {APPROACH_RADIUS_M} from '../path/findMarkerApproaches';
+import {listCrossingPositions} from './listCrossingPositions';
 import {isCornerMarker} from './routeMarkers';
+import type {SampledLine} from './sampleLine';
 import type {Anchor} from './types';
 
 /** Separates a stop that means a letter from one between two letters, which are 20 m or more apart. */
@@ -25,15 +16,6 @@ const TURN_LETTER_RADIUS_M = 7;
 
 /** Separates a stop on the track or the centre line from one on a quarter line, at 10 m. */
 export const MAX_LINE_OFFSET_M = 4;
-
-/** Separates a stop on a diagonal from one on a line that only crosses it. */
-const MAX_DIAGONAL_OFFSET_M = 3;
-
-/** A line follows a diagonal when it is also on it this many samples from the stop. */
-const DIRECTION_SAMPLE_COUNT = 20;
-
-/** The lines through X, other than the centre line. */
-const DIAGONALS = ['KXM', 'FXH', 'VXR', 'PXS', 'EXB'];
 
 /** Per squared metre from a sample to its marker; separates neighbours such as A and D. */
 const MARKER_DISTANCE_WEIGHT = 0.025;
@@ -97,33 +79,6 @@ export function findLineAnchor(
     : undefined;
 }
 
-/** Returns `point` on each diagonal that also passes `otherPoint`, with a marker of that diagonal. */
-function listDiagonalAnchors(
-  point: Point,
-  otherPoint: Point,
-  layout: ArenaLayout,
-): Anchor[] {
-  return DIAGONALS.filter(([letter]) => hasMarker(letter, layout)).flatMap(
-    letters => {
-      const markers = [...letters].map(letter => getMarker(letter, layout));
-      const [start, , end] = markers;
-      const followsDiagonal = [point, otherPoint].every(
-        sample =>
-          getDistance(sample, projectOntoLine(sample, start, end)) <=
-          MAX_DIAGONAL_OFFSET_M,
-      );
-      return followsDiagonal
-        ? [
-            buildPointAnchor(projectOntoLine(point, start, end), {
-              ...layout,
-              markers,
-            }),
-          ]
-        : [];
-    },
-  );
-}
-
 function isNearLetter(
   point: Point,
   radiusM: number,
@@ -145,20 +100,20 @@ export function findTurnAnchor(
     : anchor;
 }
 
-/** Returns the true position of a stop at `samples[index]`, unless it means a letter. */
+/** Returns the true position of a stop at the sample `index`, unless it means a letter. */
 export function findStopAnchor(
-  samples: Point[],
+  line: SampledLine,
   index: number,
   layout: ArenaLayout,
 ): Anchor | undefined {
-  const point = samples[index];
+  const point = line.samples[index];
   if (isNearLetter(point, LETTER_RADIUS_M, layout)) {
     return undefined;
   }
-  const otherIndex =
-    index === 0 ? DIRECTION_SAMPLE_COUNT : index - DIRECTION_SAMPLE_COUNT;
-  const otherPoint = samples[clampNumber(otherIndex, 0, samples.length - 1)];
-  const lineAnchors = listDiagonalAnchors(point, otherPoint, layout)
+  const lineAnchors = listCrossingPositions(line, index, layout)
+    .map(({position, markers}) =>
+      buildPointAnchor(position, {...layout, markers}),
+    )
     .concat(findLineAnchor(point, layout) ?? [])
     .sort(
       (left, right) =>

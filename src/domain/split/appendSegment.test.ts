@@ -73,6 +73,52 @@ it('keeps the end of a track that only reaches the corner of its letter', () => 
   ]);
 });
 
+it.each([
+  ['E B', 50],
+  ['V P', 30],
+])('projects a stop soon after a turn onto the row %s', (_name, y) => {
+  const parts = drawParts(buildPoints([0, 10], [0, y], [11, y + 1]));
+
+  expect(parts[1].endPoint).toEqual({x: 11, y});
+});
+
+it('reads a half circle and a return with a lift in it as no circle', () => {
+  const halfCircle = buildMarkerPath(['V', 'L'], 'large', {
+    kind: 'halfCircle',
+    direction: 'right',
+    diameterM: 20,
+  });
+
+  const parts = drawParts(
+    [...halfCircle, ...buildPoints([16, 23], [7, 18])],
+    buildPoints([7, 18], [0, 10]),
+  );
+
+  expect(parts.map(part => part.figure.kind)).toEqual([
+    'halfCircle',
+    'line',
+    'line',
+  ]);
+});
+
+it('reads a wide turn at A with a lift on the centre line as no half circle', () => {
+  const parts = drawParts(
+    buildPoints(
+      [1, 10],
+      [1, 5],
+      [3, 2],
+      [6, 1],
+      [14, 1],
+      [18, 2],
+      [20, 5],
+      [20, 9],
+    ),
+    buildPoints([20, 9], [20, 50]),
+  );
+
+  expect(formatStep(parts[0])).toBe('K A: track');
+});
+
 it('records where a lift inside a figure was', () => {
   const [{drawnPoints, segmentStarts}] = drawParts(...cutLine(CIRCLE, 0.5));
 

@@ -1,20 +1,17 @@
 import {ARENA_LAYOUTS, type ArenaSize} from '../arena/arenaLayout';
-import {getDistance, type Point} from '../geometry/point.worklet';
+import type {Point} from '../geometry/point.worklet';
 import {cleanPoints} from './cleanPoints';
 import {getLastPoint, isWithinRadius} from './drawnLine';
 import {extendParts} from './extendParts';
 import {findFirstOpenIndex} from './findFirstOpenIndex';
 import {getEndJunction} from './junctions';
 import {recognizeParts} from './recognizeParts';
-import {removeSlip} from './removeSlip';
+import {continuesLine, removeSlip} from './removeSlip';
 import {simplifyPart} from './simplifyPart';
 import type {DrawnLine, DrawnPart, Segment} from './types';
 
 /** Separates a tap or a long press from a line. */
 const TAP_RADIUS_M = 1;
-
-/** Separates a stroke that continues the previous one from a stroke that starts elsewhere. */
-const MAX_SLIP_M = 6;
 
 function buildLine(drawnPoints: Point[], startsStroke: boolean): DrawnLine {
   return {drawnPoints, segmentStarts: [{pointIndex: 0, startsStroke}]};
@@ -41,10 +38,7 @@ export function appendSegment(
     return parts;
   }
   const lastPart = parts.at(-1);
-  if (
-    !lastPart ||
-    getDistance(getLastPoint(lastPart), points[0]) > MAX_SLIP_M
-  ) {
+  if (!lastPart || !continuesLine(points[0], lastPart)) {
     return parts.concat(
       recognizeParts(buildLine(points, segment.startsStroke), layout).map(
         simplifyPart,

@@ -37,6 +37,9 @@ const MIN_LINE_TURN_ANGLE = Math.PI / 4;
 /** Separates two lines with a round turn between them from one smooth curve. */
 const ROUND_TURN_COST = 0.2;
 
+/** Separates a half circle onto the centre line from a turn at A or C with a hesitation after it. */
+const PAUSED_TURN_COST = 2.5;
+
 /** Makes a part end at a sharp corner. */
 const SKIPPED_CORNER_COST = 3.2;
 
@@ -133,13 +136,26 @@ function getSmoothCutCost(before: PartOutline, after: PartOutline): number {
   return corner ? WEAK_CORNER_COST : Infinity;
 }
 
+/** Without a turn back to the track, a half circle through a corner is that corner and a turn at A or C. */
+function isTurnAtShortSide(before: PartOutline, after: PartOutline): boolean {
+  const categories = [before.category, after.category];
+  return (
+    categories.includes('cornerHalfCircle') &&
+    !isCornerMarker(before.end.marker) &&
+    (categories.includes('centerLine') || categories.includes('curve'))
+  );
+}
+
 /** Returns whether a rule forbids a cut between two parts where the finger did not pause. */
 function isCutForbidden(before: PartOutline, after: PartOutline): boolean {
-  const {marker, corner, isBetweenLetters} = before.end;
+  const {corner, isBetweenLetters} = before.end;
   const categories = [before.category, after.category];
-  // Without a turn back to the track, such a half circle is a corner and a turn at A or C.
-  if (categories.includes('cornerHalfCircle') && !isCornerMarker(marker)) {
-    return categories.includes('centerLine') || categories.includes('curve');
+  // An arc beside a line is a bowed line or a rough half circle, cut in two.
+  if (
+    categories.includes('arc') &&
+    (categories.includes('line') || categories.includes('centerLine'))
+  ) {
+    return true;
   }
   // Only a circle starts or ends between letters on a smooth line.
   return isBetweenLetters && !corner && !categories.includes('curve');
@@ -149,9 +165,9 @@ function isCutForbidden(before: PartOutline, after: PartOutline): boolean {
 export function getCutCost(before: PartOutline, after: PartOutline): number {
   const {isPause, corner, cost} = before.end;
   if (isPause) {
-    return cost;
+    return cost + (isTurnAtShortSide(before, after) ? PAUSED_TURN_COST : 0);
   }
-  if (isCutForbidden(before, after)) {
+  if (isTurnAtShortSide(before, after) || isCutForbidden(before, after)) {
     return Infinity;
   }
   const smoothness = 1 - (corner?.strength ?? 0);

@@ -25,6 +25,9 @@ const CIRCLE_CORNER_WEIGHT = 0.4;
 /** Separates a circle that overshoots from a circle followed by a part to the next marker. */
 const UNCLOSED_CIRCLE_COST = 2;
 
+/** Higher, since a line that continues from the open end is evidence of another figure. */
+const CONTINUED_UNCLOSED_CIRCLE_COST = 4;
+
 /** Scales the errors of a circle, so that an oval is still one. */
 const CIRCLE_ERROR_WEIGHT = 0.6;
 
@@ -68,6 +71,12 @@ function isPausedHalfway(
   });
 }
 
+function getUnclosedCost({line, end}: Span): number {
+  return end.index === line.samples.length - 1
+    ? UNCLOSED_CIRCLE_COST
+    : CONTINUED_UNCLOSED_CIRCLE_COST;
+}
+
 export function getCircleCost(
   span: Span,
   circle: FigureOfKind<'circle'>,
@@ -82,7 +91,7 @@ export function getCircleCost(
       error * CIRCLE_ERROR_WEIGHT,
       COMMON_DIAMETERS_M.includes(circle.diameterM),
     ) +
-    (isClosed(span) ? 0 : UNCLOSED_CIRCLE_COST) +
+    (isClosed(span) ? 0 : getUnclosedCost(span)) +
     CIRCLE_CORNER_WEIGHT * getCornerCost(span)
   );
 }

@@ -15,13 +15,19 @@ const SERPENTINE_ERROR_WEIGHT = 0.3;
 /** Separates a hesitation inside a figure from a pause between two parts that resemble it. */
 const HESITATION_COST = 0.15;
 
+/** With these two, a rough figure wins over an arc, which is fitted to the line and so has less error. */
+const ARC_COST = 2.2;
+const ARC_ERROR_WEIGHT = 1.5;
+
 function getFigureCost(
   span: Span,
-  figure: Figure,
+  figure: Figure | undefined,
   error: number,
   layout: ArenaLayout,
 ): number {
-  switch (figure.kind) {
+  switch (figure?.kind) {
+    case undefined:
+      return error * ARC_ERROR_WEIGHT + ARC_COST;
     case 'line':
       return error + getCornerCost(span);
     case 'deviation':
@@ -43,7 +49,7 @@ function getFigureCost(
  * marker. The cost of its anchor already covers that distance.
  */
 function getLengthError(span: Span, {figure, lengthM}: Template): number {
-  const isRoute = figure.kind === 'line' || figure.kind === 'track';
+  const isRoute = figure?.kind === 'line' || figure?.kind === 'track';
   return isRoute && isBetweenPauses(span)
     ? (lengthM - span.lengthM) ** 2 / Math.max(lengthM, span.lengthM)
     : 0;

@@ -38,14 +38,15 @@ function getStartAnchor({start, previous}: ChainLink): Anchor {
 
 /** Returns the markers, the figure and the ends between letters of the last part of `link`. */
 export function labelLink(link: ChainLink, layout: ArenaLayout): PartLabel {
-  const {end, figure} = link;
+  const {end, figure, category} = link;
   const start = getStartAnchor(link);
-  const isRoute = figure?.kind === 'line' || figure?.kind === 'track';
+  const keepsEnd =
+    figure?.kind === 'line' || figure?.kind === 'track' || category === 'arc';
   return {
     markers: [...new Set(listLetters(start, link, layout))],
     // The figure is copied because its template is cached.
     ...(figure && {figure: {...figure}}),
     ...(start.isBetweenLetters && {startPoint: start.position}),
-    ...(isRoute && end.isBetweenLetters && {endPoint: end.position}),
+    ...(keepsEnd && end.isBetweenLetters && {endPoint: end.position}),
   };
 }

@@ -1,6 +1,7 @@
 import type {ArenaLayout} from '../arena/arenaLayout';
 import {getTrackOffset, isOnTrack} from '../figures/track';
 import {getDistance} from '../geometry/point.worklet';
+import {canBeArc, listArcTemplates} from './arcTemplates';
 import {canBeCircle, listCircleTemplates} from './circleTemplates';
 import {areLengthsSimilar} from './compareTemplate';
 import {canBeCurve, listCurveTemplates} from './curveTemplates';
@@ -84,9 +85,12 @@ function canBeTrack({start, end, lengthM}: Span, layout: ArenaLayout): boolean {
 export function listTemplates(span: Span, layout: ArenaLayout): Template[] {
   const {start, end} = span;
   const templates = canBeCircle(span) ? listCircleTemplates(span, layout) : [];
-  // Only a line or the track ends between letters.
+  // A half circle, serpentine or deviation ends at a letter.
   if (!end.isBetweenLetters && canBeCurve(span, layout)) {
     templates.push(...getTemplates('curve', start, end, layout));
+  }
+  if (canBeArc(span, layout)) {
+    templates.push(...listArcTemplates(span));
   }
   if (canBeRoute(span)) {
     if (canBeLine(span)) {

@@ -13,11 +13,11 @@ const UNSHARED_MARKER_COST = 3;
 const POINT_IN_CORNER_COST = 2.2;
 
 function listPointAnchors(
-  {samples}: SampledLine,
+  line: SampledLine,
   index: number,
   layout: ArenaLayout,
 ): Anchor[] {
-  const anchor = findStopAnchor(samples, index, layout);
+  const anchor = findStopAnchor(line, index, layout);
   if (!anchor) {
     return [];
   }

@@ -22,7 +22,7 @@ export function recognizeParts(
   const pauseDistancesM = listPauseIndices(drawnLine, layout).map(
     pointIndex => distancesM[pointIndex],
   );
-  const line = sampleLine(drawnLine.drawnPoints, pauseDistancesM);
+  const line = sampleLine(drawnLine.drawnPoints, distancesM, pauseDistancesM);
   // A part ends exactly at a pause, which lies between two samples.
   const getCutDistance = ({index}: Boundary): number =>
     pauseDistancesM[line.pauseIndices.indexOf(index)] ?? index * line.spacingM;

@@ -1,5 +1,5 @@
 import type {Point} from '../geometry/point.worklet';
-import {dividePolyline, getPolylineLength} from '../geometry/polyline';
+import {dividePolyline} from '../geometry/polyline';
 import {findCorners, type Corner} from './findCorners';
 
 const SAMPLE_SPACING_M = 1;
@@ -33,17 +33,18 @@ function findCornersBetweenPauses(
   );
 }
 
-/** Resamples `points`, of which there are at least two, and finds their corners. */
+/** Resamples two or more `points`, whose cumulative distances are `distancesM`, and finds their corners. */
 export function sampleLine(
   points: Point[],
+  distancesM: number[],
   pauseDistancesM: number[],
 ): SampledLine {
-  const lengthM = getPolylineLength(points);
+  const lengthM = distancesM[distancesM.length - 1];
   const segmentCount = Math.min(
     Math.floor(lengthM / SAMPLE_SPACING_M) + 1,
     MAX_SEGMENT_COUNT,
   );
-  const samples = dividePolyline(points, segmentCount);
+  const samples = dividePolyline(points, segmentCount, distancesM);
   const spacingM = lengthM / segmentCount;
   const pauseIndices = pauseDistancesM.map(distanceM =>
     Math.round(distanceM / spacingM),

@@ -20,7 +20,7 @@ export interface PartLabel {
   figure?: Figure;
   /** Where the part starts, if that is between letters. A circle also ends there. */
   startPoint?: Point;
-  /** Where a line or the track ends, if that is between letters. The next part starts there. */
+  /** Where a line, the track or an arc ends, if that is between letters. The next part starts there. */
   endPoint?: Point;
 }
 
@@ -57,7 +57,7 @@ export interface Anchor {
 
 /**
  * A change of category ends a part. A `curve` is a circle, a serpentine or a deviation. A
- * `cornerHalfCircle` passes through a corner of the arena.
+ * `cornerHalfCircle` passes through a corner of the arena. An `arc` is any other section of a circle.
  */
 export type PartCategory =
   | 'track'
@@ -67,11 +67,13 @@ export type PartCategory =
   | 'leftHalfCircle'
   | 'rightHalfCircle'
   | 'cornerHalfCircle'
+  | 'arc'
   | 'freeform';
 
 /** One way in which people draw a figure, prepared for comparison with a drawn line. */
 export interface Template {
-  figure: Figure;
+  /** Absent for an arc. */
+  figure?: Figure;
   category: PartCategory;
   /** Evenly spaced, and inset from the boundary. */
   points: Point[];

@@ -1,8 +1,9 @@
 import {weakMapMemoize} from 'reselect';
 
 import type {ArenaSize} from '../arena/arenaLayout';
+import {getReinBackEnd} from '../figures/reinBack';
 import {roundJoints} from '../geometry/joints';
-import {movePoint, type Point} from '../geometry/point.worklet';
+import type {Point} from '../geometry/point.worklet';
 import {getEndHeading} from '../geometry/polyline';
 import {clampPath} from '../path/clampPath';
 import type {Line} from '../path/types';
@@ -11,8 +12,6 @@ import {followsMarkers, getPartLine} from './partLine';
 import {DEFAULT_GAIT, isTravel} from './parts';
 import {GAIT_PENS} from './pens';
 import type {Gait, StepPart, TravelGait} from './types';
-
-const REIN_BACK_DISTANCE_M = 3;
 
 /** A part as it is drawn and driven. One that does not travel has one point. */
 export interface ResolvedPart extends Line {
@@ -81,11 +80,9 @@ const resolveAtMarker = weakMapMemoize(
       previous && getEndLetter(previous) === part.markers[0]
         ? previous.points[previous.points.length - 1]
         : getPartLine(part, arenaSize)[0];
-    const distanceM = part.kind === 'reinBack' ? REIN_BACK_DISTANCE_M : 0;
-    const points = clampPath(
-      [start, movePoint(start, heading, -distanceM)],
-      arenaSize,
-    );
+    const end =
+      part.kind === 'reinBack' ? getReinBackEnd(start, heading) : start;
+    const points = clampPath([start, end], arenaSize);
     return buildResolvedPart(part, travelGait, points, heading);
   },
 );
