@@ -1,6 +1,14 @@
+import type {Socket} from 'node:net';
+
 import {sendConcurrently} from './support/sendConcurrently';
-import {backend, createClient, setUpBackend} from './support/suiteBackend';
+import {
+  advanceTime,
+  backend,
+  createClient,
+  setUpBackend,
+} from './support/suiteBackend';
 import {startTcpServer} from './support/startTcpServer';
+import {waitUntil} from './support/waitUntil';
 
 const APP_TIMEOUT_MS = 10000;
 
@@ -64,6 +72,23 @@ it('keeps the previous code valid when a resend fails', async () => {
   await client.cloneWith({url}).requestCode().expect(500);
 
   expect((await client.verifyCode(code)).status).toBe(200);
+});
+
+it('adds no quota to the next window for requests that fail after their own', async () => {
+  const sockets: Socket[] = [];
+  handleConnection = socket => sockets.push(socket);
+  const client = createClient();
+  const failedRequests = sendConcurrently(5, () =>
+    client.cloneWith({url}).requestCode(),
+  );
+  await waitUntil('5 deliveries start', () => sockets.length === 5);
+  await advanceTime('15 minutes');
+  sockets.forEach(refuseService);
+  await failedRequests;
+
+  const statusCounts = await sendConcurrently(6, () => client.requestCode());
+
+  expect(statusCounts).toEqual({204: 5, 429: 1});
 });
 
 describe('once mail is back', () => {

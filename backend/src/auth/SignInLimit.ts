@@ -1,21 +1,12 @@
 import type {Pool} from 'pg';
 
-import {RateLimit} from '../http/RateLimit';
+import {RateLimit, type RefundQuota} from '../http/RateLimit';
 import type {SignInScope} from './signInCodes';
 
 const QUOTAS = {
   request: {windowMinutes: 15, perScope: 5, perEmail: 50, perAddress: 100},
   verify: {windowMinutes: 60, perScope: 10, perEmail: 100, perAddress: 500},
 };
-
-interface Counter {
-  limit: RateLimit;
-  key: string;
-}
-
-async function refundCounters(counters: Counter[]): Promise<void> {
-  await Promise.all(counters.map(({limit, key}) => limit.refundQuota(key)));
-}
 
 /** The rate limits of one sign-in action. */
 export class SignInLimit {
@@ -37,29 +28,24 @@ export class SignInLimit {
   }
 
   /** Counts the action in every limit, or throws a 429 and counts it in none. */
-  async consumeQuota(scope: SignInScope): Promise<void> {
-    const consumedCounters: Counter[] = [];
+  async consumeQuota({
+    email,
+    clientAddress,
+  }: SignInScope): Promise<RefundQuota> {
+    const refunds: RefundQuota[] = [];
+    const refundAll: RefundQuota = () =>
+      Promise.all(refunds.map(refundQuota => refundQuota()));
     try {
-      for (const counter of this.listCounters(scope)) {
-        await counter.limit.consumeQuota(counter.key);
-        consumedCounters.push(counter);
-      }
+      // The scope comes first, so one client's excess requests never reach the counters that it shares.
+      refunds.push(
+        await this.scopeLimit.consumeQuota(`${email} ${clientAddress}`),
+      );
+      refunds.push(await this.emailLimit.consumeQuota(email));
+      refunds.push(await this.addressLimit.consumeQuota(clientAddress));
     } catch (error) {
-      await refundCounters(consumedCounters);
+      await refundAll();
       throw error;
     }
-  }
-
-  refundQuota(scope: SignInScope): Promise<void> {
-    return refundCounters(this.listCounters(scope));
-  }
-
-  /** The scope comes first, so one client's excess requests never reach the counters that it shares. */
-  private listCounters({email, clientAddress}: SignInScope): Counter[] {
-    return [
-      {limit: this.scopeLimit, key: `${email} ${clientAddress}`},
-      {limit: this.emailLimit, key: email},
-      {limit: this.addressLimit, key: clientAddress},
-    ];
+    return refundAll;
   }
 }

@@ -47,14 +47,14 @@ export function createAuthRouter(pool: Pool, mailer: Mailer): Router {
   router.post('/auth/request', readBody, async (request, response) => {
     const {email} = parseBody(request, requestBodySchema);
     const scope = {email, clientAddress: getClientAddress(request)};
-    await requestLimit.consumeQuota(scope);
+    const refundQuota = await requestLimit.consumeQuota(scope);
     const code = generateSignInCode();
     try {
       // Sending first keeps the previous code valid when a resend fails.
       await mailer.sendSignInCode(email, code);
       await storeSignInCode(pool, scope, code);
     } catch (error) {
-      await requestLimit.refundQuota(scope);
+      await refundQuota();
       throw error;
     }
     response.status(204).end();

@@ -93,7 +93,7 @@ export async function redeemSignInCode(
   pool: Pool,
   scope: SignInScope,
   code: string,
-  consumeQuota: () => Promise<void>,
+  consumeQuota: () => Promise<unknown>,
 ): Promise<boolean> {
   // The first comparison is counted in advance, so that a refused request computes no hash.
   await consumeQuota();

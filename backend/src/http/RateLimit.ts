@@ -11,6 +11,9 @@ interface RateLimitOptions {
   windowMinutes: number;
 }
 
+/** Takes back what one `consumeQuota` call counted. */
+export type RefundQuota = () => Promise<unknown>;
+
 /** Keeps email and client addresses out of the `rate_limits` table. */
 function hashKey(key: string): string {
   return createHash('sha256').update(key).digest('base64url');
@@ -27,9 +30,11 @@ function buildRateLimitError({msBeforeNext}: RateLimiterRes): ClientError {
 
 /** A fixed-window counter per key, stored in PostgreSQL so that all instances share it. */
 export class RateLimit {
+  private readonly pool: Pool;
   private readonly limiter: RateLimiterPostgres;
 
   constructor(pool: Pool, {name, maxCount, windowMinutes}: RateLimitOptions) {
+    this.pool = pool;
     this.limiter = new RateLimiterPostgres({
       storeClient: pool,
       storeType: 'pool',
@@ -43,21 +48,17 @@ export class RateLimit {
   }
 
   /** Increments the count of `key` atomically, or throws a 429 if it would exceed `maxCount`. */
-  async consumeQuota(key: string): Promise<void> {
+  async consumeQuota(key: string): Promise<RefundQuota> {
     try {
-      await this.limiter.consume(hashKey(key));
+      return this.createRefund(key, await this.limiter.consume(hashKey(key)));
     } catch (rejection) {
       if (rejection instanceof RateLimiterRes) {
-        await this.refundQuota(key);
+        const refundQuota = this.createRefund(key, rejection);
+        await refundQuota();
         throw buildRateLimitError(rejection);
       }
       throw rejection;
     }
-  }
-
-  /** Decrements the count of `key`. */
-  async refundQuota(key: string): Promise<void> {
-    await this.limiter.reward(hashKey(key));
   }
 
   /** Throws a 429 if the count of `key` has reached `maxCount`. */
@@ -66,5 +67,15 @@ export class RateLimit {
     if (usage?.remainingPoints === 0) {
       throw buildRateLimitError(usage);
     }
+  }
+
+  /** The refund applies to the window of `usage` alone. The library's `reward` would add quota to the next one. */
+  private createRefund(key: string, usage: RateLimiterRes): RefundQuota {
+    const windowEndMs = Date.now() + usage.msBeforeNext;
+    return () =>
+      this.pool.query(
+        'UPDATE rate_limits SET points = points - 1 WHERE key = $1 AND expire <= $2',
+        [this.limiter.getKey(hashKey(key)), windowEndMs],
+      );
   }
 }
