@@ -24,6 +24,8 @@ afterAll(() => smtpServer.close());
 describe.each([
   [550, '5.1.1 User unknown', 400],
   [553, 'Mailbox name not allowed', 400],
+  [450, '4.1.2 Domain not found', 400],
+  [553, '5.1.8 Sender domain not found', 500],
   [550, '5.7.1 Relaying denied', 500],
   [450, '4.2.0 Try again later', 500],
 ])('the reply "%d %s" to a recipient', (code, text, expectedStatus) => {

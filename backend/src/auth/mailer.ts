@@ -10,8 +10,11 @@ const SEND_TIMEOUT_MS = 7000;
 /** The replies to RCPT TO for a malformed, unknown, moved or full mailbox, or a domain without mail. */
 const REJECTED_RECIPIENT_CODES = [501, 550, 551, 552, 553, 556];
 
-/** The enhanced status 5.7.x, such as "relaying denied", is a fault of the sender's configuration. */
-const POLICY_STATUS_PATTERN = /^\d{3}[ -]5\.7\./;
+/** The enhanced statuses for a bad mailbox, domain or syntax. Postfix sends an unknown domain's with reply 450. */
+const RECIPIENT_STATUS_PATTERN = /^\d{3}[ -][45]\.1\.[123]\b/;
+
+/** The enhanced statuses for a bad `MAIL_FROM`, and for a policy such as "relaying denied". */
+const SENDER_STATUS_PATTERN = /^\d{3}[ -]5\.(1\.[78]|7\.\d+)\b/;
 
 interface SmtpError extends Error {
   command?: string;
@@ -39,10 +42,12 @@ function isRecipientRejected({
   response = '',
   responseCode = 0,
 }: SmtpError): boolean {
+  if (command !== 'RCPT TO' || SENDER_STATUS_PATTERN.test(response)) {
+    return false;
+  }
   return (
-    command === 'RCPT TO' &&
-    REJECTED_RECIPIENT_CODES.includes(responseCode) &&
-    !POLICY_STATUS_PATTERN.test(response)
+    REJECTED_RECIPIENT_CODES.includes(responseCode) ||
+    RECIPIENT_STATUS_PATTERN.test(response)
   );
 }
 
