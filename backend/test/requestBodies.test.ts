@@ -83,12 +83,16 @@ describe('an invalid request', () => {
   it.each([
     ['600,000 objects', JSON.stringify(Array(600000).fill({}))],
     ['300,000 strings', JSON.stringify(Array(300000).fill('ab'))],
+    [
+      '120,000 one-letter keys',
+      JSON.stringify(Array(40000).fill({a: 1, b: 1, c: 1})),
+    ],
     ['a million nested arrays', '['.repeat(1e6) + ']'.repeat(1e6)],
   ])('is refused before parsing for %s', async (_description, json) => {
     const {body} = await client.postShare(json);
 
     expect(body.message).toBe(
-      'body: expected at most 80000 objects, arrays and strings',
+      'body: expected at most 90000 objects, arrays and strings',
     );
   });
 

@@ -2,12 +2,13 @@ import express, {type RequestHandler} from 'express';
 
 import {ClientError} from './errors';
 
-/** A test at every limit has under 70,000. `JSON.parse` blocks for 0.6 s on the million that fit in 2 MB. */
-const MAX_ALLOCATION_COUNT = 80000;
+/** A test at every limit has under 85,000. `JSON.parse` blocks for 0.6 s on the million that fit in 2 MB. */
+const MAX_ALLOCATION_COUNT = 90000;
 
 const [QUOTE, BACKSLASH, OPEN_BRACE, OPEN_BRACKET] = Buffer.from('"\\{[');
+const POINT_KEYS = [...Buffer.from('xy')];
 
-/** Counts the objects, arrays and strings in the UTF-8 text `json`, except one-byte strings such as a point's keys. */
+/** Counts the objects, arrays and strings in the UTF-8 text `json`, except a point's keys. */
 function countAllocations(json: Buffer): number {
   let allocationCount = 0;
   let index = 0;
@@ -20,7 +21,9 @@ function countAllocations(json: Buffer): number {
       while (index < json.length && json[index] !== QUOTE) {
         index += json[index] === BACKSLASH ? 2 : 1;
       }
-      if (index - startIndex > 1) {
+      const isPointKey =
+        index - startIndex === 1 && POINT_KEYS.includes(json[startIndex]);
+      if (!isPointKey) {
         allocationCount++;
       }
       index++;
