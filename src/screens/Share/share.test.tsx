@@ -92,7 +92,9 @@ describe('a test that is not shared', () => {
 
   it('recovers the code of a publish whose response was lost', async () => {
     dropNextResponse('publishShare');
+    services.shareApi.setFailure('offline', 'listShares');
     await pressControl('Create share code');
+    services.shareApi.clearFailures();
 
     await pressControl('Try again');
 
@@ -216,6 +218,15 @@ describe('a test that has changed since it was shared', () => {
 
     expect(getDisplayedCode()).not.toBe(earlierCode);
     expect(await listLiveCodes(services)).toEqual([getDisplayedCode()]);
+  });
+
+  it('shows the new code of a replacement whose response was lost', async () => {
+    dropNextResponse('publishShare');
+
+    await replaceShare();
+
+    expect(await listLiveCodes(services)).toEqual([getDisplayedCode()]);
+    expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
   });
 
   it('can be replaced at the live-share limit', async () => {

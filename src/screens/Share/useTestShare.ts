@@ -5,6 +5,7 @@ import type {DressageTest} from 'domain/dressageTest/types';
 import type {RequestState} from 'hooks/useRequest';
 import {useSignedInRequest} from 'hooks/useSignedInRequest';
 import {translate} from 'i18n';
+import {ShareApiError} from 'services/shareApi/types';
 import {selectIsSignedIn, selectTestShare} from 'store/accountSlice';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
 import {listShares, publishTest, revokeShare} from 'store/shareThunks';
@@ -32,16 +33,33 @@ export function useTestShare(test: DressageTest): TestShare {
   const share = useAppSelector(state => selectTestShare(state, test.id));
   const [taskName, setTaskName] = useState<TaskName>('list');
   const {runTask} = request;
+  const isOutdated =
+    share !== undefined && share.testUpdatedAt !== test.updatedAt;
 
   useEffect(() => {
     runTask(() => dispatch(listShares()));
   }, [dispatch, runTask]);
+
+  // A publish whose response was lost has succeeded once a refresh finds its share.
+  if (taskName === 'publish' && request.errorKind && share && !isOutdated) {
+    request.clearError();
+  }
 
   /** The user's action does not wait for a slow refresh. */
   function replaceTask(name: TaskName, task: () => Promise<void>): void {
     request.cancelTask();
     setTaskName(name);
     runTask(task);
+  }
+
+  function publishCurrentVersion(): Promise<void> {
+    return dispatch(publishTest(test)).catch(error => {
+      // If only the response was lost, the displayed code is already revoked.
+      if (error instanceof ShareApiError && error.kind === 'offline') {
+        dispatch(listShares()).catch(() => undefined);
+      }
+      throw error;
+    });
   }
 
   async function revokeTestShares(code: string): Promise<void> {
@@ -60,9 +78,8 @@ export function useTestShare(test: DressageTest): TestShare {
     pendingTaskName: request.isPending ? taskName : undefined,
     isLoaded,
     code: share?.code,
-    isOutdated: share !== undefined && share.testUpdatedAt !== test.updatedAt,
-    shareCurrentVersion: () =>
-      replaceTask('publish', () => dispatch(publishTest(test))),
+    isOutdated,
+    shareCurrentVersion: () => replaceTask('publish', publishCurrentVersion),
     stopSharing: code => replaceTask('stop', () => revokeTestShares(code)),
   };
 }
