@@ -54,11 +54,14 @@ export function listTrackPointsBetween<T extends Point>(
   layout: ArenaLayout,
 ): T[] {
   const offsetM = getTrackOffset(from, to, layout);
-  const getFraction = (point: Point): number =>
-    getTrackOffset(from, point, layout) / offsetM;
   return trackPoints
-    .filter(point => getFraction(point) > 0 && getFraction(point) < 1)
-    .sort((first, second) => getFraction(first) - getFraction(second));
+    .map(point => ({
+      point,
+      fraction: getTrackOffset(from, point, layout) / offsetM,
+    }))
+    .filter(({fraction}) => fraction > 0 && fraction < 1)
+    .sort((first, second) => first.fraction - second.fraction)
+    .map(({point}) => point);
 }
 
 /**

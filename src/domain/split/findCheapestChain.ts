@@ -37,16 +37,20 @@ interface SearchNode {
 /** A chain up to the start of its next part. Its cost includes the cut. */
 type ChainPrefix = Pick<ChainLink, 'start' | 'cost' | 'previous'>;
 
-/** Returns the cheapest chain to precede a part of `category` from a node to `end`. */
+/** Returns the cheapest chain to precede a part of `category` from a node to `end`. It skips chains that cost `maxCost` or more. */
 function findPrefix(
   {boundary, chains}: SearchNode,
   end: Boundary,
   category: PartCategory,
+  maxCost = Infinity,
 ): ChainPrefix {
   const nextPart = {start: boundary, end, category};
   let cost = boundary.index === 0 ? boundary.cost : Infinity;
   let previous: ChainLink | undefined;
   for (const chain of chains) {
+    if (chain.cost >= cost || chain.cost >= maxCost) {
+      continue;
+    }
     const chainCost = chain.cost + getCutCost(chain, nextPart);
     if (chainCost < cost) {
       cost = chainCost;
@@ -78,13 +82,14 @@ function listFigureChains(
         continue;
       }
       const {category, figure} = template;
+      const bestCost = chains[category]?.cost ?? Infinity;
       const {
         start,
         previous,
         cost: prefixCost,
-      } = findPrefix(nodes[nodeIndex], end, category);
+      } = findPrefix(nodes[nodeIndex], end, category, bestCost - templateCost);
       const cost = prefixCost + templateCost;
-      if (cost < (chains[category]?.cost ?? Infinity)) {
+      if (cost < bestCost) {
         chains[category] = {start, end, category, figure, cost, previous};
       }
     }
@@ -111,17 +116,15 @@ function updateFreeformPrefix(
   openPrefix?: ChainPrefix,
 ): ChainPrefix {
   const {boundary} = node;
-  const prefix = findPrefix(node, boundary, 'freeform');
   if (!openPrefix) {
-    return prefix;
+    return findPrefix(node, boundary, 'freeform');
   }
   const openCost =
     openPrefix.cost +
     (openPrefix.start.index < boundary.index ? getSkipCost(boundary) : 0);
-  return prefix.cost <
-    openCost + getFreeformCost(line, openPrefix.start, boundary)
-    ? prefix
-    : {...openPrefix, cost: openCost};
+  const maxCost = openCost + getFreeformCost(line, openPrefix.start, boundary);
+  const prefix = findPrefix(node, boundary, 'freeform', maxCost);
+  return prefix.cost < maxCost ? prefix : {...openPrefix, cost: openCost};
 }
 
 function listLinks(chain: ChainLink): ChainLink[] {

@@ -74,9 +74,10 @@ function findTangentLoop({samples}: SampledLine, run: Loop[]): Loop {
 export function findLoops(line: SampledLine, layout: ArenaLayout): Loop[] {
   const runs: Loop[][] = [];
   let run: Loop[] | undefined;
+  const startCount = line.samples.length - MIN_LOOP_LENGTH_M / line.spacingM;
   for (
     let startIndex = 0;
-    startIndex < line.samples.length;
+    startIndex < startCount;
     startIndex += SAMPLE_STRIDE
   ) {
     const sample = line.samples[startIndex];
