@@ -42,6 +42,8 @@ describe('suggested text', () => {
     ['Track right', ['AXC', 'CM']],
     ['Track left', ['EXB', 'BM']],
     ['Follow the track', ['MXK', 'KAF']],
+    ['Follow the track', ['MB']],
+    ['Circle right 40 m at B', [['MB', CIRCLE_AT_B]]],
     ['Follow the track, halt at B', ['AF', WALK_HALT_TROT]],
     ['Change rein', ['MXK']],
     ['Change rein', ['KB']],
@@ -153,7 +155,7 @@ describe('suggested text', () => {
     const [enter, centerLine, trackLeft] = buildSteps(['AX', 'XC', 'CH']);
 
     expect(listTexts([trackLeft, enter, centerLine])).toEqual([
-      'Track left',
+      'Follow the track',
       'Down the centre line',
       'Down the centre line',
     ]);

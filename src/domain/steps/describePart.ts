@@ -99,8 +99,7 @@ function describeTrack(
   arenaSize: ArenaSize,
 ): PartDescription {
   const isTurnOntoTrack =
-    !previous ||
-    (previous.figure?.kind === 'line' && findTurn(part, previous, arenaSize));
+    previous?.figure?.kind === 'line' && findTurn(part, previous, arenaSize);
   if (!isTurnOntoTrack) {
     return {kind: 'followTrack'};
   }

@@ -55,7 +55,7 @@ it('shows every gait and halt of a step', async () => {
       'Walk to C',
       'Halt',
       'Working trot',
-      'Track left, halt at C',
+      'Follow the track, halt at C',
     ].join(''),
   );
 });
