@@ -2,10 +2,15 @@ import {EMPTY_DRAWING, findDrawingProblem} from 'domain/drawing/drawing';
 import {clearDrawing} from 'domain/drawing/history';
 import {recordUndoneSteps} from 'domain/drawing/undoneSteps';
 import {
+  MAX_NOTES_LENGTH,
   MAX_PARTS_PER_STEP,
   MAX_PARTS_PER_TEST,
   MAX_POINTS_PER_DRAWING,
+  MAX_POINTS_PER_PATH,
+  MAX_STEP_TEXT_LENGTH,
+  MAX_STEPS_PER_TEST,
 } from 'domain/limits';
+import {parseSnapshot} from 'domain/snapshot/convertSnapshot';
 import {createStep} from 'domain/steps/parts';
 
 import {
@@ -13,8 +18,9 @@ import {
   buildLargestTest,
   buildLargestText,
 } from '../../test/contract/buildLargestTest';
+import {buildFormat1Snapshot} from '../../test/contract/buildSnapshot';
 import {LARGE_CONTEXT} from '../../test/support/describeSteps';
-import {buildRecords} from '../../test/support/storedRecords';
+import {buildRecords, getRecord} from '../../test/support/storedRecords';
 
 const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
@@ -77,3 +83,22 @@ it.each([
     expect(Math.max(...byteCounts)).toBeLessThan(ANDROID_MAX_VALUE_BYTES);
   },
 );
+
+it('keeps the steps record under 2 MB when every imported step refers to the largest path', async () => {
+  const snapshot = buildFormat1Snapshot({
+    stepCount: MAX_STEPS_PER_TEST,
+    step: {
+      pathId: 'path-1',
+      text: buildLargestText(MAX_STEP_TEXT_LENGTH),
+      notes: buildLargestText(MAX_NOTES_LENGTH),
+    },
+    path: {points: buildLargestPart(MAX_POINTS_PER_PATH, 1).drawnPoints},
+  });
+  const {steps} = parseSnapshot(snapshot, 1).content;
+
+  const records = await buildRecords({...buildLargestTest(), steps});
+
+  expect(
+    Buffer.byteLength(JSON.stringify(getRecord(records, 'steps'))),
+  ).toBeLessThan(ANDROID_MAX_VALUE_BYTES);
+});

@@ -1,6 +1,9 @@
 import {buildFormat1Snapshot} from '../../../test/contract/buildSnapshot';
 import snapshot from '../../../test/fixtures/format-1/steps.json';
-import {listGaitSummaries} from '../../../test/support/describeSteps';
+import {
+  listGaitSummaries,
+  listLines,
+} from '../../../test/support/describeSteps';
 import {getPartLine} from '../steps/partLine';
 import {resolveSteps} from '../steps/resolveSteps';
 import {parseSnapshot} from './convertSnapshot';
@@ -73,4 +76,16 @@ it('keeps the line of a figure that does not match its markers, without the figu
   expect(getPartLine(part, 'large')).toEqual(
     buildFormat1Snapshot().paths[0].points,
   );
+});
+
+it('gives a path to each step that refers to it', () => {
+  const sharedPathSnapshot = buildFormat1Snapshot({
+    step: {pathId: 'path-1'},
+    path: {source: 'drawn'},
+  });
+  const [{points}] = sharedPathSnapshot.paths;
+
+  const {content} = parseSnapshot(sharedPathSnapshot, 1);
+
+  expect(listLines(content.steps)).toEqual([points, points]);
 });

@@ -24,7 +24,7 @@ function hasValidRanges(parts: PartRecord[], pointCount: number): boolean {
     );
 }
 
-/** Describes the first reference to a letter, path or point that does not exist. No two may share a point. */
+/** Describes the first reference to a letter, path or point that does not exist. */
 export function findBrokenReference(
   {
     steps,
@@ -32,22 +32,16 @@ export function findBrokenReference(
   }: {steps: (Format1Step & {parts?: PartRecord[]})[]; paths: PathRecord[]},
   arenaSize: ArenaSize,
 ): string | undefined {
-  const unusedPaths = new Map(paths.map(path => [path.id, path]));
   for (const [index, step] of steps.entries()) {
-    const {parts = []} = step;
-    let pointCount = 0;
-    if (step.pathId !== undefined) {
-      const path = unusedPaths.get(step.pathId);
-      if (!path) {
-        return `steps.${index}.pathId matches no path, or the path of an earlier step`;
-      }
-      unusedPaths.delete(step.pathId);
-      pointCount = path.points.length;
+    const {parts = [], pathId} = step;
+    const path = paths.find(({id}) => id === pathId);
+    if (pathId !== undefined && !path) {
+      return `steps.${index}.pathId matches no path`;
     }
     if (![step, ...parts].every(route => hasArenaLetters(route, arenaSize))) {
       return `steps.${index} has a letter that is not in the ${arenaSize} arena`;
     }
-    if (!hasValidRanges(parts, pointCount)) {
+    if (!hasValidRanges(parts, path?.points.length ?? 0)) {
       return `steps.${index}.parts has a drawnRange that is empty, out of order or outside the path`;
     }
   }

@@ -166,14 +166,7 @@ describe('inconsistent fields', () => {
     ['path ids are not unique', {path: {id: 'path'}}],
     ['steps.1.order is 1, expected 2', {step: {order: 1}}],
     ['steps.0.testId differs from test.id', {step: {testId: 'other'}}],
-    [
-      'steps.0.pathId matches no path, or the path of an earlier step',
-      {step: {pathId: 'other'}},
-    ],
-    [
-      'steps.1.pathId matches no path, or the path of an earlier step',
-      {step: {pathId: 'path-1'}},
-    ],
+    ['steps.0.pathId matches no path', {step: {pathId: 'other'}}],
     [
       'steps.0 has a letter that is not in the small arena',
       {test: {arenaSize: 'small'}, step: {markers: ['V']}},
