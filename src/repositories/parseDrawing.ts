@@ -7,8 +7,11 @@ import {
   buildSplitSchema,
   strokesSchema,
   type Format1Stroke,
+  type SplitRecord,
 } from './format1/schemas';
-import {parseRecord, type ParseResult} from './recordFormat';
+import {parseRecord, type RecordProblem} from './recordFormat';
+
+const EMPTY_SPLIT: SplitRecord = {proposalKeys: [], steps: []};
 
 /** Each is null when the test has no such record. */
 interface DrawingJson {
@@ -18,38 +21,42 @@ interface DrawingJson {
   splitJson: string | null;
 }
 
+export interface ParsedDrawing {
+  drawing: Drawing;
+  /** Set when a record of the drawing cannot be read. `drawing` then has the readable strokes, if any. */
+  drawingProblem?: RecordProblem;
+}
+
 function parseFormat1Drawing(
   strokes: Format1Stroke[],
   splitJson: string | null,
   context: StepContext,
-): ParseResult<Drawing> {
-  const split =
-    splitJson === null
-      ? {value: {proposalKeys: [], steps: []}}
-      : parseRecord(splitJson, buildSplitSchema(context.arenaSize));
-  return split.problem
-    ? {problem: split.problem}
-    : {value: convertDrawing(strokes, split.value, context)};
+): ParsedDrawing {
+  const split = parseRecord(splitJson, buildSplitSchema(context.arenaSize));
+  return {
+    drawing: convertDrawing(strokes, split.value ?? EMPTY_SPLIT, context),
+    drawingProblem: splitJson === null ? undefined : split.problem,
+  };
 }
 
 export function parseDrawing(
   {drawingJson, undoneJson, splitJson}: DrawingJson,
   context: StepContext,
-): ParseResult<Drawing> {
+): ParsedDrawing {
   if (drawingJson === null) {
-    return {value: EMPTY_DRAWING};
+    return {drawing: EMPTY_DRAWING};
   }
   const {value, problem} = parseRecord(
     drawingJson,
     buildDrawingSchema(context.arenaSize).or(strokesSchema),
   );
   if (problem) {
-    return {problem};
+    return {drawing: EMPTY_DRAWING, drawingProblem: problem};
   }
   if ('strokes' in value) {
     return parseFormat1Drawing(value.strokes, splitJson, context);
   }
   // A drawing is complete without its undone steps.
   const undone = parseRecord(undoneJson, buildUndoneSchema(context.arenaSize));
-  return {value: {...value, undoneSteps: undone.value?.undoneSteps ?? []}};
+  return {drawing: {...value, undoneSteps: undone.value?.undoneSteps ?? []}};
 }

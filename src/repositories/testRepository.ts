@@ -1,11 +1,10 @@
-import {EMPTY_DRAWING, type Drawing} from 'domain/drawing/drawing';
 import {buildSummary, type TestSummary} from 'domain/dressageTest/testSummary';
 import {toStepRecords} from 'domain/snapshot/toStepRecords';
 import type {Step} from 'domain/steps/types';
 import type {QuizAttempt} from 'domain/study/types';
 import {formatStepText} from 'i18n/formatStep';
 
-import {parseDrawing} from './parseDrawing';
+import {parseDrawing, type ParsedDrawing} from './parseDrawing';
 import {
   parseRecord,
   type ParseResult,
@@ -18,11 +17,8 @@ import {toDrawingRecords} from './toDrawingRecords';
 const SUMMARY_KEY_PATTERN = /^test:[^:]+:summary$/;
 
 /** The parts of a test that load when it is opened. */
-export interface TestBody {
+export interface TestBody extends ParsedDrawing {
   steps: Step[];
-  drawing: Drawing;
-  /** Set when the stored drawing cannot be read. `drawing` is then empty. */
-  drawingProblem?: RecordProblem;
 }
 
 /** The new summary of a test, and those of its other records that changed. */
@@ -106,17 +102,11 @@ export async function readTestBody(
   if (steps.problem) {
     return {problem: steps.problem};
   }
-  const drawing = parseDrawing(
+  const parsedDrawing = parseDrawing(
     {drawingJson, undoneJson, splitJson},
     {arenaSize, previousSteps: steps.value},
   );
-  return {
-    value: {
-      steps: steps.value,
-      drawing: drawing.value ?? EMPTY_DRAWING,
-      drawingProblem: drawing.problem,
-    },
-  };
+  return {value: {steps: steps.value, ...parsedDrawing}};
 }
 
 export function writeTestChange(

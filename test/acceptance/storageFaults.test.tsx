@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {buildDressageTest, buildSamples} from '../support/builders';
 import {drawStroke} from '../support/canvasTouches';
+import {listMarkers} from '../support/describeSteps';
 import {chooseStepOption} from '../support/editorActions';
 import {readStoredTest} from '../support/readStoredTest';
 import {
@@ -229,10 +230,26 @@ it('replaces an unreadable drawing only on request', async () => {
 
   await pressControl('Start a new drawing');
 
-  expect(await readStoredTest(services)).toEqual(
-    expect.objectContaining({
-      drawingProblem: undefined,
-      steps: otherTest.steps,
-    }),
+  const {steps, drawingProblem} = await readStoredTest(services);
+  expect(drawingProblem).toBeUndefined();
+  expect(steps).toEqual(otherTest.steps);
+});
+
+it('keeps the strokes of a format 1 drawing whose split record is unreadable', async () => {
+  const strokes = [
+    {color: '#C91D24', dash: 'solid', points: buildSamples(['BF'])},
+  ];
+  await restartWithRecord(
+    'drawing',
+    JSON.stringify({schemaVersion: 1, strokes}),
   );
+  await restartWithRecord('split', CORRUPT_JSON);
+  await openTest('Other');
+  await pressControl('Sketchboard');
+
+  await pressControl('Carry on without them');
+
+  const {drawing, drawingProblem} = await readStoredTest(services);
+  expect(drawingProblem).toBeUndefined();
+  expect(listMarkers(drawing.steps)).toEqual(['BF']);
 });

@@ -26,4 +26,11 @@ export const storage = {
       'Update the app to open it. Your saved steps are safe. A new drawing replaces it.',
     replace: 'Start a new drawing',
   },
+  correctionsProblem: {
+    title: 'Your drawing’s names and corrections can’t be opened',
+    corrupt: 'They are damaged. Your lines and your saved steps are safe.',
+    newerVersion:
+      'Update the app to open them. Your lines and your saved steps are safe.',
+    replace: 'Carry on without them',
+  },
 };

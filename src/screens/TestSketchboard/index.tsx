@@ -19,21 +19,23 @@ export function TestSketchboardScreen(
     test,
     boardOptions,
     drawingProblem,
-    discardUnreadableDrawing,
+    saveReadableDrawing,
     splitIntoSteps,
   } = useTestSketchboardViewModel(props);
 
   if (drawingProblem) {
+    const hasStrokes = boardOptions.drawing.steps.length > 0;
+    const scope = hasStrokes ? 'correctionsProblem' : 'drawingProblem';
     return (
       <Screen>
         <Header title={test.name} />
         <EmptyState
           icon={TriangleAlert}
-          title={translate('storage.drawingProblem.title')}
-          message={translate(`storage.drawingProblem.${drawingProblem}`)}>
+          title={translate(`storage.${scope}.title`)}
+          message={translate(`storage.${scope}.${drawingProblem}`)}>
           <Button
-            label={translate('storage.drawingProblem.replace')}
-            onPress={discardUnreadableDrawing}
+            label={translate(`storage.${scope}.replace`)}
+            onPress={saveReadableDrawing}
           />
         </EmptyState>
       </Screen>

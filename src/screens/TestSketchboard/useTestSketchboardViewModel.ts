@@ -1,6 +1,5 @@
 import type {SketchboardOptions} from 'components/arena/Sketchboard/useSketchboard';
 import {useToast} from 'components/layout/Toast';
-import {EMPTY_DRAWING} from 'domain/drawing/drawing';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
@@ -13,7 +12,8 @@ interface TestSketchboardViewModel {
   test: DressageTest;
   boardOptions: SketchboardOptions;
   drawingProblem: RecordProblem | undefined;
-  discardUnreadableDrawing(): void;
+  /** Replaces the stored drawing with what could be read of it. */
+  saveReadableDrawing(): void;
   splitIntoSteps(): void;
 }
 
@@ -42,8 +42,7 @@ export function useTestSketchboardViewModel({
       onDrawingChange: newDrawing => dispatch(saveDrawing(testId, newDrawing)),
     },
     drawingProblem,
-    discardUnreadableDrawing: () =>
-      dispatch(saveDrawing(testId, EMPTY_DRAWING)),
+    saveReadableDrawing: () => dispatch(saveDrawing(testId, drawing)),
     splitIntoSteps: () =>
       drawing.steps.length > 0
         ? navigation.navigate('Split', {testId})
