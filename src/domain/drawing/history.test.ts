@@ -171,6 +171,39 @@ it('restores the texts of a repeated route in driving order', () => {
   expect(listTexts(steps)).toEqual(listTexts(named.steps));
 });
 
+describe('after part of a step is undone', () => {
+  const halted = toggleHalt(buildDrawing(['AX']));
+  const joined = joinWithPrevious(buildDrawing(['AX', 'XB']), 1);
+
+  it.each([
+    ['halt', halted],
+    ['second half', joined],
+  ])(
+    'text typed since its %s was undone is restored with the rest',
+    (_name, drawing) => {
+      const named = changeStep(undoInputs(drawing), 0, {typedText: 'Salute'});
+
+      const {steps} = drawStrokes(undoInputs(named), 'AX');
+
+      expect(listTexts(steps)).toEqual(['Salute']);
+    },
+  );
+
+  it('a later step on the same route does not get its text', () => {
+    const named = changeStep(halted, 0, {typedText: 'Enter and salute'});
+
+    const {steps} = drawStrokes(undoInputs(named), 'XBFA', 'AX');
+
+    expect(listTexts(steps).at(-1)).toBe('Down the centre line');
+  });
+
+  it('Redo adds no halt at a letter where the step no longer ends', () => {
+    const {drawing, redoEntry} = undoInput(halted, LARGE_CONTEXT);
+
+    expect(redoInput(respellStep(drawing, 0, 'AG'), redoEntry)).toBeUndefined();
+  });
+});
+
 describe('Clear', () => {
   const drawing = buildDrawing(['AX', 'XC']);
 

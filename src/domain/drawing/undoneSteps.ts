@@ -1,3 +1,4 @@
+import type {ArenaSize} from '../arena/arenaLayout';
 import {correctMarkers} from '../editing/correctMarkers';
 import {finishSteps} from '../editing/finishSteps';
 import {getRouteKey} from '../editing/getRouteKey';
@@ -16,6 +17,38 @@ import type {Step, StepContext, StepPart} from '../steps/types';
 import {divideSteps} from './divideSteps';
 import type {Drawing, UndoneStep} from './drawing';
 
+function toUndoneStep(
+  {id, parts, typedText}: Step,
+  arenaSize: ArenaSize,
+): UndoneStep {
+  return {
+    stepId: id,
+    routeKey: getRouteKey(parts, arenaSize),
+    typedText,
+    typedMarkers: parts.some(part => part.typedMarkers)
+      ? listShownMarkers(parts)
+      : undefined,
+    gaits: parts.flatMap(part =>
+      part.chosenGait
+        ? {routeKey: getRouteKey([part], arenaSize), gait: part.chosenGait}
+        : [],
+    ),
+  };
+}
+
+function isSameEntry(first: UndoneStep, second: UndoneStep): boolean {
+  return first.stepId === second.stepId && first.routeKey === second.routeKey;
+}
+
+/** Returns whether `entry` is what an earlier undo left of `oldEntry`, with no text typed since. */
+function isRemainder(entry: UndoneStep, oldEntry: UndoneStep): boolean {
+  return (
+    entry.stepId === oldEntry.stepId &&
+    entry.routeKey !== oldEntry.routeKey &&
+    entry.typedText === oldEntry.typedText
+  );
+}
+
 /** Returns the undone steps of `drawing` together with its steps from `stepIndex` on. */
 export function recordUndoneSteps(
   {steps, undoneSteps}: Drawing,
@@ -24,22 +57,15 @@ export function recordUndoneSteps(
 ): UndoneStep[] {
   const stepsBefore = [...previousSteps, ...steps.slice(0, stepIndex)];
   const newEntries = finishSteps(steps.slice(stepIndex), stepsBefore)
+    .map(step => toUndoneStep(step, arenaSize))
     // A step that is undone in several pieces is recorded once, whole.
-    .filter(({id}) => undoneSteps.every(({stepId}) => stepId !== id))
-    .map(({id, parts, typedText}) => ({
-      stepId: id,
-      routeKey: getRouteKey(parts, arenaSize),
-      typedText,
-      typedMarkers: parts.some(part => part.typedMarkers)
-        ? listShownMarkers(parts)
-        : undefined,
-      gaits: parts.flatMap(part =>
-        part.chosenGait
-          ? {routeKey: getRouteKey([part], arenaSize), gait: part.chosenGait}
-          : [],
-      ),
-    }));
-  return [...newEntries, ...undoneSteps].slice(0, MAX_PARTS_PER_TEST);
+    .filter(
+      entry => !undoneSteps.some(oldEntry => isRemainder(entry, oldEntry)),
+    );
+  const oldEntries = undoneSteps.filter(
+    oldEntry => !newEntries.some(entry => isSameEntry(entry, oldEntry)),
+  );
+  return [...newEntries, ...oldEntries].slice(0, MAX_PARTS_PER_TEST);
 }
 
 /** Gives the parts of `steps` from `startIndex` on the gaits and letters of `undoneStep`. */
@@ -115,13 +141,20 @@ export function restoreUndoneStep(
   const routeKeys = lastParts.map((_, index) =>
     getRouteKey(lastParts.slice(-1 - index), context.arenaSize),
   );
-  const undoneStep = drawing.undoneSteps.find(({routeKey}) =>
-    routeKeys.includes(routeKey),
+  const getStartIndex = ({routeKey}: UndoneStep): number =>
+    parts.length - 1 - routeKeys.indexOf(routeKey);
+  // A partly undone step still has its text, so a later repeat of its route is another step.
+  const isRepeat = (entry: UndoneStep): boolean =>
+    divideSteps(drawing.steps, getStartIndex(entry)).leadingSteps.some(
+      step => step.id === entry.stepId,
+    );
+  const undoneStep = drawing.undoneSteps.find(
+    entry => routeKeys.includes(entry.routeKey) && !isRepeat(entry),
   );
   if (!undoneStep) {
     return drawing;
   }
-  const startIndex = parts.length - 1 - routeKeys.indexOf(undoneStep.routeKey);
+  const startIndex = getStartIndex(undoneStep);
   const steps = restoreParts(drawing.steps, startIndex, undoneStep, context);
   return {
     ...drawing,
