@@ -5,6 +5,7 @@ import {
   listMarkers,
   listTexts,
 } from '../../../test/support/describeSteps';
+import {drawStrokes, toggleHalt} from '../../../test/support/drawingActions';
 import {listParts} from '../steps/parts';
 import {redrawParts} from './redrawParts';
 
@@ -14,10 +15,14 @@ const WALK_HALT_TROT = [
   {letters: 'CH', gait: 'workingTrot'},
 ];
 
-function redrawOutline(outline, letters) {
+function applyDrawing(outline, drawing) {
   const [step] = buildSteps([outline]);
-  const drawnParts = listParts(buildDrawing([letters]).steps);
+  const drawnParts = listParts(drawing.steps);
   return [{...step, parts: redrawParts(step.parts, drawnParts, 'large')}];
+}
+
+function redrawOutline(outline, letters) {
+  return applyDrawing(outline, buildDrawing([letters]));
 }
 
 describe('redrawing the same route', () => {
@@ -32,6 +37,22 @@ describe('redrawing the same route', () => {
   it('keeps the gaits and the halt', () => {
     expect(listGaitSummaries(redrawOutline(WALK_HALT_TROT, 'MCH'))).toEqual([
       'Walk to C · Halt · Working trot',
+    ]);
+  });
+
+  it('keeps the gaits when its halt is tapped again', () => {
+    const drawing = drawStrokes(toggleHalt(buildDrawing(['MC'])), 'CH');
+
+    expect(listGaitSummaries(applyDrawing(WALK_HALT_TROT, drawing))).toEqual([
+      'Walk to C · Halt · Working trot',
+    ]);
+  });
+
+  it('keeps the gaits and the halt when another is added at the end', () => {
+    const drawing = toggleHalt(buildDrawing(['MCH']));
+
+    expect(listGaitSummaries(applyDrawing(WALK_HALT_TROT, drawing))).toEqual([
+      'Walk to C · Halt · Working trot · Halt',
     ]);
   });
 

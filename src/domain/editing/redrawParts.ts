@@ -7,6 +7,7 @@ import {isTravel} from '../steps/parts';
 import type {StepPart} from '../steps/types';
 import {getRouteKey} from './getRouteKey';
 import {markAsOneStep} from './joinSteps';
+import {createStop} from './stops';
 
 const SAMPLE_SPACING_M = 0.25;
 
@@ -71,34 +72,58 @@ function replaceLines(
   });
 }
 
+/** Gives `newParts` the first gait and pen of `oldParts`, and each change of them that follows the same route. */
+function copyPens(
+  oldParts: StepPart[],
+  newParts: StepPart[],
+  arenaSize: ArenaSize,
+): StepPart[] {
+  const getKeyBefore = (parts: StepPart[], index: number): string =>
+    index === 0 ? '' : getRouteKey(parts.slice(0, index), arenaSize);
+  const travelParts = oldParts.filter(isTravel);
+  const oldPartsByKey = new Map(
+    travelParts.map((part, index) => [getKeyBefore(travelParts, index), part]),
+  );
+  let lineStyle: StepPart['lineStyle'];
+  return newParts.map((part, index) => {
+    const oldPart = oldPartsByKey.get(getKeyBefore(newParts, index));
+    lineStyle = oldPart ? oldPart.lineStyle : lineStyle;
+    return isTravel(part)
+      ? {...part, chosenGait: oldPart?.chosenGait, lineStyle}
+      : part;
+  });
+}
+
+/** Divides `parts` after the last one that travels. */
+function divideAtEndStops(parts: StepPart[]): [StepPart[], StepPart[]] {
+  const index = parts.findLastIndex(isTravel) + 1;
+  return [parts.slice(0, index), parts.slice(index)];
+}
+
 /**
- * Returns the parts of a step whose line the user has drawn again as the non-empty `drawnParts`. The
- * same route keeps its letters, gaits and stops, unless the user chose others while drawing. Another
- * route keeps the first gait, its pen and the stops at the end.
+ * Returns the parts of a step whose line the user has drawn again as `drawnParts`, the first of which
+ * travels. The same route keeps its letters, gaits and stops, unless the user chose others while
+ * drawing. Another route keeps its gaits and pens as far as it is the same, and the stops at the end.
  */
 export function redrawParts(
   oldParts: StepPart[],
   drawnParts: StepPart[],
   arenaSize: ArenaSize,
 ): StepPart[] {
-  const {chosenGait, lineStyle} = oldParts.find(isTravel) ?? {};
-  const hasNewStops = !drawnParts.every(isTravel);
-  const hasNewPens = drawnParts.some(part => part.chosenGait || part.lineStyle);
+  const [oldRoute, oldEndStops] = divideAtEndStops(oldParts);
+  const [newRoute, newEndStops] = divideAtEndStops(drawnParts);
+  const hasNewPens = newRoute.some(part => part.chosenGait || part.lineStyle);
   const isSameRoute =
-    getRouteKey(oldParts, arenaSize) === getRouteKey(drawnParts, arenaSize);
-  if (isSameRoute && !hasNewStops && !hasNewPens) {
-    return replaceLines(oldParts, drawnParts, arenaSize);
+    getRouteKey(oldParts, arenaSize) === getRouteKey(newRoute, arenaSize);
+  const keptEndStops = isSameRoute
+    ? oldEndStops
+    : oldEndStops.map(({kind}) =>
+        createStop(kind, newRoute[newRoute.length - 1]),
+      );
+  const endStops = newEndStops.length > 0 ? newEndStops : keptEndStops;
+  if (isSameRoute && newRoute.every(isTravel) && !hasNewPens) {
+    return [...replaceLines(oldRoute, newRoute, arenaSize), ...endStops];
   }
-  const endMarkers = drawnParts[drawnParts.length - 1].markers.slice(-1);
-  const endStops = hasNewStops
-    ? []
-    : oldParts.slice(oldParts.findLastIndex(isTravel) + 1);
-  return [
-    ...markAsOneStep(drawnParts).map((part, index) => ({
-      ...part,
-      chosenGait: part.chosenGait ?? (index === 0 ? chosenGait : undefined),
-      lineStyle: hasNewPens ? part.lineStyle : lineStyle,
-    })),
-    ...endStops.map(({kind}) => ({kind, markers: endMarkers})),
-  ];
+  const route = hasNewPens ? newRoute : copyPens(oldRoute, newRoute, arenaSize);
+  return [...markAsOneStep(route), ...endStops];
 }
