@@ -9,8 +9,8 @@ import {formatMarkers} from 'i18n/format';
 
 import {styles} from './styles';
 
-/** The number of full-size slots that fit in one row on a small phone. */
-const MAX_LARGE_SLOT_COUNT = 6;
+/** The number of full-height slots that can shrink to fit in one row on a small phone. */
+const MAX_LARGE_SLOT_COUNT = 8;
 const MAX_FONT_SCALE = 1.3;
 
 interface Props {
@@ -37,7 +37,11 @@ export function AnswerSlots({markerCount, given}: Props): ReactElement {
     .join(': ');
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.slots}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.slots, isSmall && styles.smallSlots]}>
       {Array.from({length: slotCount}, (_, index) => (
         <View
           key={index}

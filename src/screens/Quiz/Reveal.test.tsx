@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {textVariants} from 'theme';
+import {sizes, textVariants} from 'theme';
 
 import {getCarriagePoint} from '../../../test/support/arenaQueries';
 import {buildDressageTest} from '../../../test/support/builders';
@@ -62,6 +62,12 @@ describe('for a step with two gaits and a halt', () => {
 describe('for the step X C M B F A K', () => {
   beforeEach(() => startQuiz(buildDressageTest({steps: ['XCMBFAK']}), 'Type'));
 
+  it('has slots of full height', () => {
+    expect(screen.getAllByTestId('answer-slot')[0]).toHaveStyle({
+      height: sizes.answerSlot.height,
+    });
+  });
+
   it('marks X C M F A K as wrong and says that only the letters differ', async () => {
     await submitTypedAnswer('x c m f a k');
 
@@ -69,7 +75,7 @@ describe('for the step X C M B F A K', () => {
     expect(screen.getByText('Only the letters differ')).toBeOnTheScreen();
     expect(
       screen.getByText(
-        'You can change the letters in Edit steps. You gave X C M F A K.',
+        'You gave X C M F A K. You can change the letters in Edit steps.',
       ),
     ).toBeOnTheScreen();
   });

@@ -41,7 +41,7 @@ export function Reveal({answer}: {answer: MarkedAnswer}): ReactElement {
         <StepDescription step={answer.step} />
         {answer.differsOnlyInLetters && (
           <Text variant="caption" color="secondaryText">
-            {translate('study.quiz.lettersHint')}. {formatGiven(answer)}.
+            {formatGiven(answer)}. {translate('study.quiz.lettersHint')}.
           </Text>
         )}
       </View>

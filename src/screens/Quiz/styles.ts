@@ -15,9 +15,11 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
   },
-  slots: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
+  slots: {flex: 1, flexDirection: 'row', gap: spacing.xs},
+  smallSlots: {flexWrap: 'wrap'},
   slot: {
     ...sizes.answerSlot,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,
