@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
 
@@ -46,6 +46,12 @@ it('opens in Draw when the test also has an unfinished drawing', async () => {
   await pressControl('Sketchboard');
 
   expect(screen.getByRole('radio', {name: 'Draw'})).toBeChecked();
+});
+
+it('has the carriage wait inside the entrance, clear of the letter A', async () => {
+  await advanceTime(1000);
+
+  expect(getCarriagePoint()).toEqual({x: 20, y: 9});
 });
 
 describe('after Next', () => {
@@ -154,6 +160,14 @@ describe.each(['Step', 'Animate'])('the caption in %s', modeName => {
 
   it('does not truncate the text', () => {
     expect(screen.getByText(LONG_TEXT)).not.toHaveProp('numberOfLines');
+  });
+
+  it('has the halt before the text, which could push it out of view', () => {
+    const texts = within(screen.getByTestId('study-card')).getAllByText(
+      /^(Halt|Enter)/,
+    );
+
+    expect(texts.map(text => text.props.children)).toEqual(['Halt', LONG_TEXT]);
   });
 
   it('has the notes', () => {

@@ -12,6 +12,9 @@ export const HITCH_OFFSET_UNITS = 17;
 /** From the middle of the horse to just ahead of its nose. */
 export const NOSE_OFFSET_UNITS = 28;
 
+/** From the middle of the horse to just behind the carriage. */
+export const REAR_OFFSET_UNITS = 46;
+
 const VIEW_BOX = `${-IMAGE_UNITS / 2} ${-IMAGE_UNITS / 2} ${IMAGE_UNITS} ${IMAGE_UNITS}`;
 
 const HORSE_OUTLINE =

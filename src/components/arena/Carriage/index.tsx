@@ -7,17 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {useViewport} from 'components/arena/Arena/viewportContext';
-import {clampToArena} from 'domain/arena/arenaPosition.worklet';
-import {
-  toScreenAngle,
-  toScreenPosition,
-  type Viewport,
-} from 'domain/arena/viewport.worklet';
-import {
-  clampNumber,
-  getDistance,
-  movePoint,
-} from 'domain/geometry/point.worklet';
+import {toScreenAngle, toScreenPosition} from 'domain/arena/viewport.worklet';
 import {getPoseAtTime} from 'domain/playback/timeline.worklet';
 import type {Timeline} from 'domain/playback/types';
 
@@ -28,29 +18,10 @@ import {
   IMAGE_UNITS,
   NOSE_OFFSET_UNITS,
 } from './images';
-
-/** About three times the arena's scale, so that it is recognisable on a phone. */
-const METERS_PER_UNIT = 0.19;
-const MIN_POINTS_PER_UNIT = 0.75;
-const MAX_POINTS_PER_UNIT = 1.8;
+import {fitsBehindStart, getPointsPerUnit} from './placement';
 
 /** The time in which a horse that starts behind the line reaches its position on the timeline. */
 const SETBACK_DURATION_S = 2;
-
-/** Returns how far behind its first pose the horse can stand inside the arena, in screen points up to `maxDistance`. */
-function getStartSetback(
-  timeline: Timeline,
-  maxDistance: number,
-  {layout, pointsPerMeter}: Viewport,
-): number {
-  const start = getPoseAtTime(timeline, 0);
-  const point = movePoint(
-    start,
-    start.horseHeading,
-    -maxDistance / pointsPerMeter,
-  );
-  return getDistance(start, clampToArena(point, layout)) * pointsPerMeter;
-}
 
 interface Props {
   timeline: Timeline;
@@ -63,16 +34,13 @@ interface Props {
 export const Carriage = memo(
   ({timeline, timeS, startsBehindLine}: Props): ReactElement => {
     const viewport = useViewport();
-    const pointsPerUnit = clampNumber(
-      viewport.pointsPerMeter * METERS_PER_UNIT,
-      MIN_POINTS_PER_UNIT,
-      MAX_POINTS_PER_UNIT,
-    );
+    const pointsPerUnit = getPointsPerUnit(viewport);
     const size = Math.round(IMAGE_UNITS * pointsPerUnit);
     const hitchOffset = HITCH_OFFSET_UNITS * pointsPerUnit;
-    const startSetback = startsBehindLine
-      ? getStartSetback(timeline, NOSE_OFFSET_UNITS * pointsPerUnit, viewport)
-      : 0;
+    const startSetback =
+      startsBehindLine && fitsBehindStart(timeline, viewport)
+        ? NOSE_OFFSET_UNITS * pointsPerUnit
+        : 0;
     const pose = useDerivedValue(() => getPoseAtTime(timeline, timeS.get()));
 
     const horseStyle = useAnimatedStyle(() => {

@@ -12,7 +12,7 @@ import {formatMarkers} from 'i18n/format';
 import {formatStepText} from 'i18n/formatStep';
 import {layoutStyles, sizes} from 'theme';
 
-/** Two lines of text and one of gaits. */
+/** One line of gaits and two of text. */
 const LINE_COUNT = 3;
 
 interface Props {
@@ -45,8 +45,8 @@ export function StepCaption({step, number, children}: Props): ReactElement {
         <StudyCard
           isEmbedded
           dialogTitle={`${translate('steps.number', {number})}: ${markers}`}>
-          <Text variant="strong">{formatStepText(step)}</Text>
           <GaitSummary step={step} />
+          <Text variant="strong">{formatStepText(step)}</Text>
           {step.notes !== undefined && (
             <Text variant="caption" color="secondaryText">
               {step.notes}

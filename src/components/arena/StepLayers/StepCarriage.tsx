@@ -3,8 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 
+import {useViewport} from 'components/arena/Arena/viewportContext';
 import {Carriage} from 'components/arena/Carriage';
 import {animateTime} from 'components/arena/Carriage/animateTime';
+import {getWaitingTimeS} from 'components/arena/Carriage/placement';
 import {usePartChange} from 'components/arena/Carriage/usePartChange';
 import {getPolylineLength} from 'domain/geometry/polyline';
 import {buildTimeline} from 'domain/playback/buildTimeline';
@@ -24,16 +26,21 @@ export interface DriveProps {
   onPartChange?(part: ResolvedPart | undefined): void;
 }
 
-/** It waits behind the start of `parts`. It is translucent at their end and on a short line, which it would hide. */
+/**
+ * It waits behind the start of `parts`, or ahead of a start that faces away from the track. It is
+ * translucent at their end and on a short line, which it would hide.
+ */
 export function StepCarriage({
   parts,
   driveCount,
   onPartChange,
 }: DriveProps & {parts: ResolvedPart[]}): ReactElement {
-  const timeS = useSharedValue(0);
+  const viewport = useViewport();
   const [hasArrived, setHasArrived] = useState(false);
   const timeline = useMemo(() => buildTimeline(parts), [parts]);
 
+  const startS = driveCount > 0 ? 0 : getWaitingTimeS(timeline, viewport);
+  const timeS = useSharedValue(startS);
   const isShortLine =
     getPolylineLength(parts.flatMap(part => part.points)) < MIN_LONG_LINE_M;
   const isDriving = driveCount > 0 && !hasArrived;
@@ -43,16 +50,19 @@ export function StepCarriage({
   });
 
   useEffect(() => {
-    timeS.set(0);
+    timeS.set(startS);
     setHasArrived(false);
     if (driveCount > 0) {
       animateTime(timeS, timeline.durationS, STEP_DRIVE_SPEED, handleArrival);
     }
-  }, [timeS, timeline, driveCount, handleArrival]);
+  }, [timeS, startS, timeline, driveCount, handleArrival]);
 
-  usePartChange(isDriving ? timeline : undefined, timeS, partIndex =>
-    onPartChange?.(parts[partIndex]),
-  );
+  usePartChange(isDriving ? timeline : undefined, timeS, partIndex => {
+    // After skipped frames, the last part is reported later than the arrival.
+    if (timeS.get() < timeline.durationS) {
+      onPartChange?.(parts[partIndex]);
+    }
+  });
 
   return (
     <View
