@@ -2,12 +2,15 @@ import {DOUBLE_TAP_TIMEOUT_MS} from 'components/controls/Touchable/acceptTap';
 import {createTest} from 'domain/dressageTest/createTest';
 import {resolveSteps} from 'domain/steps/resolveSteps';
 
+import {waitForFrames} from '../../dev/browser/pageScripts';
 import {SCREEN_SIZES} from '../../dev/browser/screenSizes';
 import {SAMPLE_TESTS} from '../../dev/sampleTests';
+import {enlargeText} from '../../dev/screenshots/enlargeText';
 import {buildDressageTest, buildLongTest} from '../support/builders';
 import {openPreview} from './support/openPreview';
 
 const SCROLL_DURATION_MS = 500;
+const FIRST_DRIVE_DURATION_MS = 3500;
 
 it('takes a typed quiz with the keyboard alone, since the field keeps its focus', async () => {
   const dressageTest = buildDressageTest({steps: ['KVXRM', 'MC']});
@@ -79,6 +82,21 @@ it('keeps the size of the arena through a tapped quiz on a small phone', async (
   expect(await preview.getText(/^\d+%$/).textContent()).toBe('100%');
 });
 
+it('gives the position in Step again when a drive ends while no frames are drawn', async () => {
+  const {preview} = await openSampleTest(SCREEN_SIZES.phone);
+  await preview.tapControl('Sketchboard');
+  await preview.tapControl('Drive this step');
+  await preview.getControl('Now: Working trot', 'status').waitFor();
+
+  await preview.page.evaluate(durationMs => {
+    const endMs = Date.now() + durationMs;
+    while (Date.now() < endMs) {}
+  }, FIRST_DRIVE_DURATION_MS);
+  await preview.page.evaluate(waitForFrames);
+
+  expect(await preview.getText(/ of 11$/).textContent()).toBe('1 of 11');
+});
+
 describe('the list of a tablet', () => {
   /** Resolves to how far the row of step `number` is inside the top and the bottom of the list. */
   async function getRowInsets(preview, number) {
@@ -103,6 +121,18 @@ describe('the list of a tablet', () => {
       expect((await getRowInsets(preview, 1)).top).toBe(0);
     },
   );
+
+  it('has room for the three lines of a row with text at 130%', async () => {
+    const {preview} = await openSampleTest(SCREEN_SIZES.tabletLandscape);
+    await preview.tapControl('Start review');
+
+    await enlargeText(preview.page);
+    await preview.page.waitForTimeout(SCROLL_DURATION_MS);
+
+    const row = preview.getControl(/^Step 1, /);
+    const markers = await row.getByText('A X', {exact: true}).boundingBox();
+    expect(markers.y).toBeGreaterThan((await row.boundingBox()).y + 4);
+  });
 
   it('opens with step 100 in full view when Review resumes there', async () => {
     const test = buildLongTest(120);

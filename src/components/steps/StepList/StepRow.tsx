@@ -4,12 +4,11 @@ import {StyleSheet} from 'react-native';
 import {Touchable} from 'components/controls/Touchable';
 import {Text} from 'components/layout/Text';
 import {ThreeLineSummary} from 'components/steps/StepSummary/ThreeLineSummary';
+import {ROW_GAP} from 'components/steps/StepSummary/useRowHeight';
 import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {translate} from 'i18n';
 import {formatStepLabel} from 'i18n/formatStep';
-import {cardStyles, spacing} from 'theme';
-
-export const ROW_GAP = spacing.sm;
+import {cardStyles} from 'theme';
 
 interface Props {
   step: ResolvedStep;

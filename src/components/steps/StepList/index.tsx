@@ -2,14 +2,11 @@ import {useEffect, useRef, type ReactElement} from 'react';
 import {FlatList, useWindowDimensions} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import {useRowHeight} from 'components/steps/StepSummary/useRowHeight';
 import type {ResolvedStep} from 'domain/steps/resolveSteps';
-import {spacing, textVariants} from 'theme';
 
 import {getScrollOffset, type ScrollWindow} from './getScrollOffset';
-import {ROW_GAP, StepRow} from './StepRow';
-
-/** A row holds a `ThreeLineSummary`. */
-const MAX_LINE_COUNT = 3;
+import {StepRow} from './StepRow';
 
 interface Props {
   steps: ResolvedStep[];
@@ -32,12 +29,8 @@ export function StepList({
 }: Props): ReactElement {
   const listRef = useRef<FlatList<ResolvedStep>>(null);
   const scrollWindowRef = useRef<ScrollWindow>({offset: 0, height: 0});
-  const {height: screenHeight, fontScale} = useWindowDimensions();
-  // A fixed height lets the list scroll to a row that it has not rendered.
-  const rowHeight =
-    Math.ceil(MAX_LINE_COUNT * textVariants.body.lineHeight * fontScale) +
-    2 * spacing.sm;
-  const rowInterval = rowHeight + ROW_GAP;
+  const {height: screenHeight} = useWindowDimensions();
+  const {rowHeight, rowInterval, measuringView} = useRowHeight();
 
   const scrollToSelection = useLatestCallback((animated: boolean) => {
     const scrollWindow = scrollWindowRef.current;
@@ -50,38 +43,41 @@ export function StepList({
   useEffect(() => scrollToSelection(true), [scrollToSelection, selectedIndex]);
 
   return (
-    <FlatList
-      ref={listRef}
-      testID="step-list"
-      data={steps}
-      initialNumToRender={Math.floor(screenHeight / rowInterval)}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      keyExtractor={(_step, index) => String(index)}
-      getItemLayout={(_steps, index) => ({
-        index,
-        length: rowInterval,
-        offset: rowInterval * index,
-      })}
-      onLayout={({nativeEvent}) => {
-        scrollWindowRef.current.height = nativeEvent.layout.height;
-        scrollToSelection(false);
-      }}
-      onScroll={({nativeEvent}) => {
-        scrollWindowRef.current.offset = nativeEvent.contentOffset.y;
-      }}
-      // The list cannot scroll to an added step until its content has grown.
-      onContentSizeChange={() => scrollToSelection(false)}
-      renderItem={({item, index}) => (
-        <StepRow
-          step={item}
-          number={stepNumbers?.[index] ?? firstNumber + index}
-          showsNumberOnly={showsNumbersOnly}
-          height={rowHeight}
-          isSelected={index === selectedIndex}
-          onPress={() => onSelect(index)}
-        />
-      )}
-    />
+    <>
+      {measuringView}
+      <FlatList
+        ref={listRef}
+        testID="step-list"
+        data={steps}
+        initialNumToRender={Math.floor(screenHeight / rowInterval)}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={(_step, index) => String(index)}
+        getItemLayout={(_steps, index) => ({
+          index,
+          length: rowInterval,
+          offset: rowInterval * index,
+        })}
+        onLayout={({nativeEvent}) => {
+          scrollWindowRef.current.height = nativeEvent.layout.height;
+          scrollToSelection(false);
+        }}
+        onScroll={({nativeEvent}) => {
+          scrollWindowRef.current.offset = nativeEvent.contentOffset.y;
+        }}
+        // The list cannot scroll to an added step until its content has grown.
+        onContentSizeChange={() => scrollToSelection(false)}
+        renderItem={({item, index}) => (
+          <StepRow
+            step={item}
+            number={stepNumbers?.[index] ?? firstNumber + index}
+            showsNumberOnly={showsNumbersOnly}
+            height={rowHeight}
+            isSelected={index === selectedIndex}
+            onPress={() => onSelect(index)}
+          />
+        )}
+      />
+    </>
   );
 }
