@@ -5,8 +5,8 @@ import {formatMarkers} from './format';
 import {translate} from './index';
 import {formatLocation, suggestStepText} from './suggestStepText';
 
-export function formatStepText({typedText, movements}: ResolvedStep): string {
-  return typedText?.trim() || suggestStepText(movements);
+export function formatStepText(step: ResolvedStep): string {
+  return step.typedText?.trim() || suggestStepText(step.listMovements());
 }
 
 /** "Walk to B" */

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 
 import type {DressageTest} from 'domain/dressageTest/types';
@@ -9,6 +10,17 @@ import type {AppDispatch, RootState} from './types';
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 export const useAppStore = useStore<RootState>;
+
+/** Keeps its last value while another screen covers this one, so that each stroke or edit there renders nothing here. */
+export function useFocusedSelector<Value>(
+  selector: (state: RootState) => Value,
+): Value {
+  const isFocused = useIsFocused();
+  return useAppSelector(
+    selector,
+    (previous, next) => previous === next || !isFocused,
+  );
+}
 
 /** The navigator loads the test before it renders a screen that has a `testId`. */
 export function useTest(testId: string): DressageTest {

@@ -184,6 +184,21 @@ export function saveDrawingAsSteps(testId: string, steps: Step[]): AppThunk {
   };
 }
 
+/** Stores a change to the study progress, which leaves the steps and the thumbnail as they are. */
+function saveProgress(
+  {steps: _steps, ...metadata}: DressageTest,
+  attempt?: QuizAttempt,
+): AppThunk {
+  return (dispatch, getState) => {
+    const summary = {
+      ...getState().tests.summaries[metadata.id],
+      ...metadata,
+      lastUsedAt: getTimestamp(),
+    };
+    dispatch(testChanged({summary, attempt}));
+  };
+}
+
 export function saveStepReview(
   testId: string,
   stepId: string,
@@ -191,7 +206,7 @@ export function saveStepReview(
 ): AppThunk {
   return (dispatch, getState) =>
     dispatch(
-      saveTest(
+      saveProgress(
         recordStepReview(
           selectTest(getState(), testId),
           stepId,
@@ -205,13 +220,13 @@ export function saveStepReview(
 export function saveQuizAttempt(attempt: QuizAttempt): AppThunk {
   return (dispatch, getState) =>
     dispatch(
-      saveTest(
+      saveProgress(
         recordQuizScore(
           selectTest(getState(), attempt.testId),
           attempt.scorePct,
           getTimestamp(),
         ),
-        {attempt},
+        attempt,
       ),
     );
 }

@@ -50,10 +50,18 @@ function findNearestPoint(
   points: Point[],
   targets: Point[],
 ): Point | undefined {
-  const distancesM = points.map(point =>
-    Math.min(...targets.map(target => getDistance(point, target))),
-  );
-  return points[distancesM.indexOf(Math.min(...distancesM))];
+  let nearestPoint: Point | undefined;
+  let nearestDistanceM = Infinity;
+  for (const point of points) {
+    for (const target of targets) {
+      const distanceM = getDistance(point, target);
+      if (distanceM < nearestDistanceM) {
+        nearestPoint = point;
+        nearestDistanceM = distanceM;
+      }
+    }
+  }
+  return nearestPoint;
 }
 
 /** Returns `fixedLabels` and a label for each other path for which a point is left that passes `isAllowed`. */

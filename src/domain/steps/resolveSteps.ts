@@ -16,8 +16,8 @@ export interface ResolvedStep extends Omit<Step, 'parts'> {
   sections: Section[];
   /** In the user's letters. The quiz asks for these. */
   markers: string[];
-  /** What the suggested text names. */
-  movements: Movement[];
+  /** Returns what the suggested text names. It is computed on demand, since a screen shows few texts. */
+  listMovements(): Movement[];
   gaitSpans: GaitSpan[];
   /** The colour of the step's number. */
   color: string;
@@ -37,7 +37,9 @@ const buildResolvedStep = weakMapMemoize(
       parts,
       sections,
       markers: listShownMarkers(sections.map(section => section.part)),
-      movements: listMovements(step.parts, previousTravel, arenaSize),
+      listMovements: weakMapMemoize(() =>
+        listMovements(step.parts, previousTravel, arenaSize),
+      ),
       gaitSpans: listGaitSpans(step.parts, parts, arenaSize),
       color: parts[0].color,
     };

@@ -88,7 +88,7 @@ export function useSplitViewModel({
   );
 
   function setText(text: string): void {
-    const suggestion = suggestStepText(steps[stepIndex].movements);
+    const suggestion = suggestStepText(steps[stepIndex].listMovements());
     const typedText = ['', suggestion].includes(text.trim()) ? undefined : text;
     const step = {...drawing.steps[stepIndex], typedText};
     applyChange({

@@ -4,17 +4,13 @@ import type {TestMenu} from 'components/controls/TestMenu';
 import type {DressageTest, Stage} from 'domain/dressageTest/types';
 import {getPolylineLength} from 'domain/geometry/polyline';
 import {listParts} from 'domain/steps/parts';
+import {resolveParts} from 'domain/steps/resolveParts';
 import type {Step} from 'domain/steps/types';
 import {getResumeIndex} from 'domain/study/getResumeIndex';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useResolvedSteps,
-  useTest,
-} from 'store/hooks';
-import {selectTestBody} from 'store/testSelectors';
+import {useAppDispatch, useFocusedSelector} from 'store/hooks';
+import {selectTest, selectTestBody} from 'store/testSelectors';
 import {testDeleted} from 'store/testsSlice';
 import {duplicateTest} from 'store/testThunks';
 
@@ -71,12 +67,12 @@ export function useTestDetailViewModel({
 }: ScreenProps<'TestDetail'>): TestDetailViewModel {
   const {testId} = route.params;
   const dispatch = useAppDispatch();
-  const test = useTest(testId);
-  const drawnSteps = useAppSelector(
+  const test = useFocusedSelector(state => selectTest(state, testId));
+  const drawnSteps = useFocusedSelector(
     state => selectTestBody(state, testId).drawing.steps,
   );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const lengthM = listParts(useResolvedSteps(testId)).reduce(
+  const lengthM = resolveParts(listParts(test.steps), test.arenaSize).reduce(
     (sumM, part) => sumM + getPolylineLength(part.points),
     0,
   );

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 
-import {useAppSelector} from 'store/hooks';
+import {useFocusedSelector} from 'store/hooks';
 
 /** Returns the query and its setter. Adding or renaming a test clears the query, which could hide that test. */
 export function useSearchQuery(): [string, (query: string) => void] {
-  const summaries = useAppSelector(state => state.tests.summaries);
+  const summaries = useFocusedSelector(state => state.tests.summaries);
   const [search, setSearch] = useState({query: '', summaries});
   const setQuery = (query: string): void => setSearch({query, summaries});
 

@@ -4,7 +4,7 @@ import type {TestMenu} from 'components/controls/TestMenu';
 import {searchTests} from 'domain/dressageTest/searchTests';
 import type {TestSummary} from 'domain/dressageTest/testSummary';
 import type {ScreenProps} from 'navigation/types';
-import {useAppDispatch, useAppSelector} from 'store/hooks';
+import {useAppDispatch, useAppSelector, useFocusedSelector} from 'store/hooks';
 import {loadSettingsAndSummaries} from 'store/loadThunks';
 import {selectSummaries} from 'store/testSelectors';
 import {testDeleted} from 'store/testsSlice';
@@ -33,7 +33,7 @@ export function useTestListViewModel({
   const dispatch = useAppDispatch();
   const listStatus = useAppSelector(state => state.tests.listStatus);
   const problems = useAppSelector(state => state.tests.summaryProblems);
-  const tests = useAppSelector(selectSummaries);
+  const tests = useFocusedSelector(selectSummaries);
   const [query, setQuery] = useSearchQuery();
   const [menuTest, setMenuTest] = useState<TestSummary>();
   const matchingTests = searchTests(tests, query);

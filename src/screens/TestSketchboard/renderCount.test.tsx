@@ -46,6 +46,15 @@ describe('while drawing 200 samples', () => {
   });
 });
 
+it('does not redraw the covered Test Detail and Test List at a pause', async () => {
+  await pressControl('Draw', 'radio');
+  ArenaSvg.mockClear();
+
+  await startStroke(buildSamples(['CM', 'MXK', 'KAF']));
+
+  expect(['lines-diagram', 'thumbnail'].map(countRenders)).toEqual([0, 0]);
+});
+
 describe('while playing', () => {
   beforeEach(async () => {
     await pressControl('Animate', 'radio');

@@ -4,8 +4,8 @@ import type {DressageTest} from 'domain/dressageTest/types';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 import type {RecordProblem} from 'repositories/recordFormat';
-import {useAppDispatch, useAppSelector, useTest} from 'store/hooks';
-import {selectDrawing, selectTestBody} from 'store/testSelectors';
+import {useAppDispatch, useAppSelector, useFocusedSelector} from 'store/hooks';
+import {selectDrawing, selectTest, selectTestBody} from 'store/testSelectors';
 import {saveDrawing} from 'store/testThunks';
 
 interface TestSketchboardViewModel {
@@ -24,8 +24,8 @@ export function useTestSketchboardViewModel({
   const {testId, savedStepIndex} = route.params;
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const test = useTest(testId);
-  const drawing = useAppSelector(state => selectDrawing(state, testId));
+  const test = useFocusedSelector(state => selectTest(state, testId));
+  const drawing = useFocusedSelector(state => selectDrawing(state, testId));
   const drawingProblem = useAppSelector(
     state => selectTestBody(state, testId).drawingProblem,
   );

@@ -34,7 +34,7 @@ export function ArenaThumbnail({
   return (
     <View aria-hidden style={[styles.surface, viewport.size]}>
       <ViewportContext value={viewport}>
-        <ArenaSvg>
+        <ArenaSvg testID="thumbnail">
           <MergedPaths lines={lines} width={lineWidths.thumbnail} />
         </ArenaSvg>
         {children}
