@@ -11,8 +11,8 @@ export async function routeApiRequests(
     route.fulfill({json: {hasBackend: true}}),
   );
   await page.route(`**${API_PREFIX}/**`, route => {
-    const {pathname} = new URL(route.request().url());
-    return handleRequest(route, pathname.slice(API_PREFIX.length));
+    const {pathname, search} = new URL(route.request().url());
+    return handleRequest(route, pathname.slice(API_PREFIX.length) + search);
   });
   await page.reload();
 }
