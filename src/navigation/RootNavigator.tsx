@@ -80,7 +80,7 @@ function renderStackLayout({
   return (
     <View style={layoutStyles.fill}>
       {children}
-      <UndoBars screenName={state.routes[state.index].name} />
+      <UndoBars route={state.routes[state.index]} />
     </View>
   );
 }

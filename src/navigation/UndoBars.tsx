@@ -1,3 +1,4 @@
+import type {Route} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -26,12 +27,19 @@ const UNDO_SCREEN_NAMES: string[] = [
   'TestDetail',
 ] satisfies (keyof RootStackParamList)[];
 
+/** Returns the id of the test that `route` shows, if its screen offers Undo. */
+function getShownTestId({name, params}: Route<string>): string | undefined {
+  return UNDO_SCREEN_NAMES.includes(name)
+    ? (params as {testId: string}).testId
+    : undefined;
+}
+
 function UndoBar({
   kind,
-  isVisible,
+  shownTestId,
 }: {
   kind: UndoKind;
-  isVisible: boolean;
+  shownTestId: string | undefined;
 }): ReactElement | null {
   const dispatch = useAppDispatch();
   const {screenReader} = useServices();
@@ -53,7 +61,7 @@ function UndoBar({
     }
   }, [edits, hasScreenReader, screenReader, kind, dispatch]);
 
-  if (!offer || !isVisible) {
+  if (!offer || offer.testBefore.id !== shownTestId) {
     return null;
   }
   const {message, testBefore, undoEdit} = offer;
@@ -71,10 +79,10 @@ function UndoBar({
 }
 
 /** Offers Undo above the bottom buttons of the current screen, since saving an edit often closes its own. */
-export function UndoBars({screenName}: {screenName: string}): ReactElement {
+export function UndoBars({route}: {route: Route<string>}): ReactElement {
   const insets = useSafeAreaInsets();
   const {isTablet} = useScreenClass();
-  const isVisible = UNDO_SCREEN_NAMES.includes(screenName);
+  const shownTestId = getShownTestId(route);
   const bottom = Math.max(insets.bottom, spacing.md) + sizes.control;
   return (
     <View
@@ -83,8 +91,8 @@ export function UndoBars({screenName}: {screenName: string}): ReactElement {
         isTablet ? styles.tabletBars : styles.phoneBars,
         {bottom, right: insets.right},
       ]}>
-      <UndoBar kind="replacements" isVisible={isVisible} />
-      <UndoBar kind="removals" isVisible={isVisible} />
+      <UndoBar kind="replacements" shownTestId={shownTestId} />
+      <UndoBar kind="removals" shownTestId={shownTestId} />
     </View>
   );
 }

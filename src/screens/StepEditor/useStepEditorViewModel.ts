@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 
 import {useToast} from 'components/layout/Toast';
@@ -11,6 +11,7 @@ import type {ScreenProps} from 'navigation/types';
 import {useAppDispatch, useAppStore, useTest} from 'store/hooks';
 import {saveStep} from 'store/stepThunks';
 import {selectTest} from 'store/testSelectors';
+import {editsCleared} from 'store/undoSlice';
 
 import {useStepForm, type FieldName, type StepForm} from './useStepForm';
 
@@ -28,7 +29,7 @@ export function useStepEditorViewModel(
   {navigation, route}: ScreenProps<'StepEditor'>,
   scrollToField: (fieldName: FieldName) => void,
 ): StepEditorViewModel {
-  const {testId} = route.params;
+  const {testId, stepId} = route.params;
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const showToast = useToast();
@@ -37,6 +38,13 @@ export function useStepEditorViewModel(
   // While the path is being redrawn, Back returns to the form instead.
   const leaveGuard = useLeaveGuard(form.hasChanges && !isRedrawing);
   const isUntouchedNextStep = form.followsSave && !form.hasChanges;
+
+  // The form holds a copy of the step, so saving it would repeat an edit that was undone meanwhile.
+  useEffect(() => {
+    if (stepId) {
+      dispatch(editsCleared('replacements'));
+    }
+  }, [dispatch, stepId]);
 
   /** Returns whether the test now holds the step. */
   function submitForm(): boolean {

@@ -11,8 +11,10 @@ import {tapMarkers} from '../../../test/support/quizActions';
 import {readStoredTest} from '../../../test/support/readStoredTest';
 import {
   advanceTime,
+  openTest,
   pressControl,
   pressInDoubleTap,
+  renderApp,
 } from '../../../test/support/renderApp';
 import {openSplit, saveSteps} from '../../../test/support/splitActions';
 
@@ -100,6 +102,28 @@ it('undoes one move on a double tap', async () => {
   await pressInDoubleTap('Undo');
 
   expect(listShownSteps()).toEqual(['1 X C', '2 A X', '3 C M B']);
+});
+
+it('ends the Undo of a join when the joined step is opened', async () => {
+  await renderTestEditor(learnedTest);
+  await chooseStepOption(2, 'Join previous');
+
+  await pressControl(/^Step 1,/);
+
+  expect(queryUndoButton()).toBeNull();
+});
+
+it('shows no Undo on the screen of another test', async () => {
+  await renderApp({tests: [learnedTest, buildDressageTest({name: 'Other'})]});
+  await openTest(learnedTest.name);
+  await pressControl(/^Edit steps/);
+  await swipeStep(1);
+  await pressControl('Back');
+  await pressControl('Back');
+
+  await openTest('Other');
+
+  expect(queryUndoButton()).toBeNull();
 });
 
 it('restores the only step from the empty state', async () => {
