@@ -30,6 +30,8 @@ export const editor = {
     removePart: 'Remove part %{number}',
     notes: 'Notes (optional)',
     previousEnd: 'Step %{number} ended at %{letter}',
+    partGap:
+      'The line breaks off at %{endLetter} and goes on from %{startLetter}',
     restoreText: 'Use the suggested text',
     figureHint:
       'Tap one letter for a circle, or both ends of a half circle, serpentine or deviation.',

@@ -13,6 +13,7 @@ import {resolveParts} from 'domain/steps/resolveParts';
 import {translate} from 'i18n';
 
 import {FieldLabel} from './FieldLabel';
+import {PartGapNotice} from './PartGapNotice';
 import {styles} from './styles';
 import type {StepForm} from './useStepForm';
 
@@ -79,6 +80,9 @@ export function PathControls({form, onRedraw}: Props): ReactElement {
             letter: previousPart.markers[previousPart.markers.length - 1],
           })}
         </Text>
+      )}
+      {form.resolvedStep && (
+        <PartGapNotice parts={groups.map(group => group[0])} />
       )}
     </View>
   );

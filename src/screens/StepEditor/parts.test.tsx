@@ -65,6 +65,20 @@ describe('a new step', () => {
     expect(await saveAndReadParts()).toHaveLength(1);
   });
 
+  it('says where its line breaks off once a middle part is removed', async () => {
+    for (const letters of ['KA', 'F', 'B']) {
+      await tapMarkers(letters);
+      await pressControl('Then');
+    }
+    await pressControl('Part 2, A F');
+
+    await pressControl('Remove part 2');
+
+    expect(
+      screen.getByText('The line breaks off at A and goes on from F'),
+    ).toBeOnTheScreen();
+  });
+
   it('has a gait for each part', async () => {
     await tapMarkers('FB');
     await pressControl('Walk', 'radio');
