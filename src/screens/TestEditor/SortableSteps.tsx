@@ -9,19 +9,16 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 
-import {Text} from 'components/layout/Text';
+import {useRowHeight} from 'components/steps/StepSummary/useRowHeight';
 import type {ResolvedStep} from 'domain/steps/resolveSteps';
-import {useLayoutSize} from 'hooks/useLayoutSize';
 import {useServices} from 'hooks/useServices';
-import {spacing, textVariants} from 'theme';
 
 import {StepCard, type RowHandlers, type StepCardProps} from './StepCard';
 import {StepRow} from './StepRow';
-import {ROW_GAP, styles} from './styles';
+import {styles} from './styles';
 import {useAddedStepEffect} from './useAddedStepEffect';
 import {useRowDrag} from './useRowDrag';
 
-const ROW_LINE_COUNT = 3;
 const ROW_TRANSITION = LinearTransition.duration(150);
 
 interface Props {
@@ -42,10 +39,7 @@ export function SortableSteps({
   const handleScroll = useAnimatedScrollHandler(({contentOffset}) => {
     scrollY.set(contentOffset.y);
   });
-  const [lineSize, handleLineLayout] = useLayoutSize();
-  const lineHeight = lineSize?.height ?? textVariants.body.lineHeight;
-  const rowHeight = Math.ceil(ROW_LINE_COUNT * lineHeight) + spacing.md;
-  const rowInterval = rowHeight + ROW_GAP;
+  const {rowHeight, rowInterval, measuringView} = useRowHeight();
 
   const {move, gesture, rowStyle} = useRowDrag({
     listRef,
@@ -91,10 +85,7 @@ export function SortableSteps({
 
   return (
     <>
-      {/* Measures one line at the user's text size, which sets the height of every row. */}
-      <Text aria-hidden onLayout={handleLineLayout} style={styles.lineSample}>
-        A
-      </Text>
+      {measuringView}
       <Animated.FlatList
         ref={listRef}
         testID="step-list"

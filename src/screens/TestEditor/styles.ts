@@ -1,14 +1,12 @@
 import {StyleSheet} from 'react-native';
 
+import {ROW_GAP} from 'components/steps/StepSummary/useRowHeight';
 import {colors, radius, sizes, spacing} from 'theme';
-
-export const ROW_GAP = spacing.sm;
 
 /** Lets the last row scroll clear of the Undo bar. */
 export const LIST_END_PADDING = sizes.control + spacing.lg;
 
 export const styles = StyleSheet.create({
-  lineSample: {position: 'absolute', opacity: 0},
   listContent: {paddingBottom: LIST_END_PADDING},
   cell: {marginBottom: ROW_GAP},
   hidden: {opacity: 0},
