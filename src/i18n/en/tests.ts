@@ -59,7 +59,10 @@ export const tests = {
     drawPath: 'Draw path',
   },
   arenaChange: {
-    blockedTitle: 'These steps don’t fit the %{arenaSize} arena',
+    blockedTitle: {
+      one: 'This step doesn’t fit the %{arenaSize} arena',
+      other: 'These steps don’t fit the %{arenaSize} arena',
+    },
     missingMarkers: 'Uses %{letters}, which the small arena doesn’t have',
     unfittingFigures: {
       one: '%{figures} doesn’t fit here in the %{arenaSize} arena',

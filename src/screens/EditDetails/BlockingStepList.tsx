@@ -45,7 +45,10 @@ export function BlockingStepList({
   return (
     <View style={layoutStyles.column}>
       <ErrorText
-        message={translate('tests.arenaChange.blockedTitle', {arenaSize})}
+        message={translate('tests.arenaChange.blockedTitle', {
+          arenaSize,
+          count: blockingSteps.length,
+        })}
       />
       {blockingSteps.map(blockingStep => {
         const {step, stepIndex} = blockingStep;

@@ -73,7 +73,7 @@ it('blocks the large arena for a half circle that fits only the small one', asyn
   await pressControl('Large', 'radio');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
-    'These steps don’t fit the large arena',
+    'This step doesn’t fit the large arena',
   );
   expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
 });
