@@ -142,6 +142,17 @@ describe('Redraw', () => {
     expect(listMarkers(await saveSteps())).toEqual(['MBF', 'FA']);
   });
 
+  it('captions the new line with the halt that it keeps', async () => {
+    await pressControl('Halt', 'switch');
+    await chooseCorrection('Redraw');
+
+    await drawStroke(buildSamples(['HXF']));
+
+    expect(screen.getByTestId('drawing-caption')).toHaveTextContent(
+      /Change rein, halt at F/,
+    );
+  });
+
   it('keeps the text and the gait of the same route', async () => {
     await typeText('Step text', 'Lengthen');
     await pressControl('Extended trot', 'radio');

@@ -14,11 +14,12 @@ import {Header} from 'components/layout/Header';
 import {Screen} from 'components/layout/Screen';
 import {useToast} from 'components/layout/Toast';
 import {listStepParts, startStepDrawing} from 'domain/drawing/singleStep';
+import {redrawParts} from 'domain/editing/redrawParts';
 import {findFirstStepProblem} from 'domain/steps/findStepProblems';
 import {listParts} from 'domain/steps/parts';
 import {resolveParts} from 'domain/steps/resolveParts';
 import {resolveSteps, type ResolvedStep} from 'domain/steps/resolveSteps';
-import type {StepContext, StepPart} from 'domain/steps/types';
+import type {Step, StepContext, StepPart} from 'domain/steps/types';
 import {translate} from 'i18n';
 import {formatStepProblem} from 'i18n/format';
 import {layoutStyles} from 'theme';
@@ -59,6 +60,22 @@ export function DrawStepView({
     step ? setIsConfirmationOpen(true) : onClose(),
   );
 
+  /** Resolves the step that Done would give, with what it keeps of `oldStep`. */
+  function resolveResult({id, parts}: Step): ResolvedStep {
+    const resultParts = oldStep
+      ? redrawParts(
+          oldStep.sections.map(section => section.part),
+          listStepParts(drawing, startDrawing, context),
+          arenaSize,
+        )
+      : parts;
+    return resolveSteps(
+      [{id, parts: resultParts}],
+      arenaSize,
+      previousSteps,
+    )[0];
+  }
+
   function finishDrawing(): void {
     const problem = step && findFirstStepProblem(step);
     if (!step) {
@@ -80,11 +97,11 @@ export function DrawStepView({
             variant="background"
           />
         </ArenaCanvas>
-        <DrawingRail editor={editor} />
+        <DrawingRail editor={editor} hasPath={step !== undefined} />
       </View>
       <DrawingFooter
         editor={editor}
-        step={step && resolveSteps([step], arenaSize, previousSteps)[0]}
+        step={step && resolveResult(step)}
         number={previousSteps.length + 1}
       />
       <Button

@@ -14,11 +14,16 @@ import {useScreenClass} from 'theme';
 
 import type {DrawingEditor} from './useDrawingEditor';
 
+interface Props {
+  editor: DrawingEditor;
+  /** Whether there is a path at whose end a halt or a rein back can be added. */
+  hasPath: boolean;
+}
+
 /** On a tablet the pen is in the `DrawingFooter` instead. */
-export function DrawingRail({editor}: {editor: DrawingEditor}): ReactElement {
+export function DrawingRail({editor, hasPath}: Props): ReactElement {
   const {isTablet} = useScreenClass();
   const {drawing, pen} = editor;
-  const isEmpty = drawing.steps.length === 0;
   return (
     <GaitRail
       gait={pen.gait}
@@ -27,7 +32,7 @@ export function DrawingRail({editor}: {editor: DrawingEditor}): ReactElement {
         halt: hasEndStop(drawing, 'halt'),
         reinBack: hasEndStop(drawing, 'reinBack'),
       }}
-      isStopDisabled={isEmpty}
+      isStopDisabled={!hasPath}
       onToggleStop={editor.toggleStop}
       header={
         <>
@@ -58,7 +63,7 @@ export function DrawingRail({editor}: {editor: DrawingEditor}): ReactElement {
           <RailAction
             label={translate('sketchboard.clear')}
             icon={Trash}
-            disabled={isEmpty}
+            disabled={drawing.steps.length === 0}
             onPress={editor.clear}
           />
         </>

@@ -93,7 +93,7 @@ export function Sketchboard({
               partIndex={board.partIndex}
             />
           </ArenaCanvas>
-          {isDrawing && <DrawingRail editor={editor} />}
+          {isDrawing && <DrawingRail editor={editor} hasPath={hasSteps} />}
           {board.isListOpen && !isTablet && (
             <View style={[StyleSheet.absoluteFill, styles.list]}>
               {stepList}
