@@ -147,12 +147,14 @@ export function saveDetails(testId: string, details: TestDetails): AppThunk {
       return;
     }
     const {drawing, drawingProblem} = selectTestBody(getState(), testId);
+    const movesStrokes =
+      arenaSize !== test.arenaSize && drawing.steps.length > 0;
     dispatch(
       editTest(
         testId,
         () => ({...changeArenaSize(test, arenaSize), name, notes}),
-        // An unreadable record is left untouched.
-        drawingProblem
+        // An unreadable record is left untouched, unless the readable strokes must move.
+        drawingProblem && !movesStrokes
           ? undefined
           : mapDrawingToArena(drawing, test.arenaSize, arenaSize),
       ),

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {buildDressageTest, buildSamples} from '../support/builders';
 import {drawStroke} from '../support/canvasTouches';
-import {listMarkers} from '../support/describeSteps';
+import {listLines, listMarkers} from '../support/describeSteps';
 import {chooseStepOption} from '../support/editorActions';
 import {readStoredTest} from '../support/readStoredTest';
 import {
@@ -235,21 +235,37 @@ it('replaces an unreadable drawing only on request', async () => {
   expect(steps).toEqual(otherTest.steps);
 });
 
-it('keeps the strokes of a format 1 drawing whose split record is unreadable', async () => {
-  const strokes = [
-    {color: '#C91D24', dash: 'solid', points: buildSamples(['BF'])},
-  ];
-  await restartWithRecord(
-    'drawing',
-    JSON.stringify({schemaVersion: 1, strokes}),
-  );
-  await restartWithRecord('split', CORRUPT_JSON);
-  await openTest('Other');
-  await pressControl('Sketchboard');
+describe('a format 1 drawing whose split record is unreadable', () => {
+  beforeEach(async () => {
+    const strokes = [
+      {color: '#C91D24', dash: 'solid', points: buildSamples(['MB'])},
+    ];
+    await restartWithRecord(
+      'drawing',
+      JSON.stringify({schemaVersion: 1, strokes}),
+    );
+    await restartWithRecord('split', CORRUPT_JSON);
+  });
 
-  await pressControl('Carry on without them');
+  it('keeps its strokes when the user carries on', async () => {
+    await openTest('Other');
+    await pressControl('Sketchboard');
 
-  const {drawing, drawingProblem} = await readStoredTest(services);
-  expect(drawingProblem).toBeUndefined();
-  expect(listMarkers(drawing.steps)).toEqual(['BF']);
+    await pressControl('Carry on without them');
+
+    const {drawing, drawingProblem} = await readStoredTest(services);
+    expect(drawingProblem).toBeUndefined();
+    expect(listMarkers(drawing.steps)).toEqual(['MB']);
+  });
+
+  it('moves its strokes to another arena', async () => {
+    await pressControl('Options for Other');
+    await pressControl('Edit details');
+    await pressControl('Small', 'radio');
+
+    await pressControl('Save');
+
+    const {drawing} = await readStoredTest(services);
+    expect(listLines(drawing.steps, 'small')[0].at(-1)).toEqual({x: 40, y: 40});
+  });
 });
