@@ -7,7 +7,6 @@ import {isTravel} from '../steps/parts';
 import type {StepPart} from '../steps/types';
 import {getRouteKey} from './getRouteKey';
 import {markAsOneStep} from './joinSteps';
-import {createStop} from './stops';
 
 const SAMPLE_SPACING_M = 0.25;
 
@@ -115,11 +114,10 @@ export function redrawParts(
   const hasNewPens = newRoute.some(part => part.chosenGait || part.lineStyle);
   const isSameRoute =
     getRouteKey(oldParts, arenaSize) === getRouteKey(newRoute, arenaSize);
+  const endMarkers = newRoute[newRoute.length - 1].markers.slice(-1);
   const keptEndStops = isSameRoute
     ? oldEndStops
-    : oldEndStops.map(({kind}) =>
-        createStop(kind, newRoute[newRoute.length - 1]),
-      );
+    : oldEndStops.map(({kind}) => ({kind, markers: endMarkers}));
   const endStops = newEndStops.length > 0 ? newEndStops : keptEndStops;
   if (isSameRoute && newRoute.every(isTravel) && !hasNewPens) {
     return [...replaceLines(oldRoute, newRoute, arenaSize), ...endStops];
