@@ -38,5 +38,11 @@ export function useRowHeight(): RowHeight {
 }
 
 const styles = StyleSheet.create({
-  measuringView: {position: 'absolute', pointerEvents: 'none'},
+  measuringView: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    pointerEvents: 'none',
+  },
 });
