@@ -6,6 +6,9 @@ const MAX_PINCH_DELAY_MS = 200;
 /** In screen points. Separates a moving finger from a resting hand. */
 const MIN_MOVE_DISTANCE = 14;
 
+/** In screen points. Separates a line from the shift of a palm's centre as its contact area grows. */
+const MIN_LINE_DISTANCE = 28;
+
 /** A screen position. */
 export interface Touch extends Point {
   id: number;
@@ -15,8 +18,10 @@ export interface Touch extends Point {
 export interface Contact extends Touch {
   startPosition: Point;
   startMs: number;
-  /** When it left `startPosition`. */
+  /** When it reached `MIN_MOVE_DISTANCE` from `startPosition`. */
   moveMs?: number;
+  /** When it reached `MIN_LINE_DISTANCE` from `startPosition`. Until then it may be a palm. */
+  lineMs?: number;
   /** False for one that landed far from the arena, or that outlasted a stroke or a pinch. */
   canLead: boolean;
 }
@@ -38,10 +43,12 @@ export function moveContacts(
   'worklet';
   return contacts.map(contact => {
     const {x, y} = touches.find(({id}) => id === contact.id) ?? contact;
-    const hasMoved =
-      getDistance(contact.startPosition, {x, y}) >= MIN_MOVE_DISTANCE;
-    const moveMs = contact.moveMs ?? (hasMoved ? nowMs : undefined);
-    return {...contact, x, y, moveMs};
+    const distance = getDistance(contact.startPosition, {x, y});
+    const moveMs =
+      contact.moveMs ?? (distance >= MIN_MOVE_DISTANCE ? nowMs : undefined);
+    const lineMs =
+      contact.lineMs ?? (distance >= MIN_LINE_DISTANCE ? nowMs : undefined);
+    return {...contact, x, y, moveMs, lineMs};
   });
 }
 
@@ -54,15 +61,18 @@ function areSimultaneous(firstMs?: number, secondMs?: number): boolean {
   );
 }
 
-/** Returns the contact that moved first, or the newest one while none has moved. */
+function hasPriority(contact: Contact, other: Contact): boolean {
+  'worklet';
+  const key = contact.lineMs === other.lineMs ? 'moveMs' : 'lineMs';
+  return (contact[key] ?? Infinity) <= (other[key] ?? Infinity);
+}
+
+/** Returns the contact with the earliest `lineMs`, or else the earliest `moveMs`, or else the newest. */
 function findLeader(contacts: Contact[]): Contact | undefined {
   'worklet';
   let leader: Contact | undefined;
   for (const contact of contacts) {
-    if (
-      contact.canLead &&
-      (contact.moveMs ?? Infinity) <= (leader?.moveMs ?? Infinity)
-    ) {
+    if (contact.canLead && (!leader || hasPriority(contact, leader))) {
       leader = contact;
     }
   }

@@ -129,6 +129,17 @@ describe('a resting hand', () => {
     expect(await readOutcome()).toEqual({routes: ['XB'], isZoomed: false});
   });
 
+  it('lets a finger draw after a palm that shifts by 20 points as it lands', async () => {
+    const [palm] = toTouches([{x: 35, y: 5}], 1);
+    const hand = [{...palm, y: palm.y - 20}];
+    await sendTouches('onTouchesDown', [palm]);
+    await sendTouches('onTouchesMove', hand, hand, REST_DURATION_MS);
+
+    await drawBeside(hand);
+
+    expect(await readOutcome()).toEqual({routes: ['XB'], isZoomed: false});
+  });
+
   it('does not pinch from far outside with a finger that lands with it', async () => {
     const thumb = toTouches([FAR_OUTSIDE], 1);
     await sendTouches('onTouchesDown', thumb);

@@ -115,6 +115,10 @@ export function createStrokeRecorder({
       openStroke?.touchId === contact.id ? openStroke : startStroke(contact);
     checkForPause();
     appendSample(stroke, getSamplePoint(contact), Date.now());
+    if (contact.lineMs === undefined) {
+      // A stroke at rest reports no pause, which would store the shift of a palm as a line.
+      stroke.restIndex = 0;
+    }
     // Notifies the live path of the mutation.
     liveStroke.modify();
     if (stroke.samples.length - stroke.sentCount >= BATCH_SAMPLE_COUNT) {
