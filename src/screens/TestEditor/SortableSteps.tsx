@@ -102,6 +102,8 @@ export function SortableSteps({
           offset: index * rowInterval,
         })}
         windowSize={2}
+        // Android's default detaches rows during a layout animation (Reanimated issue 10202).
+        removeClippedSubviews={false}
         itemLayoutAnimation={move && ROW_TRANSITION}
         onScroll={handleScroll}
         onLayout={({nativeEvent}) => listHeight.set(nativeEvent.layout.height)}
