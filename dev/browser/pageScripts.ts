@@ -76,3 +76,10 @@ export function recordTapTarget(element: Element): boolean {
   state.tapTarget = element;
   return isSameElement;
 }
+
+/** Makes every later write of the `keyValueStore` stand-in fail. */
+export function failStorageWrites(): void {
+  IDBObjectStore.prototype.put = () => {
+    throw new DOMException('Storage is full', 'QuotaExceededError');
+  };
+}

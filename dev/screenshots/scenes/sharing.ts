@@ -103,6 +103,9 @@ const captureChangedShare: ScenePart = async (preview, {captureScreen}) => {
   await preview.tapControl('Save');
   await preview.tapControl('Share');
   await captureScreen('share-changed');
+  await preview.tapControl('Share the latest version');
+  await captureScreen('share-replace');
+  await preview.tapControl('Cancel');
   await closeShare(preview);
 };
 

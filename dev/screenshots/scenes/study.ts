@@ -65,6 +65,9 @@ const captureTapQuiz: Scene = async ({test, openPreview, captureScreen}) => {
   await preview.tapControl('Next step');
   await tapMarkers(preview, 'FM');
   await captureScreen('quiz-tap');
+  await preview.tapControl('Back');
+  await captureScreen('quiz-leave');
+  await preview.tapControl('Keep going');
   await checkAnswer(preview, 'CH');
   await captureScreen('quiz-other-letters');
   await preview.tapControl('See score');

@@ -1,4 +1,5 @@
 import {buildDrawing, buildDressageTest} from '../../../test/support/builders';
+import {failStorageWrites} from '../../browser/pageScripts';
 import type {Scene} from '../types';
 
 export const captureScene: Scene = async ({
@@ -15,6 +16,8 @@ export const captureScene: Scene = async ({
   await preview.fillField('Name', test.name);
   await captureScreen('new-test');
   await captureWithKeyboard('new-test');
+  await preview.tapControl('Back');
+  await captureScreen('new-test-discard');
 
   const learnedTest = buildDressageTest({
     name: 'Club evening',
@@ -48,6 +51,11 @@ export const captureScene: Scene = async ({
   await preview.tapControl('Test options');
   await preview.tapControl('Edit details');
   await captureScreen('edit-details');
+  await preview.page.evaluate(failStorageWrites);
+  await preview.fillField('Name', 'Novice');
+  await preview.tapControl('Save');
+  await preview.getControl('Try again').waitFor();
+  await captureScreen('detail-write-failed');
 
   const largeArenaTest = buildDressageTest({
     name: test.name,
@@ -60,11 +68,12 @@ export const captureScene: Scene = async ({
   await captureScreen('edit-details-blocked');
 
   preview = await openPreview({
-    tests: [test],
+    tests: [test, learnedTest],
     records: {
       'test:damaged:summary': '{',
       'test:newer:summary': '{"schemaVersion":99}',
       [`test:${test.id}:steps`]: '{',
+      [`test:${learnedTest.id}:drawing`]: '{',
     },
   });
   await captureScreen('list-error');
@@ -73,4 +82,8 @@ export const captureScene: Scene = async ({
   await preview.tapControl('Cancel');
   await preview.openTest(test.name);
   await captureScreen('detail-error');
+  await preview.tapControl('Back');
+  await preview.openTest(learnedTest.name);
+  await preview.tapControl('Sketchboard');
+  await captureScreen('sketchboard-error');
 };
