@@ -28,6 +28,24 @@ const ALLOWED_IMPORTS = {
   domain: [],
 };
 
+/** Each directory of src/domain may import only those before it. */
+const DOMAIN_DIRECTORIES = [
+  'geometry',
+  'arena',
+  'figures',
+  'path',
+  'stroke',
+  'split',
+  'steps',
+  'playback',
+  'editing',
+  'drawing',
+  'dressageTest',
+  'study',
+  'snapshot',
+  'sharing',
+].map(name => `src/domain/${name}`);
+
 const BACKEND_IMPORTS = [
   'domain/snapshot',
   'domain/sharing',
@@ -75,6 +93,11 @@ const LAYER_ZONES = [
     from: 'src/screens',
     except: [screenName],
     message: 'A screen must not import another screen.',
+  })),
+  ...DOMAIN_DIRECTORIES.slice(0, -1).map((directory, index) => ({
+    target: directory,
+    from: DOMAIN_DIRECTORIES.slice(index + 1),
+    message: 'It comes later in DOMAIN_DIRECTORIES of .eslintrc.js.',
   })),
   {
     target: 'backend/src',

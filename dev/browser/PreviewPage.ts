@@ -5,8 +5,8 @@ import {
   DOUBLE_TAP_TIMEOUT_MS,
 } from 'components/controls/Touchable/acceptTap';
 import type {Size} from 'domain/arena/viewport.worklet';
-import type {Sample} from 'domain/drawing/types';
 import {getDistance, type Point} from 'domain/geometry/point.worklet';
+import type {Sample} from 'domain/stroke/types';
 
 import {FakeKeyValueStore} from '../../test/FakeKeyValueStore';
 import {storeTests, type TestWithDrawing} from '../storeTests';

@@ -3,14 +3,11 @@ import {mapDrawingToArena} from 'domain/drawing/mapDrawingToArena';
 import {changeArenaSize} from 'domain/dressageTest/changeArenaSize';
 import {createTest, type TestContent} from 'domain/dressageTest/createTest';
 import {insertSteps} from 'domain/dressageTest/editSteps';
-import {
-  recordQuizScore,
-  recordStepReview,
-} from 'domain/dressageTest/recordStudy';
 import {getUniqueName, normalizeDetails} from 'domain/dressageTest/testDetails';
 import {buildSummary} from 'domain/dressageTest/testSummary';
 import type {DressageTest, TestDetails} from 'domain/dressageTest/types';
 import type {Step} from 'domain/steps/types';
+import {recordQuizScore, recordStepReview} from 'domain/study/recordStudy';
 import type {QuizAttempt, ReviewScope} from 'domain/study/types';
 import {translate} from 'i18n';
 import type {TestBody, TestChange} from 'repositories/testRepository';

@@ -1,7 +1,6 @@
 import type {ArenaSize} from 'domain/arena/arenaLayout';
 import {EMPTY_DRAWING, type Drawing} from 'domain/drawing/drawing';
 import {drawSegment} from 'domain/drawing/drawSegment';
-import type {Sample} from 'domain/drawing/types';
 import {createTest} from 'domain/dressageTest/createTest';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {roundPoint} from 'domain/geometry/point.worklet';
@@ -10,6 +9,7 @@ import {divideTappedRoute, getPartLine} from 'domain/steps/partLine';
 import {isTravel} from 'domain/steps/parts';
 import {resolveSteps} from 'domain/steps/resolveSteps';
 import type {StepPart} from 'domain/steps/types';
+import type {Sample} from 'domain/stroke/types';
 
 import {buildSteps, type StepOutline} from '../../dev/buildSteps';
 import {SAMPLE_TESTS} from '../../dev/sampleTests';

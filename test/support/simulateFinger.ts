@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type {Sample} from 'domain/drawing/types';
+import type {Sample} from 'domain/stroke/types';
 
 /** Two slow drifts and a tremor. Together they stray up to 1.5 m along each axis. */
 const WAVES = [

@@ -1,4 +1,4 @@
-import type {Sample} from '../../src/domain/drawing/types';
+import type {Sample} from '../../src/domain/stroke/types';
 import type {Point} from '../../src/domain/geometry/point.worklet';
 import {resamplePolyline} from '../../src/domain/geometry/polyline';
 

@@ -8,7 +8,7 @@ import {
   appendSample,
   detectPause,
   startLiveStroke,
-} from '../drawing/liveStroke.worklet';
+} from '../stroke/liveStroke.worklet';
 import {cutAtPauses} from './cutAtPauses';
 
 const FRAME_DURATION_MS = 16;

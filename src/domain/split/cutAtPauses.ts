@@ -2,8 +2,8 @@ import {
   appendSample,
   detectPause,
   startLiveStroke,
-} from '../drawing/liveStroke.worklet';
-import type {Stroke} from '../drawing/types';
+} from '../stroke/liveStroke.worklet';
+import type {Stroke} from '../stroke/types';
 import type {Segment} from './types';
 
 /**

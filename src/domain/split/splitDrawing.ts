@@ -1,5 +1,5 @@
 import type {ArenaSize} from '../arena/arenaLayout';
-import type {Stroke} from '../drawing/types';
+import type {Stroke} from '../stroke/types';
 import {appendSegment} from './appendSegment';
 import {cutAtPauses} from './cutAtPauses';
 import type {DrawnPart, StepProposal} from './types';

@@ -1,7 +1,6 @@
 import {z} from 'zod';
 
 import type {ArenaSize} from 'domain/arena/arenaLayout';
-import type {Sample} from 'domain/drawing/types';
 import {figureSchema} from 'domain/figures/figureSchema';
 import {MAX_POINTS_PER_PATH} from 'domain/limits';
 import {
@@ -11,6 +10,7 @@ import {
 } from 'domain/snapshot/fieldSchemas';
 import {hasArenaLetters} from 'domain/snapshot/findBrokenReference';
 import {GAITS} from 'domain/steps/types';
+import type {Sample} from 'domain/stroke/types';
 
 /** Validates in a plain loop, which is several times faster than a zod object per sample. */
 const samplesSchema = z.custom<Sample[]>(

@@ -4,9 +4,9 @@ import {useDerivedValue, type SharedValue} from 'react-native-reanimated';
 import {AnimatedLine} from 'components/arena/Arena/AnimatedLine';
 import {useViewport} from 'components/arena/Arena/viewportContext';
 import {clampToArena} from 'domain/arena/arenaPosition.worklet';
-import type {LiveStroke} from 'domain/drawing/liveStroke.worklet';
 import {formatPathData} from 'domain/path/pathData.worklet';
 import type {LineStyle} from 'domain/path/types';
+import type {LiveStroke} from 'domain/stroke/liveStroke.worklet';
 import {lineWidths} from 'theme';
 
 import type {ActiveStroke} from './useActiveStroke';

@@ -3,9 +3,9 @@ import {G} from 'react-native-svg';
 
 import {ArenaSvg} from 'components/arena/Arena/ArenaSvg';
 import {MergedPaths} from 'components/arena/Arena/MergedPaths';
-import type {StrokeTrail} from 'domain/drawing/strokeTrail';
 import {mergeLines} from 'domain/path/mergeLines';
 import type {LineStyle} from 'domain/path/types';
+import type {StrokeTrail} from 'domain/stroke/strokeTrail';
 import {lineWidths, opacities} from 'theme';
 
 const MAX_AGE = opacities.drawnLines.length - 1;

@@ -7,15 +7,15 @@ import {
   type Viewport,
   type Zoom,
 } from 'domain/arena/viewport.worklet';
-import type {Contact} from 'domain/drawing/contacts.worklet';
+import {roundPoint, type Point} from 'domain/geometry/point.worklet';
+import type {Contact} from 'domain/stroke/contacts.worklet';
 import {
   appendSample,
   detectPause,
   startLiveStroke,
   takeUnsentSamples,
   type LiveStroke,
-} from 'domain/drawing/liveStroke.worklet';
-import {roundPoint, type Point} from 'domain/geometry/point.worklet';
+} from 'domain/stroke/liveStroke.worklet';
 
 import type {SampleBatch, StrokeStatus} from './useActiveStroke';
 

@@ -8,14 +8,14 @@ import {
   type Viewport,
   type Zoom,
 } from 'domain/arena/viewport.worklet';
+import {getDistance, type Point} from 'domain/geometry/point.worklet';
 import {
   createContact,
   listActiveContacts,
   moveContacts,
   type Contact,
   type Touch,
-} from 'domain/drawing/contacts.worklet';
-import {getDistance, type Point} from 'domain/geometry/point.worklet';
+} from 'domain/stroke/contacts.worklet';
 
 import type {StrokeRecorder} from './createStrokeRecorder';
 import type {PinchTracker} from './useZoom';

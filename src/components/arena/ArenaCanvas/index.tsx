@@ -10,11 +10,11 @@ import {PositionDot} from 'components/arena/Arena/PositionDot';
 import {IconButton} from 'components/controls/IconButton';
 import type {ArenaSize} from 'domain/arena/arenaLayout';
 import type {Viewport} from 'domain/arena/viewport.worklet';
-import type {LiveStroke} from 'domain/drawing/liveStroke.worklet';
 import type {LineStyle} from 'domain/path/types';
 import {getEndLetter} from 'domain/steps/markers';
 import type {ResolvedPart} from 'domain/steps/resolveParts';
 import type {ResolvedStep} from 'domain/steps/resolveSteps';
+import type {LiveStroke} from 'domain/stroke/liveStroke.worklet';
 import {translate} from 'i18n';
 import {spacing} from 'theme';
 

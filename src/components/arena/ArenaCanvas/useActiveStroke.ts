@@ -2,10 +2,10 @@ import {useRef, useState} from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import type {ArenaSize} from 'domain/arena/arenaLayout';
-import {extendTrail, type StrokeTrail} from 'domain/drawing/strokeTrail';
-import type {Sample} from 'domain/drawing/types';
 import {clampPath} from 'domain/path/clampPath';
 import type {Segment} from 'domain/split/types';
+import {extendTrail, type StrokeTrail} from 'domain/stroke/strokeTrail';
+import type {Sample} from 'domain/stroke/types';
 import {useServices} from 'hooks/useServices';
 
 export type StrokeStatus =

@@ -9,7 +9,7 @@ import {useSharedValue} from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 
 import {MAX_TAP_DISTANCE} from 'components/arena/Arena/ArenaTapArea';
-import type {Contact} from 'domain/drawing/contacts.worklet';
+import type {Contact} from 'domain/stroke/contacts.worklet';
 
 import {createTouchHandlers, type TouchOptions} from './createTouchHandlers';
 

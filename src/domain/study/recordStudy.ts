@@ -1,7 +1,7 @@
-import {getResumeIndex} from '../study/getResumeIndex';
-import type {ReviewScope} from '../study/types';
-import {getNextStage, isEveryStepReviewed} from './getNextStage';
-import type {DressageTest} from './types';
+import {getNextStage, isEveryStepReviewed} from '../dressageTest/getNextStage';
+import type {DressageTest} from '../dressageTest/types';
+import {getResumeIndex} from './getResumeIndex';
+import type {ReviewScope} from './types';
 
 /** A pass ends on the last step once every step has been viewed. The next one starts at the first. */
 function getResumeStepId(test: DressageTest, viewedStepId: string): string {

@@ -1,6 +1,6 @@
 import {buildDressageTest} from '../../../test/support/builders';
-import {getResumeIndex} from '../study/getResumeIndex';
-import {moveStep, revertSteps} from './editSteps';
+import {moveStep, revertSteps} from '../dressageTest/editSteps';
+import {getResumeIndex} from './getResumeIndex';
 import {recordQuizScore, recordStepReview} from './recordStudy';
 
 const NOW = '2027-02-01T10:00:00.000Z';
