@@ -22,11 +22,22 @@ interface RoundedJoint {
   secondHalf: Point[];
 }
 
+/** The chord of an arc that turns by 20°, as a fraction of its length. */
+const MIN_STRAIGHTNESS = 0.995;
+
 const UNROUNDED_JOINT: RoundedJoint = {trimM: 0, firstHalf: [], secondHalf: []};
 
 /** Returns the turn from the end of `first` to the start of `second`. A right turn is positive. */
 export function getJointAngle(first: Point[], second: Point[]): number {
   return getTurnAngle(getEndHeading(first) ?? 0, getStartHeading(second) ?? 0);
+}
+
+/** Returns how much of the start of `line`, up to `lengthM`, is straight enough to replace. A curve keeps its shape. */
+function getStraightLength(line: Point[], lengthM: number): number {
+  const [end] = slicePolyline(line, lengthM, Infinity);
+  return getDistance(line[0], end) >= MIN_STRAIGHTNESS * lengthM
+    ? lengthM
+    : getStraightLength(line, lengthM / 2);
 }
 
 function roundJoint(first?: Point[], second?: Point[]): RoundedJoint {
@@ -38,14 +49,18 @@ function roundJoint(first?: Point[], second?: Point[]): RoundedJoint {
     return UNROUNDED_JOINT;
   }
   const firstLengthM = getPolylineLength(first);
-  const trimM = Math.min(
+  const maxTrimM = Math.min(
     getTangentLength(getJointAngle(first, second)),
     firstLengthM / 2,
     getPolylineLength(second) / 2,
   );
-  if (trimM === 0) {
+  if (maxTrimM === 0) {
     return UNROUNDED_JOINT;
   }
+  const trimM = Math.min(
+    getStraightLength(first.toReversed(), maxTrimM),
+    getStraightLength(second, maxTrimM),
+  );
   const arc = roundCorners([
     slicePolyline(first, firstLengthM - trimM, Infinity)[0],
     second[0],

@@ -1,5 +1,6 @@
 import {buildDrawing, buildSteps} from '../../../test/support/builders';
-import {listLines} from '../../../test/support/describeSteps';
+import {buildCircle, listLines} from '../../../test/support/describeSteps';
+import {getDistance} from '../geometry/point.worklet';
 import {getPolylineLength} from '../geometry/polyline';
 import {buildMarkerPath} from '../path/buildMarkerPath';
 import {createStep, listParts} from './parts';
@@ -43,6 +44,18 @@ it('rounds a turn between two steps as a turn inside one', () => {
   expect(
     getPolylineLength(listLines(buildSteps(['XC', 'CM'])).flat()),
   ).toBeCloseTo(getPolylineLength(buildMarkerPath([...'XCM'], 'large')));
+});
+
+it('keeps a small circle round when a line turns into it', () => {
+  const [, circle] = listLines(
+    buildSteps(['EXB', buildCircle('B', 'left', 10)]),
+  );
+
+  const offsetsM = circle.map(point =>
+    Math.abs(getDistance(point, {x: 35, y: 50}) - 5),
+  );
+
+  expect(Math.max(...offsetsM)).toBeLessThan(0.6);
 });
 
 it('halts at the letter itself before a turn', () => {
