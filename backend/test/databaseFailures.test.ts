@@ -63,7 +63,7 @@ it('serves the same token and share after the database returns', async () => {
   expect((await client.getShare(code)).status).toBe(200);
 });
 
-it('survives the termination of a connection inside a transaction', async () => {
+it('keeps running when a connection is terminated inside a transaction', async () => {
   const {response, pid, releaseLock} = await startBlockedPublish(client);
 
   await runQuery('SELECT pg_terminate_backend($1)', [pid]);

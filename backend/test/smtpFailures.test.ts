@@ -91,7 +91,7 @@ it('adds no quota to the next window for requests that fail after their own', as
   expect(statusCounts).toEqual({204: 5, 429: 1});
 });
 
-describe('once mail is back', () => {
+describe('after the SMTP server recovers', () => {
   beforeEach(() => {
     handleConnection = refuseService;
   });

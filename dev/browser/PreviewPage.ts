@@ -106,7 +106,7 @@ export class PreviewPage {
     return {x: x + width / 2, y: y + height / 2};
   }
 
-  /** Waits first if the app would take the tap for the second of a double tap. */
+  /** Waits first if the app would treat the tap as the second of a double tap. */
   async tapElement(locator: Locator): Promise<void> {
     const center = await this.getCenter(locator);
     const isSameElement = await locator.evaluate(recordTapTarget);

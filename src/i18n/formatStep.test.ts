@@ -161,7 +161,7 @@ describe('suggested text', () => {
     ]);
   });
 
-  it('gives way to typed text', () => {
+  it('is overridden by typed text', () => {
     expect(listTexts(buildSteps([{letters: 'AX', text: 'Look up'}]))).toEqual([
       'Look up',
     ]);

@@ -23,7 +23,7 @@ function findToken(tokenStore: TokenStore): Promise<string | undefined> {
   return tokenStore.readToken().catch(() => undefined);
 }
 
-/** Being signed in takes both the account record and the token. A restored backup has only the record. */
+/** Being signed in requires both the account record and the token. A restored backup has only the record. */
 export function loadAccount(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {recordStore, services: {tokenStore}}) => {
     try {

@@ -50,7 +50,7 @@ export function editTest(
     const test = selectTest(getState(), testId);
     const editedTest = edit(test);
     if (editedTest !== test) {
-      // An undo brings back its own `updatedAt`.
+      // An undo restores its own `updatedAt`.
       const updatedAt =
         editedTest.updatedAt === test.updatedAt
           ? getTimestamp()

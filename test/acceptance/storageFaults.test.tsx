@@ -122,7 +122,7 @@ describe.each([
   });
 });
 
-it('keeps a test whole after a restart in the middle of its deletion', async () => {
+it('keeps a test complete after a restart in the middle of its deletion', async () => {
   jest
     .spyOn(services.keyValueStore, 'removeMany')
     .mockReturnValueOnce(new Promise(() => {}));

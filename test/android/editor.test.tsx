@@ -8,13 +8,13 @@ import {pressControl, pressHardwareBack} from '../support/renderApp';
 
 beforeEach(() => renderStepEditor(buildDressageTest(), 1));
 
-it('leaves an unchanged step without asking', async () => {
+it('leaves an unchanged step without confirmation', async () => {
   await pressHardwareBack();
 
   expect(screen.getByRole('heading', {name: 'Edit steps'})).toBeOnTheScreen();
 });
 
-it('asks before it leaves a changed step', async () => {
+it('confirms before it leaves a changed step', async () => {
   await tapMarkers('G');
 
   await pressHardwareBack();
@@ -33,7 +33,7 @@ it('returns from Redraw path to the step with its changes', async () => {
   expect(screen.queryByText('Discard your changes?')).toBeNull();
 });
 
-it('asks before it discards a drawing in Redraw path', async () => {
+it('confirms before it discards a drawing in Redraw path', async () => {
   await pressControl('Redraw path');
   await drawStroke(buildSamples(['KXM']));
 

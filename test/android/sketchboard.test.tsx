@@ -4,7 +4,7 @@ import {buildDressageTest, buildSamples} from '../support/builders';
 import {drawStroke} from '../support/canvasTouches';
 import {pressControl, pressHardwareBack, renderApp, renderTestScreen, typeText} from '../support/renderApp';
 
-it('asks before the back button leaves a quick sketch with strokes', async () => {
+it('confirms before the back button leaves a quick sketch with strokes', async () => {
   await renderApp();
   await pressControl('Quick sketch');
   await drawStroke(buildSamples(['AX']));
@@ -14,7 +14,7 @@ it('asks before the back button leaves a quick sketch with strokes', async () =>
   expect(screen.getByText('Keep this sketch?')).toBeOnTheScreen();
 });
 
-it('leaves an empty quick sketch without asking', async () => {
+it('leaves an empty quick sketch without confirmation', async () => {
   await renderApp();
   await pressControl('Quick sketch');
 
@@ -23,7 +23,7 @@ it('leaves an empty quick sketch without asking', async () => {
   expect(screen.getByText('No tests yet')).toBeOnTheScreen();
 });
 
-it('asks before the back button leaves a named new test', async () => {
+it('confirms before the back button leaves a named new test', async () => {
   await renderApp();
   await pressControl('New test');
   await typeText('Name', 'Novice');

@@ -7,13 +7,13 @@ import {pressControl, pressHardwareBack} from '../support/renderApp';
 describe('the back button', () => {
   beforeEach(() => startQuiz(buildDressageTest({steps: ['AX', 'XC']}), 'Tap'));
 
-  it('leaves a quiz without asking when nothing has been entered', async () => {
+  it('leaves a quiz without confirmation when nothing has been entered', async () => {
     await pressHardwareBack();
 
     expect(screen.getByText('Not taken yet')).toBeOnTheScreen();
   });
 
-  it('asks before leaving an unfinished quiz', async () => {
+  it('confirms before leaving an unfinished quiz', async () => {
     await answerSteps(['AX']);
 
     await pressHardwareBack();
@@ -21,7 +21,7 @@ describe('the back button', () => {
     expect(screen.getByText('Leave the quiz?')).toBeOnTheScreen();
   });
 
-  it('leaves the score without asking', async () => {
+  it('leaves the score without confirmation', async () => {
     await answerSteps(['AX', 'XG']);
 
     await pressHardwareBack();

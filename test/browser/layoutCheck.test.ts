@@ -1,7 +1,7 @@
 import {launchBrowser} from '../../dev/browser/launchBrowser';
 import {findLayoutDifferences} from '../../dev/layout/findLayoutDifferences';
 
-/** A `div` has the styles that react-native-web gives a View, and a `p` stands for a Text. */
+/** A `div` has the styles that react-native-web gives a View, and a `p` represents a Text. */
 const BASE_CSS = `
   * {margin: 0; box-sizing: border-box; font: 16px/20px monospace}
   div {display: flex; flex-direction: column; flex-shrink: 0; position: relative; min-width: 0; min-height: 0}

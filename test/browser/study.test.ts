@@ -122,7 +122,7 @@ describe('the list of a tablet', () => {
     },
   );
 
-  it('has room for the three lines of a row with text at 130%', async () => {
+  it('fits the three lines of a row with text at 130%', async () => {
     const {preview} = await openSampleTest(SCREEN_SIZES.tabletLandscape);
     await preview.tapControl('Start review');
 

@@ -174,7 +174,7 @@ it('plays with its three halts', async () => {
   expect(await listHaltLetters(device, positions)).toEqual(['X', 'C', 'X']);
 });
 
-it('survives a restart, a share and an import', async () => {
+it('is unchanged by a restart, a share and an import', async () => {
   const sender = await openEmptySketchboard();
   await enterTest(sender);
 

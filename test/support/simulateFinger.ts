@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import type {Sample} from 'domain/stroke/types';
 
-/** Two slow drifts and a tremor. Together they stray up to 1.5 m along each axis. */
+/** Two slow drifts and a tremor. Together they deviate by up to 1.5 m along each axis. */
 const WAVES = [
   {amplitudeM: 0.9, periodMs: 1900},
   {amplitudeM: 0.45, periodMs: 700},

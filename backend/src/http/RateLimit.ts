@@ -11,7 +11,7 @@ interface RateLimitOptions {
   windowMinutes: number;
 }
 
-/** Takes back what one `consumeQuota` call counted. */
+/** Decrements the count that one `consumeQuota` call incremented. */
 export type RefundQuota = () => Promise<unknown>;
 
 /** Keeps email and client addresses out of the `rate_limits` table. */

@@ -66,7 +66,7 @@ describe('Join, Split and regrouping', () => {
 describe('typed text', () => {
   const removingNames = ['undo', 'remove'];
 
-  it('survives drawing, regrouping and every correction', () => {
+  it('is preserved by drawing, regrouping and every correction', () => {
     const actionNames = ACTION_NAMES.filter(
       name => ![...removingNames, 'typeText'].includes(name),
     );

@@ -83,7 +83,7 @@ describe('a circle with a hesitation', () => {
     expect(listLines(undone.drawing.steps).flat().at(-1)).toEqual(points[29]);
   });
 
-  it('is whole again after Redo', () => {
+  it('is restored by Redo', () => {
     expect(redoInput(undone.drawing, undone.redoEntry)).toEqual(drawing);
   });
 
@@ -123,7 +123,7 @@ describe('after a named step is undone', () => {
     ]);
   });
 
-  it('drawing it again after a forgotten circle restores its letters, text and gait', () => {
+  it('drawing it again after an inserted circle restores its letters, text and gait', () => {
     const redrawn = drawStrokes(drawing, buildCircle('M', 'right', 20), 'MXK');
 
     expect(describeLastStep(redrawn)).toEqual([

@@ -47,7 +47,7 @@ export function isStudied({stage}: DressageTest): boolean {
   return stage === 'reviewed' || stage === 'learned';
 }
 
-/** Every edit to the steps ends here. Returns `test` itself when nothing differs. */
+/** Every edit to the steps calls this. Returns `test` itself when nothing differs. */
 function setSteps(test: DressageTest, steps: Step[]): DressageTest {
   if (areSameSteps(test.steps, steps)) {
     return test;

@@ -17,13 +17,13 @@ const DEFAULT_SIZES: Partial<Record<Figure['kind'], number>> = {
   deviation: 10,
 };
 
-/** Each cost outweighs all below it, and any distance in metres or turn in radians. */
+/** Each cost exceeds all below it, and any distance in metres or turn in radians. */
 const MISMATCH_COSTS = {direction: 1e6, sideOrWidth: 1e5, sizeUnit: 1e3};
 
-/** Enough to tell the loops of the longest serpentine apart. */
+/** Enough to distinguish the loops of the longest serpentine. */
 const COMPARED_SEGMENT_COUNT = 30;
 
-/** Returns how badly `figure` suits `part`: its distance from the drawn line, or else from the tapped letters and `heading`. */
+/** Returns the cost of `figure` for `part`: its distance from the drawn line, or else from the tapped letters and `heading`. */
 function getFitCost(
   figure: Figure,
   part: StepPart,

@@ -14,7 +14,7 @@ import type {StepPart} from '../steps/types';
 
 /**
  * Maps `part` between the marker rows. A drawn circle or half circle moves with its ends and keeps
- * its shape. An end at a letter that `toSize` lacks comes to lie between letters.
+ * its shape. An end at a letter that `toSize` lacks becomes an end between letters.
  */
 export function mapPartToArena(
   part: StepPart,

@@ -50,7 +50,7 @@ function listMovedMarkers(
   if (isAtOnePoint(part)) {
     return [letter];
   }
-  // The track goes on past its old end, which decides the way round the arena.
+  // The track continues past its old end, which determines its direction round the arena.
   const dropCount =
     part.figure?.kind === 'track' || part.markers.length === 1 ? 0 : 1;
   return joinMarkers(

@@ -10,7 +10,7 @@ import {markAsOneStep} from './joinSteps';
 
 const SAMPLE_SPACING_M = 0.25;
 
-/** Per metre along the line. It tells two passes of one point apart, as at the two ends of a circle. */
+/** Per metre along the line. It distinguishes two passes of one point, as at the two ends of a circle. */
 const DRIFT_WEIGHT = 0.1;
 
 /** Returns the index of the sample at `point`, preferring those near `expectedIndex`. */

@@ -10,7 +10,7 @@ function findStopsEndIndex(parts: StepPart[], partIndex: number): number {
   return travelIndex < 0 ? parts.length : travelIndex;
 }
 
-/** Returns the index of the stop that the switch for `kind` stands for, or -1. */
+/** Returns the index of the stop that the switch for `kind` controls, or -1. */
 function findStopIndex(
   parts: StepPart[],
   kind: StopKind,

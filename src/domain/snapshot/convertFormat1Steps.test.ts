@@ -54,7 +54,7 @@ it('converts a halt with a path to travel in the gait before it, then a halt', (
   );
 });
 
-it('goes on generating a generated line', () => {
+it('keeps a generated line generated', () => {
   expect(steps[findStepIndex('AC')].parts[0].drawnPoints).toBeUndefined();
 });
 

@@ -40,7 +40,7 @@ describe('a valid snapshot', () => {
     expect(snapshotSchema.parse(snapshot)).toEqual(snapshot);
   });
 
-  it('loses the private fields of the test', () => {
+  it('strips the private fields of the test', () => {
     const test = {
       stage: 'learned',
       lastStudiedAt: '2026-03-03T07:00:00.000Z',
@@ -74,7 +74,7 @@ describe('a valid snapshot', () => {
     },
   );
 
-  it('loses the fields of a part that only a drawing has', () => {
+  it('strips the fields of a part that only a drawing has', () => {
     const snapshot = buildSnapshot(
       buildPartOptions({segmentStarts: [], drawnPoints: [], isCorrected: true}),
     );

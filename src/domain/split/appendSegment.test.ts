@@ -52,7 +52,7 @@ it('leaves a gap before a stroke that starts more than 6 m away', () => {
   expect(parts[1].drawnPoints[0]).toEqual({x: 20, y: 57});
 });
 
-it('takes a stop 4 m from a letter for that letter', () => {
+it('assigns a stop 4 m from a letter to that letter', () => {
   const [part] = drawParts(buildPoints([20, 0], [21, 54]));
 
   expect(part).not.toHaveProperty('endPoint');

@@ -34,7 +34,7 @@ const CIRCLE_ERROR_WEIGHT = 0.6;
 const COMMON_DIAMETERS_M = [15, 20, 30, 40];
 const COMMON_DEPTH_M = 10;
 
-/** With these two, a less common size wins only when it fits clearly better than a common one. */
+/** With these two, a less common size is chosen only when it fits clearly better than a common one. */
 const UNCOMMON_SIZE_COST = 0.15;
 const UNCOMMON_SIZE_ERROR_WEIGHT = 1.6;
 

@@ -15,7 +15,7 @@ const SERPENTINE_ERROR_WEIGHT = 0.3;
 /** Separates a hesitation inside a figure from a pause between two parts that resemble it. */
 const HESITATION_COST = 0.15;
 
-/** With these two, a rough figure wins over an arc, which is fitted to the line and so has less error. */
+/** With these two, a rough figure is preferred to an arc, which is fitted to the line and so has less error. */
 const ARC_COST = 2.2;
 const ARC_ERROR_WEIGHT = 1.5;
 

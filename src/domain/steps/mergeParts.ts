@@ -20,7 +20,7 @@ import type {StepPart} from './types';
 /** Two lines are one up to rounding error. The track may turn in a corner, but not back. */
 const MAX_JOINT_ANGLES = {line: Math.PI / 90, track: (Math.PI * 3) / 4};
 
-/** Returns whether `second` goes on along the line or the track of `first`. */
+/** Returns whether `second` continues along the line or the track of `first`. */
 export function continuesRoute(
   first: StepPart,
   second: StepPart,

@@ -14,7 +14,7 @@ export interface ResolvedStep extends Omit<Step, 'parts'> {
   /** One for each part of the step. */
   parts: ResolvedPart[];
   sections: Section[];
-  /** In the user's letters. The quiz asks for these. */
+  /** In the user's letters. They are the quiz's expected answer. */
   markers: string[];
   /** Returns what the suggested text names. It is computed on demand, since a screen shows few texts. */
   listMovements(): Movement[];

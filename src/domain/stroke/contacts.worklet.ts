@@ -22,7 +22,7 @@ export interface Contact extends Touch {
   moveMs?: number;
   /** When it reached `MIN_LINE_DISTANCE` from `startPosition`. Until then it may be a palm. */
   lineMs?: number;
-  /** False for one that landed far from the arena, or that outlasted a stroke or a pinch. */
+  /** False for one that landed far from the arena, or that stayed down after a stroke or a pinch. */
   canLead: boolean;
 }
 

@@ -85,7 +85,7 @@ it('rejects the long diagonal for a short one between the same ends', () => {
 it.each([
   ['BIE', true],
   ['BLE', false],
-])('tells the direction of a half circle from %s', (letters, expected) => {
+])('determines the direction of a half circle from %s', (letters, expected) => {
   expect(matchesOutline(letters, HALF_CIRCLE)).toBe(expected);
 });
 

@@ -1,6 +1,6 @@
 /**
  * The clauses of a suggested text. `direction` is "left" or "right". `at` is a location such as
- * "at B", and is empty where the letter goes without saying.
+ * "at B", and is empty where the letter is implied.
  */
 export const movement = {
   enter: 'enter at A',

@@ -30,7 +30,7 @@ function buildStroke(letters) {
   };
 }
 
-/** `mutateStrokes` stands for what the user did on the Sketchboard after the last visit to Split. */
+/** `mutateStrokes` simulates what the user did on the Sketchboard after the last visit to Split. */
 async function openDrawing(mutateStrokes = () => {}) {
   const changedRecords = changeRecord(records, 'drawing', ({strokes}) =>
     mutateStrokes(strokes),
@@ -179,7 +179,7 @@ describe('a drawing whose strokes have changed since Split', () => {
     expect(steps.at(-1).typedText).toBe('Lengthen');
   });
 
-  it('opens whole when it has more parts than the limit', async () => {
+  it('keeps every part when it has more parts than the limit', async () => {
     const newStrokes = Array(250).fill(buildStroke('AX'));
 
     const {steps} = await openDrawing(strokes => strokes.push(...newStrokes));

@@ -90,7 +90,7 @@ it('does not offer to shrink when a marker also blocks the change', async () => 
   ).toBeNull();
 });
 
-it('asks before leaving with changes', async () => {
+it('confirms before leaving with changes', async () => {
   await openEditDetails(buildDressageTest());
   await typeText('Name', 'Novice B');
 

@@ -76,7 +76,7 @@ describe('finding a test', () => {
     },
   );
 
-  it('asks for an update before it validates a newer snapshot', async () => {
+  it('reports a required update before it validates a newer snapshot', async () => {
     await submitShareCode(
       services.shareApi.insertShare({schemaVersion: 99, snapshot: {}}),
     );

@@ -37,7 +37,7 @@ beforeEach(async () => {
   await renderImport(services);
 });
 
-it('does not ask for the camera when the code is typed', async () => {
+it('does not request the camera when the code is typed', async () => {
   await submitShareCode(code);
 
   expect(services.qrScanner.requestPermission).not.toHaveBeenCalled();

@@ -179,7 +179,7 @@ describe('in type mode', () => {
     expect(screen.getAllByText('Correct')[0]).toBeOnTheScreen();
   });
 
-  it('asks for a letter when the answer is empty', async () => {
+  it('prompts for a letter when the answer is empty', async () => {
     await pressControl('Check');
 
     expect(screen.getByRole('alert')).toHaveTextContent(

@@ -114,7 +114,7 @@ it('drives the step again from its start on request', async () => {
   expect(getCarriagePoint()).toEqual({x: 20, y: 15});
 });
 
-it('remembers the cue switches after a restart', async () => {
+it('restores the cue switches after a restart', async () => {
   const services = await renderReview();
   await pressControl('Show drawing', 'switch');
 
@@ -206,7 +206,7 @@ describe('on the last step', () => {
   });
 });
 
-it('leads to the Step Editor when the test has no steps', async () => {
+it('links to the Step Editor when the test has no steps', async () => {
   await renderReview(buildDressageTest({steps: []}));
 
   await pressControl('Add a step');

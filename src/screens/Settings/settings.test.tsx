@@ -89,7 +89,7 @@ describe('the account', () => {
     expect(screen.getByText('Not signed in')).toBeOnTheScreen();
   });
 
-  it('is not called unchanged after its deletion on another device', async () => {
+  it('is not reported as unchanged after its deletion on another device', async () => {
     const {token} = services.shareApi.createSession(TEST_LOGIN.email);
     await services.shareApi.deleteAccount(token);
 
@@ -147,7 +147,7 @@ describe('deleting the account', () => {
     expect(screen.getByText(TEST_LOGIN.email)).toBeOnTheScreen();
   });
 
-  it('asks for a new sign-in after a 401', async () => {
+  it('requires a new sign-in after a 401', async () => {
     services.shareApi.expireSessions();
 
     await deleteAccount();

@@ -6,7 +6,7 @@ import {selectIsSignedIn} from 'store/accountSlice';
 import {useAppDispatch, useAppSelector} from 'store/hooks';
 import {listShares} from 'store/shareThunks';
 
-/** For a test without steps or a known share. It asks the backend for a share of an earlier version. */
+/** For a test without steps or a known share. It queries the backend for a share of an earlier version. */
 export function NothingToShare({testId}: {testId: string}): ReactElement {
   const dispatch = useAppDispatch();
   const isSignedIn = useAppSelector(selectIsSignedIn);

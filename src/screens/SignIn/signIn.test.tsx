@@ -108,7 +108,7 @@ describe('the code', () => {
     expect(screen.getByText('Create share code')).toBeOnTheScreen();
   });
 
-  it('is still asked for when Sign-in is opened again', async () => {
+  it('is still prompted for when Sign-in is opened again', async () => {
     await pressControl('Back');
     await pressControl('Back');
 
@@ -190,7 +190,7 @@ describe('after a restart', () => {
     expect(screen.getByDisplayValue(TEST_LOGIN.email)).toBeOnTheScreen();
   });
 
-  it('asks for a resent code that outlasts the first', async () => {
+  it('prompts for a resent code after the first has expired', async () => {
     jest.setSystemTime(Date.now() + 9 * MINUTE_MS);
     await pressControl('Resend code');
     jest.setSystemTime(Date.now() + 2 * MINUTE_MS);
@@ -200,7 +200,7 @@ describe('after a restart', () => {
     expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
   });
 
-  it('does not ask for a code that has been used', async () => {
+  it('does not prompt for a code that has been used', async () => {
     await typeText('6-digit code', TEST_LOGIN.signInCode);
     await services.tokenStore.deleteToken();
 

@@ -16,7 +16,7 @@ interface SignInViewModel {
   emailText: string;
   error?: string;
   isSending: boolean;
-  /** The address that a code has been sent to. The screen asks for the code while this is set. */
+  /** The address that a code has been sent to. The screen shows the code form while this is set. */
   recipient?: string;
   changeEmailText(text: string): void;
   sendCode(): void;

@@ -52,7 +52,7 @@ describe('the steps A X, X C and C M', () => {
     );
   });
 
-  it('lose a halt at the second tap', async () => {
+  it('have no halt after a second tap', async () => {
     await pressControl('Halt', 'switch');
     await pressControl('Halt', 'switch');
 

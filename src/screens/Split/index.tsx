@@ -27,7 +27,7 @@ export function SplitScreen(props: ScreenProps<'Split'>): ReactElement {
   const {steps, stepIndex, firstNumber} = viewModel;
   const [subviewName, setSubviewName] = useState<SubviewName>();
   const closeSubview = (): void => setSubviewName(undefined);
-  // `DrawStepView` handles Back itself, to ask before it discards strokes.
+  // `DrawStepView` handles Back itself, to confirm before it discards strokes.
   const isDrawing = subviewName === 'redraw' || subviewName === 'drawAfter';
   useBackOverride(subviewName !== undefined && !isDrawing, closeSubview);
 

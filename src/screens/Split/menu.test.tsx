@@ -78,7 +78,7 @@ describe('Correct markers', () => {
     expect(listMarkers(await saveSteps())).toEqual(['AI', 'IC']);
   });
 
-  it('survives an undo and drawing the same line again', async () => {
+  it('is restored after an undo and drawing the same line again', async () => {
     await openSplit(buildDrawing(['BFA']));
     await pressControl(/^At lifts/, 'radio');
     await correctMarkers('BA');
@@ -191,7 +191,7 @@ describe('Draw a step after', () => {
 describe('Remove step', () => {
   beforeEach(() => openSplit(buildDrawing(['AX', 'XC'])));
 
-  it('takes the line off the Sketchboard', async () => {
+  it('removes the line from the Sketchboard', async () => {
     await chooseCorrection('Remove step');
 
     await pressControl('Back');
@@ -250,7 +250,7 @@ describe.each([
     expect(listMarkers(await saveSteps())).toEqual(['MB', 'BF']);
   });
 
-  it('survives a restart', async () => {
+  it('persists across a restart', async () => {
     await reopenSplitAfterRestart();
 
     expect(listMarkers(await saveSteps())).toEqual(expectedMarkers);

@@ -96,7 +96,7 @@ describe('grouping', () => {
     expect(await saveSteps()).toHaveLength(4);
   });
 
-  it('is remembered for the next drawing', async () => {
+  it('is the default for the next drawing', async () => {
     await pressControl(/^At lifts/, 'radio');
 
     await splitNextDrawing();
@@ -104,7 +104,7 @@ describe('grouping', () => {
     expect(screen.getByRole('radio', {name: /^At lifts/})).toBeChecked();
   });
 
-  it('is not remembered once it is undone', async () => {
+  it('is not the default once it is undone', async () => {
     await pressControl(/^At lifts/, 'radio');
     await pressControl('Undo');
 
@@ -142,7 +142,7 @@ describe('Tidy', () => {
     expect((await saveSteps())[0].parts[0].drawnPoints).toEqual(drawnPoints);
   });
 
-  it('is remembered after a restart', async () => {
+  it('persists across a restart', async () => {
     await pressControl('Tidy', 'switch');
 
     await reopenSplitAfterRestart();

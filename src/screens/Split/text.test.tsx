@@ -104,7 +104,7 @@ describe('a text of 301 characters', () => {
     expect(screen.getByText('301/300')).toBeOnTheScreen();
   });
 
-  it('is whole after a restart', async () => {
+  it('is not truncated by a restart', async () => {
     await reopenSplitAfterRestart();
 
     expect(getTextField()).toHaveDisplayValue(text);
@@ -126,13 +126,13 @@ describe('the names and the gait of M B and B F', () => {
     await pressControl('Walk', 'radio');
   });
 
-  it('survive a restart', async () => {
+  it('persist across a restart', async () => {
     await reopenSplitAfterRestart();
 
     await expectSavedSteps(['First', 'Second'], ['Working trot', 'Walk']);
   });
 
-  it('survive drawing 2 m more', async () => {
+  it('are kept after drawing 2 m more', async () => {
     await runInDraw(() =>
       drawStroke(
         [10, 9, 8].map((y, index) => ({x: 40, y, timeMs: 33 * index})),
@@ -142,7 +142,7 @@ describe('the names and the gait of M B and B F', () => {
     await expectSavedSteps(['First', 'Second'], ['Working trot', 'Walk']);
   });
 
-  it('survive an undo and a redo of half of their join', async () => {
+  it('are kept after an undo and a redo of half of their join', async () => {
     await pressControl('Join previous');
 
     await runInDraw(() => pressControl('Undo'));
@@ -152,7 +152,7 @@ describe('the names and the gait of M B and B F', () => {
     await expectSavedSteps(['First. Second'], ['Working trot to B · Walk']);
   });
 
-  it('survive an undo, a correction of the other step and a redo', async () => {
+  it('are kept after an undo, a correction of the other step and a redo', async () => {
     await runInDraw(() => pressControl('Undo'));
     await pressControl('Medium trot', 'radio');
     await runInDraw(() => pressControl('Redo'));
@@ -160,7 +160,7 @@ describe('the names and the gait of M B and B F', () => {
     await expectSavedSteps(['First', 'Second'], ['Medium trot', 'Walk']);
   });
 
-  it('survive an undo, a forgotten circle and drawing the rest again', async () => {
+  it('are kept after an undo, an inserted circle and drawing the rest again', async () => {
     await runInDraw(async () => {
       await pressControl('Undo');
       await drawStroke(buildSamples([buildCircle('B', 'right', 20)]));

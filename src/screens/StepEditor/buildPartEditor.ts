@@ -30,7 +30,7 @@ export interface PartEditor {
 export interface PartEditorState {
   groups: PartGroup[];
   selectedIndex: number;
-  /** Kept apart from `groups`, so that a line or a figure survives the taps between two spellings. */
+  /** Separate from `groups`, so that a line or a figure is preserved during the taps between two spellings. */
   tappedMarkers?: string[];
 }
 

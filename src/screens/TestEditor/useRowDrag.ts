@@ -39,7 +39,7 @@ interface Options {
 interface RowDrag {
   /** Undefined while no row is being dragged. */
   move: RowMove | undefined;
-  /** For a view that covers the handles of all rows, so that it outlives a row that scrolls away. */
+  /** For a view that covers the handles of all rows, so that it stays mounted when a row scrolls away. */
   gesture: PanGesture;
   /** Puts a copy of the row under the finger. */
   rowStyle: AnimatedStyle<ViewStyle>;

@@ -32,7 +32,7 @@ beforeEach(async () => {
   services = await renderTestScreen(test, 'Sketchboard');
 });
 
-it('adds nothing to a finished test for a stray swipe', async () => {
+it('adds nothing to a finished test for an accidental swipe', async () => {
   await drawStroke(buildSamples(['KX']));
 
   expect((await readStoredTest(services)).drawing.steps).toEqual([]);
@@ -48,7 +48,7 @@ it('opens in Draw when the test also has an unfinished drawing', async () => {
   expect(screen.getByRole('radio', {name: 'Draw'})).toBeChecked();
 });
 
-it('has the carriage wait inside the entrance, clear of the letter A', async () => {
+it('positions the waiting carriage inside the entrance, clear of the letter A', async () => {
   await advanceTime(1000);
 
   expect(getCarriagePoint()).toEqual({x: 20, y: 9});

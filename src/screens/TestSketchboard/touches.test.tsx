@@ -260,7 +260,7 @@ describe('a cancellation by the system', () => {
     expect(listMarkers(await readDrawnSteps())).toEqual(['EXB']);
   });
 
-  it('does not extend the stroke to a palm that outlasts the finger', async () => {
+  it('does not extend the stroke to a palm that stays down after the finger lifts', async () => {
     await cancelTouchesAndPan([K]);
 
     expect(listMarkers(await readDrawnSteps())).toEqual(['EX']);

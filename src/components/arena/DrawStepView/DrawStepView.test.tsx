@@ -36,7 +36,7 @@ it('refuses Done past the marker limit, and names it', async () => {
   ).toBeOnTheScreen();
 });
 
-it('asks before Back discards a stroke', async () => {
+it('confirms before Back discards a stroke', async () => {
   await drawStroke(buildSamples(['XB']));
 
   await pressControl('Back');

@@ -54,7 +54,7 @@ const NO_DRIVE: {count: number; part?: ResolvedPart} = {count: 0};
 
 export function useSketchboard(options: SketchboardOptions): SketchboardState {
   const {arenaSize, savedSteps, drawing, initialStepIndex = 0} = options;
-  // A finished test opens in Step, where a stray touch adds nothing to it.
+  // A finished test opens in Step, where an accidental touch adds nothing to it.
   const [mode, setMode] = useState<SketchboardMode>(
     savedSteps.length > 0 && drawing.steps.length === 0 ? 'step' : 'draw',
   );

@@ -47,7 +47,7 @@ describe('autoFocus', () => {
     expect(screen.getByLabelText('Text')).toHaveProp('autoFocus', true);
   });
 
-  it('is withheld while a dialog opens', () => {
+  it('is disabled while a dialog opens', () => {
     renderField({autoFocus: true}, DialogModal);
 
     expect(screen.getByLabelText('Text')).toHaveProp('autoFocus', false);

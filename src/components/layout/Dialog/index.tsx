@@ -42,7 +42,7 @@ interface Props {
 
 /**
  * A menu or a confirmation. iOS cannot present a modal while it dismisses
- * another, so a dialog that leads to a second one changes `content` instead.
+ * another, so a dialog that opens a second one changes `content` instead.
  */
 export function Dialog({content, onClose}: Props): ReactElement | null {
   const insets = useSafeAreaInsets();

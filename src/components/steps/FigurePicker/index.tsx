@@ -131,7 +131,7 @@ function ParameterPickers({
             direction => translate(`steps.figure.${direction}`),
           )}
           value={value.direction}
-          // Without a side, the circle takes the one that its line or the horse's heading leads to.
+          // Without a side, the circle's line or the horse's heading determines it.
           onChange={direction =>
             onChange({...value, direction, side: undefined})
           }

@@ -17,7 +17,7 @@ interface Props {
   message: string;
 }
 
-/** Replaces a study screen while its test has no steps, and leads to adding one. */
+/** Replaces a study screen while its test has no steps, and offers to add one. */
 export function NoStepsScreen({testId, title, message}: Props): ReactElement {
   const navigation = useNavigation();
   const replaceScreen = (screenName: 'StepEditor' | 'TestSketchboard'): void =>

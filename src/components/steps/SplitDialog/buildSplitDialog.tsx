@@ -26,7 +26,7 @@ function numberRepeatedLabel(
     : translate('steps.splitAtRepeat', {label, number});
 }
 
-/** Asks at which of `splitPoints` to split a step. `onSplit` must close the dialog. */
+/** Offers each of a step's `splitPoints`. `onSplit` must close the dialog. */
 export function buildSplitDialog(
   splitPoints: SplitPoint[],
   onSplit: (splitPoint: SplitPoint) => void,
