@@ -48,7 +48,7 @@ describe('code requests', () => {
     expect((await client.requestCode()).status).toBe(204);
   });
 
-  it("serves another client after one client's 110 requests", async () => {
+  it("serves another client at the same address after one client's 110 requests", async () => {
     const client = createClient();
     const neighbor = createClient({address: client.address});
 
