@@ -8,7 +8,7 @@ import {editTest, editTestWithUndo, type EditNotice} from './testThunks';
 import type {AppThunk, RootState} from './types';
 import {stepRemoved} from './undoSlice';
 
-export interface StepSplice {
+interface StepSplice {
   startIndex: number;
   removeCount: number;
   newSteps: Step[];

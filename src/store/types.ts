@@ -5,7 +5,7 @@ import type {Services} from 'services/types';
 
 import type {rootReducer} from './rootReducer';
 
-export interface StoreDependencies {
+interface StoreDependencies {
   services: Services;
   recordStore: RecordStore;
 }

@@ -27,7 +27,7 @@ export function toTouches(points, id = 0) {
 }
 
 /** Gesture Handler's `fireGestureHandler` sends no raw touches, so this calls the gesture's callback. */
-export function sendTouchEvent(
+function sendTouchEvent(
   callbackName,
   allTouches = [],
   changedTouches = allTouches,

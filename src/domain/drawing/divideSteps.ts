@@ -1,6 +1,6 @@
 import type {Step, StepPart} from '../steps/types';
 
-export interface DividedSteps {
+interface DividedSteps {
   /** The steps before the division. The last may be cut short. */
   leadingSteps: Step[];
   /** The rest of the last of `leadingSteps`. */

@@ -13,7 +13,7 @@ import {removeRepeatedPoints} from '../geometry/removeRepeatedPoints';
 import {clampPath} from './clampPath';
 
 /** The true positions of ends that lie between letters. Each replaces the marker at its end. */
-export interface PathEnds {
+interface PathEnds {
   startPoint?: Point;
   endPoint?: Point;
 }

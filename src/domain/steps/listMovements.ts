@@ -61,7 +61,7 @@ function isSameCircle(first: Movement, second: Movement): boolean {
   );
 }
 
-export function isStopMovement({description: {kind}}: Movement): boolean {
+function isStopMovement({description: {kind}}: Movement): boolean {
   return kind === 'halt' || kind === 'reinBack';
 }
 

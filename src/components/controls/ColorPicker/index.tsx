@@ -41,7 +41,7 @@ export function ColorPicker({value, onChange, style}: Props): ReactElement {
   );
 }
 
-export function ColorSwatch({
+function ColorSwatch({
   color,
   isSelected,
 }: {

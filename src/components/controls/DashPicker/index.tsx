@@ -36,7 +36,7 @@ export function DashPicker({value, onChange, style}: Props): ReactElement {
   );
 }
 
-export function DashSample({dash}: {dash: Dash}): ReactElement {
+function DashSample({dash}: {dash: Dash}): ReactElement {
   return (
     <Svg width={32} height={6}>
       <Path
