@@ -21,7 +21,7 @@ import {SCREEN_SIZES} from './screenSizes';
 import {Touchscreen} from './Touchscreen';
 
 /** A finger that lifts while moving starts a fling, and Chromium would consume the next tap to stop it. */
-const LIFT_DELAY_MS = 100;
+export const LIFT_DELAY_MS = 100;
 
 type Role = Parameters<Page['getByRole']>[0];
 
