@@ -31,7 +31,7 @@ it('does not let a slow write overwrite a later one', async () => {
   await jest.advanceTimersByTimeAsync(WRITE_DURATION_MS);
 
   expect(await recordStore.read(['test:1:steps'])).toEqual([
-    '{"schemaVersion":1,"revision":2}',
+    '{"schemaVersion":2,"revision":2}',
   ]);
 });
 
