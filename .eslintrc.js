@@ -19,7 +19,7 @@ const ALLOWED_IMPORTS = {
   components: [...SERVICE_TYPES, ...UI_IMPORTS],
   hooks: ['navigation/types.ts', 'services', ...UI_IMPORTS],
   store: ['repositories', 'services', 'i18n', 'domain'],
-  repositories: ['services', 'domain'],
+  repositories: ['services', 'i18n/formatStep.ts', 'domain'],
   services: ['domain'],
   native: SERVICE_TYPES,
   i18n: [...SERVICE_TYPES, 'domain'],
@@ -27,6 +27,24 @@ const ALLOWED_IMPORTS = {
   config: [],
   domain: [],
 };
+
+/** Each directory of src/domain may import only those before it. */
+const DOMAIN_DIRECTORIES = [
+  'geometry',
+  'arena',
+  'figures',
+  'path',
+  'stroke',
+  'split',
+  'steps',
+  'playback',
+  'editing',
+  'drawing',
+  'dressageTest',
+  'study',
+  'snapshot',
+  'sharing',
+].map(name => `src/domain/${name}`);
 
 const BACKEND_IMPORTS = [
   'domain/snapshot',
@@ -75,6 +93,11 @@ const LAYER_ZONES = [
     from: 'src/screens',
     except: [screenName],
     message: 'A screen must not import another screen.',
+  })),
+  ...DOMAIN_DIRECTORIES.slice(0, -1).map((directory, index) => ({
+    target: directory,
+    from: DOMAIN_DIRECTORIES.slice(index + 1),
+    message: 'It comes later in DOMAIN_DIRECTORIES of .eslintrc.js.',
   })),
   {
     target: 'backend/src',
@@ -210,7 +233,11 @@ module.exports = {
     },
     {
       files: ['src/**'],
-      excludedFiles: [...TEST_FILES, 'src/theme/**'],
+      excludedFiles: [
+        ...TEST_FILES,
+        'src/theme/**',
+        'src/domain/steps/pens.ts',
+      ],
       rules: {'no-restricted-syntax': ['error', ...COLOR_RESTRICTIONS]},
     },
     {

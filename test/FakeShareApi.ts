@@ -187,7 +187,14 @@ export class FakeShareApi implements ShareApi {
     if (currentShare) {
       return {code: currentShare.summary.code};
     }
-    return {code: this.insertShare({snapshot: parsedSnapshot, ownerId})};
+    const {schemaVersion} = parsedSnapshot;
+    return {
+      code: this.insertShare({
+        snapshot: parsedSnapshot,
+        schemaVersion,
+        ownerId,
+      }),
+    };
   }
 
   async getShare(token: string, code: string): Promise<Share> {

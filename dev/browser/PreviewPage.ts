@@ -5,12 +5,11 @@ import {
   DOUBLE_TAP_TIMEOUT_MS,
 } from 'components/controls/Touchable/acceptTap';
 import type {Size} from 'domain/arena/viewport.worklet';
-import type {Sample} from 'domain/drawing/types';
-import type {DressageTest} from 'domain/dressageTest/types';
 import {getDistance, type Point} from 'domain/geometry/point.worklet';
+import type {Sample} from 'domain/stroke/types';
 
 import {FakeKeyValueStore} from '../../test/FakeKeyValueStore';
-import {storeTests} from '../storeTests';
+import {storeTests, type TestWithDrawing} from '../storeTests';
 import {
   readFromIndexedDb,
   recordTapTarget,
@@ -22,7 +21,7 @@ import {SCREEN_SIZES} from './screenSizes';
 import {Touchscreen} from './Touchscreen';
 
 /** A finger that lifts while moving starts a fling, and Chromium would consume the next tap to stop it. */
-const LIFT_DELAY_MS = 100;
+export const LIFT_DELAY_MS = 100;
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -30,7 +29,7 @@ export interface PreviewPageOptions {
   size?: Size;
   deviceScaleFactor?: number;
   /** Stored before the app starts. */
-  tests?: DressageTest[];
+  tests?: TestWithDrawing[];
   /** Raw storage entries, written over those of `tests`. */
   records?: Record<string, string>;
   path?: string;
@@ -107,7 +106,7 @@ export class PreviewPage {
     return {x: x + width / 2, y: y + height / 2};
   }
 
-  /** Waits first if the app would take the tap for the second of a double tap. */
+  /** Waits first if the app would treat the tap as the second of a double tap. */
   async tapElement(locator: Locator): Promise<void> {
     const center = await this.getCenter(locator);
     const isSameElement = await locator.evaluate(recordTapTarget);

@@ -1,34 +1,24 @@
-import type {Stroke} from 'domain/drawing/types';
-import type {TestSummary} from 'domain/dressageTest/testSummary';
-import type {Step} from 'domain/dressageTest/types';
-import {fromStepRecords, toStepRecords} from 'domain/snapshot/stepRecords';
-import {EMPTY_DRAFT} from 'domain/splitDraft/reconcileDraft';
-import type {SplitDraft} from 'domain/splitDraft/types';
+import {buildSummary, type TestSummary} from 'domain/dressageTest/testSummary';
+import {toStepRecords} from 'domain/snapshot/toStepRecords';
+import type {Step} from 'domain/steps/types';
 import type {QuizAttempt} from 'domain/study/types';
+import {formatStepText} from 'i18n/formatStep';
 
+import {parseDrawing, type ParsedDrawing} from './parseDrawing';
 import {
   parseRecord,
   type ParseResult,
   type RecordProblem,
 } from './recordFormat';
 import type {RecordStore} from './RecordStore';
-import {
-  buildStepsSchema,
-  drawingSchema,
-  splitDraftSchema,
-  summarySchema,
-} from './testSchemas';
+import {buildStepsSchema, summarySchema} from './testSchemas';
+import {toDrawingRecords} from './toDrawingRecords';
 
 const SUMMARY_KEY_PATTERN = /^test:[^:]+:summary$/;
 
 /** The parts of a test that load when it is opened. */
-export interface TestBody {
+export interface TestBody extends ParsedDrawing {
   steps: Step[];
-  /** Drawn but not yet saved as steps. */
-  strokes: Stroke[];
-  splitDraft: SplitDraft;
-  /** Set when the stored strokes or split draft cannot be read. The unreadable part is then empty here. */
-  drawingProblem?: RecordProblem;
 }
 
 /** The new summary of a test, and those of its other records that changed. */
@@ -40,25 +30,61 @@ export interface TestChange extends Partial<Omit<TestBody, 'drawingProblem'>> {
 export interface SummaryList {
   summaries: TestSummary[];
   /** One entry for each summary that cannot be read. */
-  problems: RecordProblem[];
+  problems: {testId: string; problem: RecordProblem}[];
 }
 
 function getKeyPrefix(testId: string): string {
   return `test:${testId}:`;
 }
 
+function getTestId(key: string): string {
+  return key.split(':')[1];
+}
+
+/**
+ * A format 1 summary does not count the steps of its drawing. This converts the drawing and stores
+ * it with a new summary, so that only one start reads it. A test that cannot be read stays as it is.
+ */
+async function upgradeSummary(
+  recordStore: RecordStore,
+  oldSummary: TestSummary,
+): Promise<TestSummary> {
+  const result = await readTestBody(recordStore, oldSummary).catch(
+    () => undefined,
+  );
+  if (!result?.value || result.value.drawingProblem) {
+    return oldSummary;
+  }
+  const {steps, drawing} = result.value;
+  const summary = buildSummary(
+    {...oldSummary, steps},
+    drawing.steps,
+    oldSummary.lastUsedAt,
+  );
+  await writeTestChange(recordStore, {summary, drawing});
+  return summary;
+}
+
 export async function readSummaries(
   recordStore: RecordStore,
 ): Promise<SummaryList> {
-  const keys = (await recordStore.listKeys()).filter(key =>
-    SUMMARY_KEY_PATTERN.test(key),
-  );
+  const allKeys = await recordStore.listKeys();
+  const keys = allKeys.filter(key => SUMMARY_KEY_PATTERN.test(key));
   const results = (await recordStore.read(keys)).map(json =>
     parseRecord(json, summarySchema),
   );
+  const summaries = results.flatMap(({value, schemaVersion}) =>
+    value &&
+    schemaVersion === 1 &&
+    allKeys.includes(`${getKeyPrefix(value.id)}drawing`)
+      ? upgradeSummary(recordStore, value)
+      : (value ?? []),
+  );
   return {
-    summaries: results.flatMap(result => result.value ?? []),
-    problems: results.flatMap(result => result.problem ?? []),
+    summaries: await Promise.all(summaries),
+    problems: results.flatMap(({problem}, index) =>
+      problem ? {testId: getTestId(keys[index]), problem} : [],
+    ),
   };
 }
 
@@ -66,39 +92,41 @@ export async function readTestBody(
   recordStore: RecordStore,
   {id, arenaSize}: TestSummary,
 ): Promise<ParseResult<TestBody>> {
-  const [stepsJson, drawingJson, splitJson] = await recordStore.read(
-    ['steps', 'drawing', 'split'].map(name => getKeyPrefix(id) + name),
-  );
-  const stepRecords = parseRecord(stepsJson, buildStepsSchema(arenaSize));
-  if (stepRecords.problem) {
-    return stepRecords;
+  const [stepsJson, drawingJson, undoneJson, splitJson] =
+    await recordStore.read(
+      ['steps', 'drawing', 'undone', 'split'].map(
+        name => getKeyPrefix(id) + name,
+      ),
+    );
+  const steps = parseRecord(stepsJson, buildStepsSchema(arenaSize));
+  if (steps.problem) {
+    return {problem: steps.problem};
   }
-  const drawing =
-    drawingJson === null ? undefined : parseRecord(drawingJson, drawingSchema);
-  const splitDraft =
-    splitJson === null ? undefined : parseRecord(splitJson, splitDraftSchema);
-  return {
-    value: {
-      steps: fromStepRecords(stepRecords.value),
-      strokes: drawing?.value?.strokes ?? [],
-      splitDraft: splitDraft?.value ?? EMPTY_DRAFT,
-      drawingProblem: drawing?.problem ?? splitDraft?.problem,
-    },
-  };
+  const parsedDrawing = parseDrawing(
+    {drawingJson, undoneJson, splitJson},
+    {arenaSize, previousSteps: steps.value},
+  );
+  return {value: {steps: steps.value, ...parsedDrawing}};
 }
 
 export function writeTestChange(
   recordStore: RecordStore,
-  {summary, steps, strokes, splitDraft, attempt}: TestChange,
+  {summary, steps, drawing, attempt}: TestChange,
 ): Promise<void> {
-  const prefix = getKeyPrefix(summary.id);
-  return recordStore.write({
-    [`${prefix}summary`]: summary,
-    ...(steps && {[`${prefix}steps`]: toStepRecords({id: summary.id, steps})}),
-    ...(strokes && {[`${prefix}drawing`]: {strokes}}),
-    ...(splitDraft && {[`${prefix}split`]: splitDraft}),
-    ...(attempt && {[`${prefix}attempt:${attempt.id}`]: attempt}),
-  });
+  const recordsByName = {
+    summary,
+    ...(steps && {steps: toStepRecords({...summary, steps}, formatStepText)}),
+    ...(drawing && toDrawingRecords(drawing)),
+    ...(attempt && {[`attempt:${attempt.id}`]: attempt}),
+  };
+  return recordStore.write(
+    Object.fromEntries(
+      Object.entries(recordsByName).map(([name, record]) => [
+        getKeyPrefix(summary.id) + name,
+        record,
+      ]),
+    ),
+  );
 }
 
 export function removeTestRecords(

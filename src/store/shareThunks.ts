@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import type {TestContent} from 'domain/dressageTest/createTest';
 import type {DressageTest} from 'domain/dressageTest/types';
 import {createSnapshot} from 'domain/snapshot/convertSnapshot';
+import {formatStepText} from 'i18n/formatStep';
 import {writeAccount} from 'repositories/accountRepository';
 import {
   ShareApiError,
@@ -54,7 +55,7 @@ export function publishTest(test: DressageTest): AppThunk<Promise<void>> {
   return async dispatch => {
     const {code} = await dispatch(
       sendWithToken((shareApi, token) =>
-        shareApi.publishShare(token, createSnapshot(test)),
+        shareApi.publishShare(token, createSnapshot(test, formatStepText)),
       ),
     );
     const newShare: ShareSummary = {

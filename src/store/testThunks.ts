@@ -1,31 +1,22 @@
-import type {ArenaSize} from 'domain/arena/arenaLayout';
-import type {Stroke} from 'domain/drawing/types';
+import {EMPTY_DRAWING, type Drawing} from 'domain/drawing/drawing';
+import {mapDrawingToArena} from 'domain/drawing/mapDrawingToArena';
 import {changeArenaSize} from 'domain/dressageTest/changeArenaSize';
 import {createTest, type TestContent} from 'domain/dressageTest/createTest';
-import {createStep, insertSteps} from 'domain/dressageTest/editSteps';
-import {
-  recordQuizScore,
-  recordStepReview,
-} from 'domain/dressageTest/recordStudy';
+import {insertSteps} from 'domain/dressageTest/editSteps';
 import {getUniqueName, normalizeDetails} from 'domain/dressageTest/testDetails';
 import {buildSummary} from 'domain/dressageTest/testSummary';
-import type {
-  DressageTest,
-  StepContent,
-  TestDetails,
-} from 'domain/dressageTest/types';
-import {mapDrawingToArena} from 'domain/splitDraft/mapDrawingToArena';
-import type {SuggestText} from 'domain/steps/types';
-import {EMPTY_DRAFT} from 'domain/splitDraft/reconcileDraft';
-import type {QuizAttempt} from 'domain/study/types';
+import type {DressageTest, TestDetails} from 'domain/dressageTest/types';
+import type {Step} from 'domain/steps/types';
+import {recordQuizScore, recordStepReview} from 'domain/study/recordStudy';
+import type {QuizAttempt, ReviewScope} from 'domain/study/types';
+import {translate} from 'i18n';
 import type {TestBody, TestChange} from 'repositories/testRepository';
 
 import {openTest} from './loadThunks';
 import {selectSummaries, selectTest, selectTestBody} from './testSelectors';
 import {testChanged} from './testsSlice';
 import type {AppThunk} from './types';
-
-type DrawingChange = Pick<TestChange, 'strokes' | 'splitDraft'>;
+import {stepsReplaced, type Replacement} from './undoSlice';
 
 function getTimestamp(): string {
   return new Date().toISOString();
@@ -37,13 +28,13 @@ function saveTest(
   otherRecords?: Omit<TestChange, 'summary' | 'steps'>,
 ): AppThunk {
   return (dispatch, getState) => {
-    const haveStepsChanged =
-      test.steps !== getState().tests.bodies[test.id]?.steps;
+    const body: TestBody | undefined = getState().tests.bodies[test.id];
+    const drawing = otherRecords?.drawing ?? body?.drawing ?? EMPTY_DRAWING;
     dispatch(
       testChanged({
         ...otherRecords,
-        summary: buildSummary(test, getTimestamp()),
-        steps: haveStepsChanged ? test.steps : undefined,
+        summary: buildSummary(test, drawing.steps, getTimestamp()),
+        steps: test.steps === body?.steps ? undefined : test.steps,
       }),
     );
   };
@@ -53,32 +44,54 @@ function saveTest(
 export function editTest(
   testId: string,
   edit: (test: DressageTest) => DressageTest,
-  drawingChange?: DrawingChange,
+  drawing?: Drawing,
 ): AppThunk {
   return (dispatch, getState) => {
     const test = selectTest(getState(), testId);
     const editedTest = edit(test);
     if (editedTest !== test) {
-      // An undo brings back its own `updatedAt`.
+      // An undo restores its own `updatedAt`.
       const updatedAt =
         editedTest.updatedAt === test.updatedAt
           ? getTimestamp()
           : editedTest.updatedAt;
-      dispatch(saveTest({...editedTest, updatedAt}, drawingChange));
+      dispatch(saveTest({...editedTest, updatedAt}, {drawing}));
+    }
+  };
+}
+
+export type EditNotice = Pick<Replacement, 'message' | 'isRoutine'>;
+
+/** Applies `edit`, a change to the steps, and offers to undo it. */
+export function editTestWithUndo(
+  testId: string,
+  edit: (test: DressageTest) => DressageTest,
+  notice: EditNotice,
+  drawing?: Drawing,
+): AppThunk {
+  return (dispatch, getState) => {
+    const testBefore = selectTest(getState(), testId);
+    const drawingBefore = drawing && selectTestBody(getState(), testId).drawing;
+    dispatch(editTest(testId, edit, drawing));
+    const bodyAfter = selectTestBody(getState(), testId);
+    if (bodyAfter.steps !== testBefore.steps) {
+      dispatch(
+        stepsReplaced({...notice, testBefore, drawingBefore, bodyAfter}),
+      );
     }
   };
 }
 
 export function addTest(
   details: TestDetails,
-  strokes?: Stroke[],
+  drawing?: Drawing,
 ): AppThunk<DressageTest> {
   return dispatch => {
     const test = createTest(
       {...normalizeDetails(details), steps: []},
       getTimestamp(),
     );
-    dispatch(saveTest(test, {strokes}));
+    dispatch(saveTest(test, {drawing}));
     return test;
   };
 }
@@ -86,7 +99,7 @@ export function addTest(
 /** Adds a duplicate or an import, under a name that no other test has. */
 export function addTestCopy(
   content: TestContent,
-  drawing?: DrawingChange,
+  drawing?: Drawing,
 ): AppThunk<DressageTest> {
   return (dispatch, getState) => {
     const takenNames = selectSummaries(getState()).map(summary => summary.name);
@@ -94,7 +107,7 @@ export function addTestCopy(
       {...content, name: getUniqueName(content.name, takenNames)},
       getTimestamp(),
     );
-    dispatch(saveTest(test, drawing));
+    dispatch(saveTest(test, {drawing}));
     return test;
   };
 }
@@ -108,35 +121,18 @@ export function duplicateTest(
     if (problem) {
       return undefined;
     }
-    const {strokes, splitDraft} = selectTestBody(getState(), testId);
+    const {drawing} = selectTestBody(getState(), testId);
     return dispatch(
       addTestCopy(
         {...selectTest(getState(), testId), importedFromCode: undefined},
-        {strokes, splitDraft},
+        drawing,
       ),
     );
   };
 }
 
-/** An unreadable record is empty in `body`, and is left untouched. */
-function mapReadableDrawing(
-  body: TestBody,
-  fromSize: ArenaSize,
-  toSize: ArenaSize,
-): DrawingChange {
-  const drawing = mapDrawingToArena(body, fromSize, toSize);
-  if (!body.drawingProblem) {
-    return drawing;
-  }
-  return drawing.strokes.length > 0 ? {strokes: drawing.strokes} : {};
-}
-
-/** Every marker of the test must exist in `details.arenaSize`: see `findBlockingSteps`. */
-export function saveDetails(
-  testId: string,
-  details: TestDetails,
-  suggestText: SuggestText,
-): AppThunk {
+/** No step may need editing for `details.arenaSize`: see `findBlockingSteps`. */
+export function saveDetails(testId: string, details: TestDetails): AppThunk {
   return (dispatch, getState) => {
     const test = selectTest(getState(), testId);
     const {name, notes, arenaSize} = normalizeDetails(details);
@@ -147,48 +143,73 @@ export function saveDetails(
     ) {
       return;
     }
-    const body = selectTestBody(getState(), testId);
-    const drawingChange =
-      arenaSize === test.arenaSize
-        ? undefined
-        : mapReadableDrawing(body, test.arenaSize, arenaSize);
+    const {drawing, drawingProblem} = selectTestBody(getState(), testId);
+    const movesStrokes =
+      arenaSize !== test.arenaSize && drawing.steps.length > 0;
     dispatch(
       editTest(
         testId,
-        () => ({...changeArenaSize(test, arenaSize, suggestText), name, notes}),
-        drawingChange,
+        () => ({...changeArenaSize(test, arenaSize), name, notes}),
+        // An unreadable record is left untouched, unless the readable strokes must move.
+        drawingProblem && !movesStrokes
+          ? undefined
+          : mapDrawingToArena(drawing, test.arenaSize, arenaSize),
       ),
     );
   };
 }
 
-export function saveDrawing(
-  testId: string,
-  drawingChange: DrawingChange,
-): AppThunk {
+export function saveDrawing(testId: string, drawing: Drawing): AppThunk {
   return (dispatch, getState) =>
-    dispatch(saveTest(selectTest(getState(), testId), drawingChange));
+    dispatch(saveTest(selectTest(getState(), testId), {drawing}));
 }
 
 /** Appends `steps` and empties the drawing that they came from. */
-export function saveDrawingAsSteps(
-  testId: string,
-  steps: StepContent[],
-): AppThunk {
-  return editTest(
-    testId,
-    test => insertSteps(test, test.steps.length, steps.map(createStep)),
-    {strokes: [], splitDraft: EMPTY_DRAFT},
-  );
+export function saveDrawingAsSteps(testId: string, steps: Step[]): AppThunk {
+  return (dispatch, getState) => {
+    const startIndex = selectTest(getState(), testId).steps.length;
+    const message = translate('editor.undo.added', {
+      count: steps.length,
+      number: startIndex + 1,
+    });
+    dispatch(
+      editTestWithUndo(
+        testId,
+        test => insertSteps(test, startIndex, steps),
+        {message, isRoutine: true},
+        EMPTY_DRAWING,
+      ),
+    );
+  };
 }
 
-export function saveStepReview(testId: string, stepId: string): AppThunk {
+/** Stores a change to the study progress, which leaves the steps and the thumbnail as they are. */
+function saveProgress(
+  {steps: _steps, ...metadata}: DressageTest,
+  attempt?: QuizAttempt,
+): AppThunk {
+  return (dispatch, getState) => {
+    const summary = {
+      ...getState().tests.summaries[metadata.id],
+      ...metadata,
+      lastUsedAt: getTimestamp(),
+    };
+    dispatch(testChanged({summary, attempt}));
+  };
+}
+
+export function saveStepReview(
+  testId: string,
+  stepId: string,
+  scope: ReviewScope,
+): AppThunk {
   return (dispatch, getState) =>
     dispatch(
-      saveTest(
+      saveProgress(
         recordStepReview(
           selectTest(getState(), testId),
           stepId,
+          scope,
           getTimestamp(),
         ),
       ),
@@ -198,13 +219,13 @@ export function saveStepReview(testId: string, stepId: string): AppThunk {
 export function saveQuizAttempt(attempt: QuizAttempt): AppThunk {
   return (dispatch, getState) =>
     dispatch(
-      saveTest(
+      saveProgress(
         recordQuizScore(
           selectTest(getState(), attempt.testId),
           attempt.scorePct,
           getTimestamp(),
         ),
-        {attempt},
+        attempt,
       ),
     );
 }

@@ -1,19 +1,10 @@
 import isEqual from 'fast-deep-equal';
-import {v4 as generateId} from 'uuid';
 
-import {MAX_STEPS_PER_TEST} from '../limits';
-import {findFirstStepProblem, trimStep} from '../steps/findStepProblems';
-import {alignReinBacks} from '../steps/stepPath';
+import {finishSteps} from '../editing/finishSteps';
+import {findTestProblem} from '../steps/findStepProblems';
+import type {Step} from '../steps/types';
 import {getNextStage} from './getNextStage';
-import type {DressageTest, Step, StepContent} from './types';
-
-export function createStep(content: StepContent): Step {
-  return {...content, id: generateId()};
-}
-
-export function canAddSteps(test: DressageTest, stepCount: number): boolean {
-  return test.steps.length + stepCount <= MAX_STEPS_PER_TEST;
-}
+import type {DressageTest} from './types';
 
 export function getStepIndex(test: DressageTest, stepId: string): number {
   const stepIndex = test.steps.findIndex(step => step.id === stepId);
@@ -23,8 +14,20 @@ export function getStepIndex(test: DressageTest, stepId: string): number {
   return stepIndex;
 }
 
+/** Returns the index of the first of `stepIds` that `steps` still holds, or else the index after the last step. */
+export function findAnchorIndex(
+  steps: Step[],
+  stepIds: (string | undefined)[],
+): number {
+  return (
+    stepIds
+      .map(stepId => steps.findIndex(({id}) => id === stepId))
+      .find(index => index >= 0) ?? steps.length
+  );
+}
+
 /** Compares as JSON, in which an undefined property equals an absent one. */
-function isSameStep(first: Step, second: Step): boolean {
+export function isSameStep(first: Step, second: Step): boolean {
   const toJsonValue = (step: Step): unknown => JSON.parse(JSON.stringify(step));
   return (
     first === second ||
@@ -39,15 +42,21 @@ function areSameSteps(first: Step[], second: Step[]): boolean {
   );
 }
 
-/** Every edit to the steps ends here. Returns `test` itself when nothing differs. */
+/** Returns whether an edit to the steps would reset the stage of `test`. */
+export function isStudied({stage}: DressageTest): boolean {
+  return stage === 'reviewed' || stage === 'learned';
+}
+
+/** Every edit to the steps calls this. Returns `test` itself when nothing differs. */
 function setSteps(test: DressageTest, steps: Step[]): DressageTest {
   if (areSameSteps(test.steps, steps)) {
     return test;
   }
   const editedTest = {
     ...test,
-    steps: alignReinBacks(steps, test.arenaSize),
+    steps,
     reviewedStepIds: [],
+    resumeStepId: undefined,
     lastScorePct: undefined,
   };
   return {...editedTest, stage: getNextStage(editedTest, 'stepsEdited')};
@@ -55,7 +64,7 @@ function setSteps(test: DressageTest, steps: Step[]): DressageTest {
 
 /**
  * Replaces `removeCount` steps from `startIndex` with `newSteps`. Throws on a result that storage
- * could not read back, so callers check `findStepProblems` and `canAddSteps` first.
+ * could not read back, so callers check `findTestProblem` first.
  */
 export function spliceSteps(
   test: DressageTest,
@@ -63,19 +72,18 @@ export function spliceSteps(
   removeCount: number,
   newSteps: Step[],
 ): DressageTest {
-  const problem = canAddSteps(test, newSteps.length - removeCount)
-    ? newSteps.map(findFirstStepProblem).find(Boolean)
-    : 'tooManySteps';
+  const steps = test.steps.toSpliced(
+    startIndex,
+    removeCount,
+    ...finishSteps(newSteps, test.steps.slice(0, startIndex)),
+  );
+  const problem = findTestProblem(steps);
   if (problem) {
     throw new RangeError(
       `newSteps at startIndex ${startIndex} are invalid: ${problem}`,
     );
   }
-  return setSteps(test, [
-    ...test.steps.slice(0, startIndex),
-    ...newSteps.map(trimStep),
-    ...test.steps.slice(startIndex + removeCount),
-  ]);
+  return setSteps(test, steps);
 }
 
 export function insertSteps(
@@ -84,10 +92,6 @@ export function insertSteps(
   steps: Step[],
 ): DressageTest {
   return spliceSteps(test, index, 0, steps);
-}
-
-export function updateStep(test: DressageTest, step: Step): DressageTest {
-  return spliceSteps(test, getStepIndex(test, step.id), 1, [step]);
 }
 
 export function removeStep(test: DressageTest, stepId: string): DressageTest {
@@ -109,18 +113,58 @@ export function revertSteps(
   test: DressageTest,
   earlierTest: DressageTest,
 ): DressageTest {
-  const {steps, stage, reviewedStepIds, lastScorePct, updatedAt} = earlierTest;
-  return {...test, steps, stage, reviewedStepIds, lastScorePct, updatedAt};
+  const {steps, stage, reviewedStepIds, resumeStepId, lastScorePct, updatedAt} =
+    earlierTest;
+  return {
+    ...test,
+    steps,
+    stage,
+    reviewedStepIds,
+    resumeStepId,
+    lastScorePct,
+    updatedAt,
+  };
 }
 
-/** Undoes `removeStep(testBeforeRemoval, stepId)`. The stage returns too, unless another edit came between. */
-export function restoreStep(
+/** The arguments of one `removeStep`. */
+export interface Removal {
+  testBefore: DressageTest;
+  stepId: string;
+}
+
+/** The step returns before the one that followed it. So does the stage, unless another edit came between. */
+function restoreStep(
   test: DressageTest,
-  testBeforeRemoval: DressageTest,
-  stepId: string,
+  {testBefore, stepId}: Removal,
 ): DressageTest {
-  const stepIndex = getStepIndex(testBeforeRemoval, stepId);
-  return areSameSteps(test.steps, removeStep(testBeforeRemoval, stepId).steps)
-    ? revertSteps(test, testBeforeRemoval)
-    : insertSteps(test, stepIndex, [testBeforeRemoval.steps[stepIndex]]);
+  if (areSameSteps(test.steps, removeStep(testBefore, stepId).steps)) {
+    return revertSteps(test, testBefore);
+  }
+  const [step, ...laterSteps] = testBefore.steps.slice(
+    getStepIndex(testBefore, stepId),
+  );
+  const laterIds = laterSteps.map(({id}) => id);
+  return insertSteps(test, findAnchorIndex(test.steps, laterIds), [step]);
+}
+
+/** Undoes `removals`, which are in the order that they were made. Check `canRestoreSteps` first. */
+export function restoreSteps(
+  test: DressageTest,
+  removals: Removal[],
+): DressageTest {
+  return removals.reduceRight(restoreStep, test);
+}
+
+export function canRestoreSteps(
+  test: DressageTest,
+  removals: Removal[],
+): boolean {
+  const removedSteps = removals.map(
+    ({testBefore, stepId}) =>
+      testBefore.steps[getStepIndex(testBefore, stepId)],
+  );
+  return (
+    removals.every(({testBefore}) => testBefore.arenaSize === test.arenaSize) &&
+    !findTestProblem([...test.steps, ...removedSteps])
+  );
 }

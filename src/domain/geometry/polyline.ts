@@ -49,10 +49,13 @@ export function slicePolyline(
 
 /**
  * Returns `segmentCount` + 1 points at equal distances along `points`, including both ends.
- * `points` holds at least two points.
+ * `points` holds at least two points, and `distancesM` their cumulative distances.
  */
-export function dividePolyline(points: Point[], segmentCount: number): Point[] {
-  const distancesM = getCumulativeDistances(points);
+export function dividePolyline(
+  points: Point[],
+  segmentCount: number,
+  distancesM: number[] = getCumulativeDistances(points),
+): Point[] {
   const lastIndex = points.length - 1;
   const spacingM = distancesM[lastIndex] / segmentCount;
   const dividedPoints: Point[] = [];
@@ -101,4 +104,10 @@ export function getEndHeading(points: Point[]): number | undefined {
     }
   }
   return heading;
+}
+
+/** Returns the heading at the start of `points`, or undefined when their length is zero. */
+export function getStartHeading(points: Point[]): number | undefined {
+  const reverseHeading = getEndHeading(points.toReversed());
+  return reverseHeading === undefined ? undefined : reverseHeading + Math.PI;
 }

@@ -10,9 +10,8 @@ export const storage = {
   },
   listNotice: {
     corrupt: {
-      one: '1 test is damaged and can’t be shown. It has been left as it is.',
-      other:
-        '%{count} tests are damaged and can’t be shown. They have been left as they are.',
+      one: '1 test is damaged and can’t be shown.',
+      other: '%{count} tests are damaged and can’t be shown.',
     },
     newerVersion: {
       one: 'Update the app to open 1 more test.',
@@ -26,5 +25,12 @@ export const storage = {
     newerVersion:
       'Update the app to open it. Your saved steps are safe. A new drawing replaces it.',
     replace: 'Start a new drawing',
+  },
+  correctionsProblem: {
+    title: 'Your drawing’s names and corrections can’t be opened',
+    corrupt: 'They are damaged. Your lines and your saved steps are safe.',
+    newerVersion:
+      'Update the app to open them. Your lines and your saved steps are safe.',
+    replace: 'Carry on without them',
   },
 };

@@ -6,32 +6,26 @@ import {ProgressRing} from 'components/layout/ProgressRing';
 import {StageIndicator} from 'components/layout/StageIndicator';
 import {Text} from 'components/layout/Text';
 import type {DressageTest} from 'domain/dressageTest/types';
-import {getStepLine} from 'domain/steps/stepPath';
 import {getScorePct} from 'domain/study/getScorePct';
-import type {QuizAnswer} from 'domain/study/types';
+import type {MarkedAnswer} from 'domain/study/markAnswer';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {translate} from 'i18n';
-import {useScreenClass} from 'theme';
+import {sizes, useScreenClass} from 'theme';
 
 import {Overview} from './Overview';
 import {styles} from './styles';
 
-const RING_SIZES = {
-  regular: {diameter: 108, fontSize: 28},
-  large: {diameter: 168, fontSize: 42},
-};
-
 interface Props {
   test: DressageTest;
-  answers: QuizAnswer[];
+  answers: MarkedAnswer[];
 }
 
 /** The score, over a diagram that emphasises the missed steps, or the whole test when none was missed. */
 export function ScoreOverview({test, answers}: Props): ReactElement {
-  const lines = test.steps.map(getStepLine);
-  const correctLines = lines.filter((_line, index) => answers[index].correct);
-  const missedLines = lines.filter((_line, index) => !answers[index].correct);
-  const isPerfect = missedLines.length === 0;
+  const steps = answers.map(answer => answer.step);
+  const correctSteps = steps.filter((_step, index) => answers[index].correct);
+  const missedSteps = steps.filter((_step, index) => !answers[index].correct);
+  const isPerfect = missedSteps.length === 0;
   const isLarge = useScreenClass().isTablet || isPerfect;
 
   const scorePct = getScorePct(answers);
@@ -39,7 +33,7 @@ export function ScoreOverview({test, answers}: Props): ReactElement {
   const title = isPerfect
     ? translate('study.score.learned')
     : translate('study.score.correctCount', {
-        correctCount: correctLines.length,
+        correctCount: correctSteps.length,
         total: answers.length,
       });
   const imperfectOutcome =
@@ -47,11 +41,11 @@ export function ScoreOverview({test, answers}: Props): ReactElement {
   useAnnouncement(`${percentage}. ${title}`);
 
   const arenaLayers = isPerfect ? (
-    <LineLayer lines={lines} variant="diagram" />
+    <LineLayer steps={steps} variant="diagram" />
   ) : (
     <>
-      <LineLayer lines={correctLines} variant="background" />
-      <LineLayer lines={missedLines} variant="diagram" />
+      <LineLayer steps={correctSteps} variant="background" />
+      <LineLayer steps={missedSteps} variant="diagram" />
     </>
   );
 
@@ -62,7 +56,7 @@ export function ScoreOverview({test, answers}: Props): ReactElement {
           text={percentage}
           fraction={scorePct / 100}
           color={isPerfect ? 'success' : 'highlight'}
-          {...RING_SIZES[isLarge ? 'large' : 'regular']}
+          {...sizes.progressRing[isLarge ? 'medium' : 'small']}
         />
         <View style={[styles.scoreText, isLarge && styles.largeScoreText]}>
           <Text

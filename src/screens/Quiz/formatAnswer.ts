@@ -1,7 +1,8 @@
-import type {StepContent} from 'domain/dressageTest/types';
+import type {MarkedAnswer} from 'domain/study/markAnswer';
 import type {QuizAnswer} from 'domain/study/types';
 import {translate} from 'i18n';
-import {formatMarkers, formatStepLabel} from 'i18n/format';
+import {formatMarkers} from 'i18n/format';
+import {formatStepWithNotes} from 'i18n/formatStep';
 
 export function formatResult({correct, given}: QuizAnswer): string {
   if (correct) {
@@ -19,14 +20,14 @@ export function formatGiven({given}: QuizAnswer): string {
 }
 
 /** What a screen reader says for a marked answer. */
-export function formatAnswerLabel(
-  answer: QuizAnswer,
-  step: StepContent,
-  number: number,
-): string {
+export function formatAnswerLabel(answer: MarkedAnswer): string {
   return [
     formatResult(answer),
-    ...(answer.correct ? [] : [formatGiven(answer)]),
-    formatStepLabel(step, number),
-  ].join('. ');
+    !answer.correct && formatGiven(answer),
+    answer.differsOnlyInLetters && translate('study.quiz.onlyLettersDiffer'),
+    answer.differsOnlyInLetters && translate('study.quiz.lettersHint'),
+    formatStepWithNotes(answer.step, answer.stepNumber),
+  ]
+    .filter(Boolean)
+    .join('. ');
 }

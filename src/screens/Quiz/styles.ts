@@ -8,20 +8,18 @@ export const styles = StyleSheet.create({
   modeCard: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   modeIcon: {borderRadius: radius.round, backgroundColor: colors.background},
 
-  question: {
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-    paddingBottom: spacing.sm,
-  },
+  // The buttons at the trailing edge have their own padding.
+  question: {marginRight: -spacing.md, marginTop: -spacing.xs},
   skipButton: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
   },
-  slots: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
+  slots: {flex: 1, flexDirection: 'row', gap: spacing.xs},
+  smallSlots: {flexWrap: 'wrap'},
   slot: {
-    width: 40,
-    height: sizes.touchTarget,
+    ...sizes.answerSlot,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,
@@ -29,23 +27,18 @@ export const styles = StyleSheet.create({
     borderColor: colors.swatchBorder,
     backgroundColor: colors.card,
   },
-  smallSlot: {width: 22, height: 24, borderRadius: radius.control / 2},
+  smallSlot: {...sizes.smallAnswerSlot, borderRadius: radius.control / 2},
   nextSlot: {borderWidth: 2, borderColor: colors.highlight},
   extraSlot: {borderStyle: 'dashed', borderColor: colors.error},
-  inlineButton: {minWidth: 120},
+  inlineButton: {minWidth: sizes.inlineButtonMinWidth},
 
-  reveal: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs + 2,
-  },
-  revealHeading: {justifyContent: 'space-between', rowGap: 0},
-  revealMarkers: {flexShrink: 1, letterSpacing: 1},
+  reveal: {gap: spacing.xs},
+  revealHeading: {rowGap: 0},
+  given: {flexShrink: 1},
 
   listHeading: {paddingHorizontal: spacing.xs, paddingTop: spacing.md},
   listMessage: {paddingHorizontal: spacing.xs},
-  summaryResult: {marginTop: spacing.xs, marginLeft: 40},
+  summaryResult: {marginTop: spacing.xs, marginLeft: spacing.xxl + spacing.sm},
   score: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,70 +1,62 @@
+import isEqual from 'fast-deep-equal';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {MarkerPicker} from 'components/arena/MarkerPicker';
 import {Button} from 'components/controls/Button';
-import {Panel} from 'components/layout/Panel';
 import {MarkerField} from 'components/steps/MarkerField';
-import {findStepProblems} from 'domain/steps/findStepProblems';
+import {findFirstStepProblem} from 'domain/steps/findStepProblems';
 import {translate} from 'i18n';
 import {formatStepProblem} from 'i18n/format';
 import {layoutStyles} from 'theme';
 
+import {CorrectionLayout} from './CorrectionLayout';
 import {SplitArena} from './SplitArena';
-import type {SplitViewModel} from './useSplitViewModel';
+import type {SubviewProps} from './types';
 
-/** Corrects the selected step's markers. Its line stays as drawn. */
-export function MarkersView({
-  viewModel,
-  onClose,
-}: {
-  viewModel: SplitViewModel;
-  onClose(): void;
-}): ReactElement {
-  const step = viewModel.steps[viewModel.selectedIndex];
+/** Respells the selected step, or moves its ends. */
+export function MarkersView({viewModel, onClose}: SubviewProps): ReactElement {
+  const step = viewModel.steps[viewModel.stepIndex];
   const [markers, setMarkers] = useState(step.markers);
-  const problem = findStepProblems({...step, markers}).markers;
+  const problem = findFirstStepProblem({parts: [{kind: 'travel', markers}]});
 
   function handleDone(): void {
-    if (markers !== step.markers) {
-      viewModel.setMarkers(markers);
+    if (isEqual(markers, step.markers) || viewModel.setMarkers(markers)) {
+      onClose();
     }
-    onClose();
   }
 
+  const arena = (
+    <SplitArena viewModel={viewModel} hidesLetters>
+      <MarkerPicker
+        selectedLetters={markers}
+        onPick={letter => setMarkers([...markers, letter])}
+      />
+    </SplitArena>
+  );
   return (
-    <>
-      <SplitArena viewModel={viewModel} hidesLetters>
-        <MarkerPicker
-          selectedLetters={markers}
-          onPick={letter => setMarkers([...markers, letter])}
+    <CorrectionLayout arena={arena}>
+      <MarkerField
+        markers={markers}
+        error={
+          problem === 'tooManyMarkers' ? formatStepProblem(problem) : undefined
+        }
+        onChange={setMarkers}
+      />
+      <View style={layoutStyles.buttonRow}>
+        <Button
+          label={translate('common.cancel')}
+          onPress={onClose}
+          style={layoutStyles.fill}
         />
-      </SplitArena>
-      <Panel>
-        <MarkerField
-          markers={markers}
-          error={
-            problem === 'tooManyMarkers'
-              ? formatStepProblem(problem)
-              : undefined
-          }
-          onChange={setMarkers}
+        <Button
+          variant="primary"
+          label={translate('common.done')}
+          isDisabled={problem !== undefined}
+          onPress={handleDone}
+          style={layoutStyles.fill}
         />
-        <View style={layoutStyles.buttonRow}>
-          <Button
-            label={translate('common.cancel')}
-            onPress={onClose}
-            style={layoutStyles.fill}
-          />
-          <Button
-            variant="primary"
-            label={translate('common.done')}
-            isDisabled={problem !== undefined}
-            onPress={handleDone}
-            style={layoutStyles.fill}
-          />
-        </View>
-      </Panel>
-    </>
+      </View>
+    </CorrectionLayout>
   );
 }

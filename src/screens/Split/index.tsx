@@ -2,6 +2,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {useState, type ReactElement} from 'react';
 
+import {DrawStepView} from 'components/arena/DrawStepView';
 import {Button} from 'components/controls/Button';
 import {IconButton} from 'components/controls/IconButton';
 import {EmptyState} from 'components/layout/EmptyState';
@@ -17,77 +18,93 @@ import {useScreenClass} from 'theme';
 import {FigureView} from './FigureView';
 import {MarkersView} from './MarkersView';
 import {StepView} from './StepView';
+import type {SubviewName} from './types';
 import {useSplitViewModel} from './useSplitViewModel';
 
 export function SplitScreen(props: ScreenProps<'Split'>): ReactElement {
   const {isTablet} = useScreenClass();
   const viewModel = useSplitViewModel(props);
-  const {steps, hasProposals} = viewModel;
-  const [correction, setCorrection] = useState<
-    'correctMarkers' | 'changeFigure'
-  >();
-  const closeCorrection = (): void => setCorrection(undefined);
-  useBackOverride(correction !== undefined, closeCorrection);
+  const {steps, stepIndex, firstNumber} = viewModel;
+  const [subviewName, setSubviewName] = useState<SubviewName>();
+  const closeSubview = (): void => setSubviewName(undefined);
+  // `DrawStepView` handles Back itself, to confirm before it discards strokes.
+  const isDrawing = subviewName === 'redraw' || subviewName === 'drawAfter';
+  useBackOverride(subviewName !== undefined && !isDrawing, closeSubview);
 
-  if (correction) {
-    const CorrectionView =
-      correction === 'correctMarkers' ? MarkersView : FigureView;
+  if (isDrawing) {
+    const {stepContext, drawing, redrawStep, insertStep} = viewModel;
+    const isRedraw = subviewName === 'redraw';
+    const applyParts = isRedraw ? redrawStep : insertStep;
+    const previousSteps = isRedraw
+      ? stepContext.previousSteps
+      : [...stepContext.previousSteps, drawing.steps[stepIndex]];
     return (
-      <Screen isNarrow>
-        <Header title={translate(`split.${correction}`)} />
-        <CorrectionView viewModel={viewModel} onClose={closeCorrection} />
-      </Screen>
+      <DrawStepView
+        title={translate(`split.${subviewName}`)}
+        context={{...stepContext, previousSteps}}
+        oldStep={isRedraw ? steps[stepIndex] : undefined}
+        onDone={parts => applyParts(parts) && closeSubview()}
+        onClose={closeSubview}
+      />
     );
   }
 
   const stepList = (
     <StepList
       steps={steps}
-      firstNumber={viewModel.firstNumber}
-      selectedIndex={viewModel.selectedIndex}
-      onSelect={viewModel.selectStep}
+      firstNumber={firstNumber}
+      selectedIndex={stepIndex}
+      onSelect={index => {
+        viewModel.selectStep(index);
+        closeSubview();
+      }}
     />
   );
+  const undoButton = (
+    <IconButton
+      label={translate('common.undo')}
+      isRepeatable
+      icon={Undo}
+      isDisabled={!viewModel.canUndo}
+      onPress={viewModel.undoChange}
+    />
+  );
+
+  if (subviewName) {
+    const subviewProps = {viewModel, onClose: closeSubview};
+    return (
+      <Screen isNarrow={subviewName === 'allSteps'}>
+        <Header
+          title={translate(`split.${subviewName}`)}
+          action={subviewName === 'changeFigure' && undoButton}
+        />
+        {subviewName === 'allSteps' && stepList}
+        {subviewName === 'correctMarkers' && <MarkersView {...subviewProps} />}
+        {subviewName === 'changeFigure' && <FigureView {...subviewProps} />}
+      </Screen>
+    );
+  }
+
   return (
     <Screen avoidsKeyboard>
       <Header
         title={translate('split.title', {count: steps.length})}
-        action={
-          <IconButton
-            label={translate('common.undo')}
-            isRepeatable
-            icon={Undo}
-            isDisabled={!viewModel.canUndo}
-            onPress={viewModel.undo}
-          />
-        }
+        action={undoButton}
       />
       {steps.length > 0 ? (
         <TwoPane side={isTablet && stepList}>
-          <StepView
-            viewModel={viewModel}
-            onCorrectMarkers={() => setCorrection('correctMarkers')}
-            onChangeFigure={() => setCorrection('changeFigure')}
-          />
+          <StepView viewModel={viewModel} onOpen={setSubviewName} />
         </TwoPane>
       ) : (
         <EmptyState
           icon={Scissors}
           title={translate('split.emptyTitle')}
-          message={translate(
-            hasProposals ? 'split.allRemovedMessage' : 'split.tooShortMessage',
-          )}>
+          message={translate('split.emptyMessage')}>
           <Button
             variant="primary"
             label={translate('split.backToDrawing')}
             onPress={props.navigation.goBack}
           />
-          {hasProposals && (
-            <Button
-              label={translate('split.restart')}
-              onPress={viewModel.restart}
-            />
-          )}
         </EmptyState>
       )}
     </Screen>

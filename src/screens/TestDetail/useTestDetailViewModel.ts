@@ -1,13 +1,16 @@
-import {useMemo, useState, type ComponentProps} from 'react';
+import {useState, type ComponentProps} from 'react';
 
 import type {TestMenu} from 'components/controls/TestMenu';
-import type {Stroke} from 'domain/drawing/types';
 import type {DressageTest, Stage} from 'domain/dressageTest/types';
 import {getPolylineLength} from 'domain/geometry/polyline';
+import {listParts} from 'domain/steps/parts';
+import {resolveParts} from 'domain/steps/resolveParts';
+import type {Step} from 'domain/steps/types';
+import {getResumeIndex} from 'domain/study/getResumeIndex';
 import {translate} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
-import {useAppDispatch, useAppSelector, useTest} from 'store/hooks';
-import {selectTestBody} from 'store/testSelectors';
+import {useAppDispatch, useFocusedSelector} from 'store/hooks';
+import {selectTest, selectTestBody} from 'store/testSelectors';
 import {testDeleted} from 'store/testsSlice';
 import {duplicateTest} from 'store/testThunks';
 
@@ -26,9 +29,31 @@ const NEXT_SCREEN_NAMES: Record<Stage, TestScreenName> = {
   learned: 'Quiz',
 };
 
+function getNextAction(
+  test: DressageTest,
+  drawnSteps: Step[],
+): {label: string; screenName: TestScreenName} {
+  if (test.stage === 'draft' && drawnSteps.length > 0) {
+    return {
+      label: translate('tests.detail.continueDrawing'),
+      screenName: 'TestSketchboard',
+    };
+  }
+  if (getResumeIndex(test) > 0) {
+    return {
+      label: translate('tests.detail.continueReview'),
+      screenName: 'Review',
+    };
+  }
+  return {
+    label: translate(`tests.detail.nextAction.${test.stage}`),
+    screenName: NEXT_SCREEN_NAMES[test.stage],
+  };
+}
+
 interface TestDetailViewModel {
   test: DressageTest;
-  strokes: Stroke[];
+  drawnSteps: Step[];
   lengthM: number;
   mainAction: {label: string; onPress(): void};
   menuProps: ComponentProps<typeof TestMenu>;
@@ -42,35 +67,24 @@ export function useTestDetailViewModel({
 }: ScreenProps<'TestDetail'>): TestDetailViewModel {
   const {testId} = route.params;
   const dispatch = useAppDispatch();
-  const test = useTest(testId);
-  const strokes = useAppSelector(
-    state => selectTestBody(state, testId).strokes,
+  const test = useFocusedSelector(state => selectTest(state, testId));
+  const drawnSteps = useFocusedSelector(
+    state => selectTestBody(state, testId).drawing.steps,
   );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const lengthM = useMemo(
-    () =>
-      test.steps.reduce(
-        (sumM, step) => sumM + getPolylineLength(step.path?.points ?? []),
-        0,
-      ),
-    [test.steps],
+  const lengthM = resolveParts(listParts(test.steps), test.arenaSize).reduce(
+    (sumM, part) => sumM + getPolylineLength(part.points),
+    0,
   );
   const openScreen = (screenName: TestScreenName): void =>
     navigation.navigate(screenName, {testId});
-  const hasOnlyStrokes = test.stage === 'draft' && strokes.length > 0;
+  const {label, screenName: nextScreenName} = getNextAction(test, drawnSteps);
 
   return {
     test,
-    strokes,
+    drawnSteps,
     lengthM: Math.round(lengthM),
-    mainAction: {
-      label: translate(
-        hasOnlyStrokes
-          ? 'tests.detail.continueDrawing'
-          : `tests.detail.nextAction.${test.stage}`,
-      ),
-      onPress: () => openScreen(NEXT_SCREEN_NAMES[test.stage]),
-    },
+    mainAction: {label, onPress: () => openScreen(nextScreenName)},
     menuProps: {
       test: isMenuOpen ? test : undefined,
       onClose: () => setIsMenuOpen(false),

@@ -1,13 +1,31 @@
 import {StyleSheet} from 'react-native';
 
+import {ROW_GAP} from 'components/steps/StepSummary/useRowHeight';
 import {colors, radius, sizes, spacing} from 'theme';
 
-export const ROW_GAP = spacing.sm;
-export const ROW_ANIMATION_MS = 150;
+/** Lets the last row scroll clear of the Undo bar. */
+export const LIST_END_PADDING = sizes.control + spacing.lg;
 
 export const styles = StyleSheet.create({
-  lineSample: {position: 'absolute', opacity: 0},
-  row: {flex: 1, flexDirection: 'row', padding: 0},
+  listContent: {paddingBottom: LIST_END_PADDING},
+  cell: {marginBottom: ROW_GAP},
+  hidden: {opacity: 0},
+  draggedRow: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    pointerEvents: 'none',
+  },
+  handleColumn: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: sizes.touchTarget,
+  },
+  drawing: {backgroundColor: colors.background},
+  row: {flexDirection: 'row', padding: 0},
   summary: {flex: 1, flexDirection: 'row', paddingLeft: spacing.md},
   rowControl: {
     width: sizes.touchTarget,
@@ -16,7 +34,9 @@ export const styles = StyleSheet.create({
   },
   // The menu's icon is narrow, so the step's text may run under the edge of its touch target.
   menuButton: {marginLeft: -spacing.lg, paddingLeft: spacing.lg},
+  halfWidthButton: {flex: 1, paddingHorizontal: spacing.sm},
   deleteAction: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -6,24 +6,42 @@ import {useFrameCallback, useSharedValue} from 'react-native-reanimated';
 
 import {ArenaFrame} from 'components/arena/Arena/ArenaFrame';
 import {ArenaGround} from 'components/arena/Arena/ArenaGround';
+import {PositionDot} from 'components/arena/Arena/PositionDot';
 import {IconButton} from 'components/controls/IconButton';
 import type {ArenaSize} from 'domain/arena/arenaLayout';
 import type {Viewport} from 'domain/arena/viewport.worklet';
-import type {LiveStroke} from 'domain/drawing/liveStroke.worklet';
+import type {LineStyle} from 'domain/path/types';
+import {getEndLetter} from 'domain/steps/markers';
+import type {ResolvedPart} from 'domain/steps/resolveParts';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
+import type {LiveStroke} from 'domain/stroke/liveStroke.worklet';
 import {translate} from 'i18n';
+import {spacing} from 'theme';
 
-import {CanvasHint} from './CanvasHint';
 import {createStrokeRecorder} from './createStrokeRecorder';
-import {DrawingLayers, type Drawing} from './DrawingLayers';
+import {DrawingLayers} from './DrawingLayers';
 import {LivePath} from './LivePath';
-import {useActiveStroke} from './useActiveStroke';
+import {
+  isFingerDown,
+  useActiveStroke,
+  type StrokeHandlers,
+} from './useActiveStroke';
 import {useCanvasGesture} from './useCanvasGesture';
 import {useZoom} from './useZoom';
 import {ZoomedLayers} from './ZoomedLayers';
 
+export interface CanvasDrawing extends StrokeHandlers {
+  steps: ResolvedStep[];
+  lineStyle: LineStyle;
+  /** The part that the next stroke continues. It may belong to a saved step. */
+  lastPart: ResolvedPart | undefined;
+}
+
 interface CanvasProps {
   /** One finger draws while this is set. */
-  drawing?: Drawing;
+  drawing?: CanvasDrawing;
+  /** A zoomed view follows it. */
+  focusedStep?: ResolvedStep;
   onTap?(): void;
   /** Layers under the drawing. They receive no touches. */
   children?: ReactNode;
@@ -44,65 +62,82 @@ export function ArenaCanvas({
 function Canvas({
   fittedViewport,
   drawing,
+  focusedStep,
   onTap,
   children,
 }: CanvasProps & {fittedViewport: Viewport}): ReactElement {
-  const {liveZoom, renderedZoom, pinchTracker, resetZoom} =
-    useZoom(fittedViewport);
+  const {liveZoom, renderedZoom, isZoomed, pinchTracker, resetZoom} = useZoom(
+    fittedViewport,
+    focusedStep,
+  );
   const liveStroke = useSharedValue<LiveStroke | undefined>(undefined);
-  const [activeStroke, onBatch] = useActiveStroke(({samples, zoomScale}) =>
-    drawing?.onStroke({...drawing.lineStyle, points: samples, zoomScale}),
+  const [activeStroke, onBatch] = useActiveStroke(
+    fittedViewport.layout.size,
+    drawing,
   );
   const strokeRecorder = useMemo(
     () => createStrokeRecorder({liveStroke, liveZoom, fittedViewport, onBatch}),
     [liveStroke, liveZoom, fittedViewport, onBatch],
   );
-  const gesture = useCanvasGesture({
-    strokeRecorder,
-    pinchTracker,
-    canDraw: drawing !== undefined,
+  const gesture = useCanvasGesture(
+    {
+      fittedViewport,
+      liveZoom,
+      pinchTracker,
+      strokeRecorder,
+      canDraw: drawing !== undefined,
+    },
     onTap,
-  });
-  const isFingerDown =
-    activeStroke?.status === 'moving' || activeStroke?.status === 'paused';
+  );
+  const isStrokeOpen = isFingerDown(activeStroke);
 
   // A resting finger may send no events, so pauses are checked on each frame.
   const pauseCheck = useFrameCallback(strokeRecorder.checkForPause, false);
   useEffect(
-    () => pauseCheck.setActive(isFingerDown),
-    [pauseCheck, isFingerDown],
+    () => pauseCheck.setActive(isStrokeOpen),
+    [pauseCheck, isStrokeOpen],
   );
 
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.surface}>
+        <View
+          collapsable={false}
+          // Without it, the preview gives a touch near the edge to the nearest button.
+          tabIndex={-1}
+          style={styles.surface}>
           <ZoomedLayers
             fittedViewport={fittedViewport}
             liveZoom={liveZoom}
             renderedZoom={renderedZoom}>
-            <ArenaGround />
+            <ArenaGround
+              highlightedLetter={drawing?.lastPart?.markers.at(-1)}
+            />
             {children}
             {drawing && (
-              <DrawingLayers
-                drawing={drawing}
-                openStroke={isFingerDown ? activeStroke : undefined}
-              />
+              <>
+                <DrawingLayers
+                  steps={drawing.steps}
+                  lineStyle={drawing.lineStyle}
+                  openStroke={isStrokeOpen ? activeStroke : undefined}
+                />
+                <LivePath
+                  liveStroke={liveStroke}
+                  renderedStroke={activeStroke}
+                  lineStyle={drawing.lineStyle}
+                />
+              </>
             )}
-            {drawing && (
-              <LivePath
-                liveStroke={liveStroke}
-                renderedStroke={activeStroke}
-                lineStyle={drawing.lineStyle}
+            {drawing?.lastPart && (
+              <PathEndDot
+                part={drawing.lastPart}
+                isPaused={activeStroke?.status === 'paused'}
               />
             )}
           </ZoomedLayers>
         </View>
       </GestureDetector>
-      {drawing?.hint !== undefined &&
-        drawing.strokes.length === 0 &&
-        !isFingerDown && <CanvasHint text={drawing.hint} />}
-      {renderedZoom.scale > 1 && (
+      {isZoomed && (
         <IconButton
           variant="outlined"
           label={translate('arena.fit')}
@@ -115,7 +150,25 @@ function Canvas({
   );
 }
 
+function PathEndDot({
+  part,
+  isPaused,
+}: {
+  part: ResolvedPart;
+  isPaused: boolean;
+}): ReactElement {
+  return (
+    <PositionDot
+      point={part.points[part.points.length - 1]}
+      label={translate(`sketchboard.${isPaused ? 'pausedAt' : 'pathEnd'}`, {
+        letter: getEndLetter(part),
+      })}
+      isAtHalt={part.gait === 'halt'}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   surface: {flex: 1, overflow: 'hidden'},
-  fitButton: {position: 'absolute', top: 4, left: 4},
+  fitButton: {position: 'absolute', top: spacing.xs, left: spacing.xs},
 });

@@ -5,31 +5,28 @@ import type {ReactElement} from 'react';
 
 import {SegmentedControl} from 'components/controls/SegmentedControl';
 import {translate} from 'i18n';
-import {layoutStyles} from 'theme';
 
-import type {SketchboardMode} from './useSketchboard';
+import {SKETCHBOARD_MODES, type SketchboardMode} from './useSketchboard';
 
 const MODE_ICONS = {draw: Pencil, step: ListOrdered, animate: Play};
 
 interface Props {
-  modes: SketchboardMode[];
   value: SketchboardMode;
   onChange(mode: SketchboardMode): void;
-  isCompact: boolean;
+  hasIcons: boolean;
 }
 
-export function ModePicker({modes, ...controlProps}: Props): ReactElement {
-  const options = modes.map(mode => ({
+export function ModePicker({hasIcons, ...controlProps}: Props): ReactElement {
+  const options = SKETCHBOARD_MODES.map(mode => ({
     value: mode,
     label: translate(`sketchboard.mode.${mode}`),
-    icon: MODE_ICONS[mode],
+    icon: hasIcons ? MODE_ICONS[mode] : undefined,
   }));
   return (
     <SegmentedControl
       {...controlProps}
       label={translate('sketchboard.mode.title')}
       options={options}
-      style={!controlProps.isCompact && layoutStyles.fill}
     />
   );
 }

@@ -8,6 +8,8 @@ import {colors, radius, sizes, spacing} from 'theme';
 
 interface Props<Value> {
   label: string;
+  /** `label` is smaller, for long options. */
+  textVariant?: 'strong' | 'label';
   options: {value: Value; label: string; icon?: LucideIcon}[];
   value: Value;
   onChange(value: Value): void;
@@ -21,6 +23,7 @@ interface Props<Value> {
 
 export function SegmentedControl<Value extends string | number>({
   label,
+  textVariant = 'strong',
   options,
   value,
   onChange,
@@ -46,7 +49,7 @@ export function SegmentedControl<Value extends string | number>({
             ]}>
             {Icon && <Icon size={sizes.smallIcon} color={colors[colorName]} />}
             <Text
-              variant="strong"
+              variant={textVariant}
               color={colorName}
               numberOfLines={1}
               style={styles.label}>

@@ -23,7 +23,14 @@ import {DOUBLE_TAP_TIMEOUT_MS} from 'components/controls/Touchable/acceptTap';
 import {ModalStateContext} from 'components/layout/Dialog/DialogModal';
 import {ErrorText} from 'components/layout/ErrorText';
 import {Text} from 'components/layout/Text';
-import {colors, fieldStyles, sizes, spacing, textVariants} from 'theme';
+import {
+  colors,
+  fieldStyles,
+  layoutStyles,
+  sizes,
+  spacing,
+  textVariants,
+} from 'theme';
 
 /** The character count appears once the text has this fraction of its limit. */
 const COUNTER_THRESHOLD = 0.75;
@@ -36,6 +43,8 @@ interface Props extends TextInputProps {
   error?: string;
   /** Shown as a count. Longer text is kept, so that a paste loses nothing. */
   lengthLimit?: number;
+  /** Gives a `multiline` field the height that its parent leaves, whatever its text. */
+  fillsHeight?: boolean;
   icon?: LucideIcon;
   accessory?: ReactNode;
   ref?: Ref<TextInput>;
@@ -46,6 +55,7 @@ export function TextField({
   isLabelInline,
   error,
   lengthLimit = Infinity,
+  fillsHeight,
   icon: Icon,
   accessory,
   style,
@@ -97,7 +107,7 @@ export function TextField({
   }
 
   return (
-    <View style={fieldStyles.field}>
+    <View style={[fieldStyles.field, fillsHeight && layoutStyles.fill]}>
       {!isLabelInline && (
         <Text variant="caption" color="secondaryText" aria-hidden>
           {label}
@@ -106,6 +116,7 @@ export function TextField({
       <View
         style={[
           fieldStyles.frame,
+          fillsHeight && layoutStyles.fill,
           isFocused && fieldStyles.focused,
           error !== undefined && fieldStyles.invalid,
         ]}>
@@ -133,6 +144,7 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            fillsHeight && styles.fullHeight,
             style,
           ]}
         />
@@ -168,5 +180,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     textAlignVertical: 'top',
   },
+  fullHeight: {height: '100%', paddingVertical: spacing.sm},
   counter: {paddingRight: spacing.md},
 });

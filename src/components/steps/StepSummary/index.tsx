@@ -3,25 +3,37 @@ import {StyleSheet, View} from 'react-native';
 
 import {Text} from 'components/layout/Text';
 import {StepBadge} from 'components/steps/StepBadge';
-import type {StepContent} from 'domain/dressageTest/types';
-import {translate} from 'i18n';
+import type {ResolvedStep} from 'domain/steps/resolveSteps';
 import {formatMarkers} from 'i18n/format';
+import {formatGaitSummary, formatStepText} from 'i18n/formatStep';
 import {layoutStyles, spacing} from 'theme';
 
 interface Props {
-  step: StepContent;
+  step: ResolvedStep;
   number: number;
   maxTextLines?: number;
   maxMarkerLines?: number;
+  /** Shows the gait summary under the text instead of beside the markers. */
+  hasGaitLine?: boolean;
 }
 
-/** A step's number, markers, gait and text. It fills the rest of a row. */
+/** A step's number, markers, gait summary and text. It fills the rest of a row. */
 export function StepSummary({
   step,
   number,
   maxTextLines = 2,
   maxMarkerLines = maxTextLines,
+  hasGaitLine,
 }: Props): ReactElement {
+  const gaitSummary = (
+    <Text
+      variant="caption"
+      color="secondaryText"
+      numberOfLines={1}
+      style={!hasGaitLine && layoutStyles.fill}>
+      {formatGaitSummary(step)}
+    </Text>
+  );
   return (
     <View style={styles.summary}>
       <StepBadge number={number} color={step.color} />
@@ -34,15 +46,10 @@ export function StepSummary({
             style={styles.markers}>
             {formatMarkers(step.markers)}
           </Text>
-          <Text
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={1}
-            style={layoutStyles.fill}>
-            {translate(`steps.gait.${step.gait}`)}
-          </Text>
+          {!hasGaitLine && gaitSummary}
         </View>
-        <Text numberOfLines={maxTextLines}>{step.text}</Text>
+        <Text numberOfLines={maxTextLines}>{formatStepText(step)}</Text>
+        {hasGaitLine && gaitSummary}
       </View>
     </View>
   );
