@@ -6,6 +6,7 @@ import {moveLineEnds} from '../geometry/joints';
 import {clampPath} from '../path/clampPath';
 import {joinMarkers, listEndLetters} from '../steps/markers';
 import {getFigureLine, listPassedLetters} from '../steps/partLine';
+import {listLeadingSegmentStarts} from '../steps/parts';
 import type {StepPart} from '../steps/types';
 import {chooseFigure} from './chooseFigure';
 import {cutPart} from './cutPart';
@@ -111,7 +112,7 @@ export function movePartEnd(
   return {
     ...movedPart,
     chosenBoundary: part.chosenBoundary,
-    segmentStarts: part.segmentStarts?.filter(start => start.pointIndex === 0),
+    segmentStarts: listLeadingSegmentStarts(part),
     isCorrected: true,
   };
 }

@@ -3,7 +3,7 @@ import {getDistance, type Point} from '../geometry/point.worklet';
 import {getPolylineLength, resamplePolyline} from '../geometry/polyline';
 import {simplifyPath} from '../path/simplifyPath';
 import {divideTappedRoute, getPartLine} from '../steps/partLine';
-import {isTravel} from '../steps/parts';
+import {isTravel, listLeadingSegmentStarts} from '../steps/parts';
 import type {StepPart} from '../steps/types';
 import {getRouteKey} from './getRouteKey';
 import {markAsOneStep} from './joinSteps';
@@ -64,9 +64,7 @@ function replaceLines(
       isTidy: undefined,
       startPoint: (index === firstIndex ? drawnParts[0] : part).startPoint,
       endPoint: (index === lastIndex ? drawnParts.at(-1) : part)?.endPoint,
-      segmentStarts: part.segmentStarts?.filter(
-        start => start.pointIndex === 0,
-      ),
+      segmentStarts: listLeadingSegmentStarts(part),
     };
   });
 }

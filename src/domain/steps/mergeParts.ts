@@ -15,6 +15,7 @@ import {
   omitMinorLetters,
 } from './markers';
 import {findPartFigure, getFigureLine, getPartLine} from './partLine';
+import {listLeadingSegmentStarts} from './parts';
 import type {StepPart} from './types';
 
 /** Two lines are one up to rounding error. The track may turn in a corner, but not back. */
@@ -61,7 +62,7 @@ function mergeParts(
       : undefined,
     isTidy: undefined,
     endPoint: parts[parts.length - 1].endPoint,
-    segmentStarts: first.segmentStarts?.filter(start => start.pointIndex === 0),
+    segmentStarts: listLeadingSegmentStarts(first),
   };
 }
 

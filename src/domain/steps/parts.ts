@@ -27,6 +27,13 @@ export function countDrawnPoints(parts: StepPart[]): number {
   );
 }
 
+/** Returns the pause or lift at which `part` begins, the only one whose index holds for another line. */
+export function listLeadingSegmentStarts(
+  part: StepPart,
+): StepPart['segmentStarts'] {
+  return part.segmentStarts?.filter(start => start.pointIndex === 0);
+}
+
 /** Returns the gait that carries on after `parts`. */
 export function getCarriedGait(parts: StepPart[]): TravelGait {
   return parts.findLast(part => part.chosenGait)?.chosenGait ?? DEFAULT_GAIT;
